@@ -1,0 +1,50 @@
+import { REGAIN_TARGET_DAY } from './readings';
+import { roundedRatio } from './rounding';
+import { DAY, dayOf, MINUTE } from './time';
+
+const LOW_IS_A_WARNING_FROM = 3 * DAY;
+
+// The corners of each limit, as [day, percent of birth weight], joined by straight lines.
+// prettier-ignore
+const LOWER = [[0, 100], [3, 90], [5, 90], [REGAIN_TARGET_DAY, 100]];
+// prettier-ignore
+const UPPER = [[0, 100], [3, 97], [REGAIN_TARGET_DAY, 105]];
+
+function gramsAlong(corners, birthWeightG, age) {
+  const next = corners.findIndex(([day], index) => index > 0 && age <= day * DAY);
+  const [[fromDay, fromPercent], [toDay, toPercent]] = corners.slice(next - 1);
+  const span = ((toDay - fromDay) * DAY) / MINUTE;
+  const into = (age - fromDay * DAY) / MINUTE;
+  const percentTimesSpan = fromPercent * span + (toPercent - fromPercent) * into;
+  return roundedRatio(birthWeightG * percentTimesSpan, 100 * span);
+}
+
+/** Whole-gram limits at an exact age. During day 14 they stay at their day-14 values. */
+export function limitsAt(birthWeightG, age) {
+  const capped = Math.min(age, REGAIN_TARGET_DAY * DAY);
+  return {
+    lowerG: gramsAlong(LOWER, birthWeightG, capped),
+    upperG: gramsAlong(UPPER, birthWeightG, capped),
+  };
+}
+
+function judge(birthWeightG, reading) {
+  const limits = limitsAt(birthWeightG, reading.age);
+  let position = 'within';
+  if (reading.weightG < limits.lowerG) position = 'below';
+  if (reading.weightG > limits.upperG) position = 'above';
+  const isWarning = position === 'below' && reading.age >= LOW_IS_A_WARNING_FROM;
+  return { reading, limits, position, isWarning };
+}
+
+/** Days 0 to 14, each with its limits and its weights judged at their exact ages. */
+export function expectedDays(readings) {
+  const birthWeightG = readings[0].weightG;
+  return Array.from({ length: REGAIN_TARGET_DAY + 1 }, (_, day) => ({
+    day,
+    limits: limitsAt(birthWeightG, day * DAY),
+    weights: readings
+      .filter(({ age }) => dayOf(age) === day)
+      .map((reading) => judge(birthWeightG, reading)),
+  }));
+}

@@ -1,0 +1,35 @@
+import { roundedRatio } from './rounding';
+import { DAY, HOUR } from './time';
+
+const AMBER_FROM_TENTHS = 70;
+const RED_FROM_TENTHS = 100;
+const SURPRISING_CHANGE_PERCENT = 15;
+
+/** Over a shorter gap, a feed or a wet diaper outweighs growth. */
+export const SHORTEST_TREND = 12 * HOUR;
+
+function levelOf(lossTenths) {
+  if (lossTenths >= RED_FROM_TENTHS) return 'red';
+  return lossTenths >= AMBER_FROM_TENTHS ? 'amber' : 'green';
+}
+
+/** Change from birth in tenths of a percent. The level follows that rounded, printed figure. */
+export function changeFromBirth(birthWeightG, weightG) {
+  const lossTenths = roundedRatio((birthWeightG - weightG) * 1000, birthWeightG);
+  return {
+    tenths: Math.abs(lossTenths),
+    isGain: weightG > birthWeightG,
+    level: levelOf(lossTenths),
+  };
+}
+
+export function changeBetween(earlier, later) {
+  const grams = later.weightG - earlier.weightG;
+  const gap = later.age - earlier.age;
+  return {
+    grams,
+    gramsPerDay: gap >= SHORTEST_TREND ? roundedRatio(grams * DAY, gap) : null,
+    fromG: earlier.weightG,
+    isSurprising: Math.abs(grams) * 100 > earlier.weightG * SURPRISING_CHANGE_PERCENT,
+  };
+}

@@ -1,0 +1,26 @@
+import { errorFunction } from 'simple-statistics';
+
+import { lmsAt } from './lms';
+
+const PLAUSIBLE_Z = 3;
+
+export function zScore(grams, { L, M, S }) {
+  const ratio = grams / 1000 / M;
+  return L === 0 ? Math.log(ratio) / S : (ratio ** L - 1) / (L * S);
+}
+
+export function gramsAtZ(z, { L, M, S }) {
+  return 1000 * M * (L === 0 ? Math.exp(S * z) : (1 + L * S * z) ** (1 / L));
+}
+
+/** Where a weight stands on a reference, unrounded, or null outside the first 12 months. */
+export function standingOf(chartRef, sex, ageDays, grams) {
+  const lms = lmsAt(chartRef, sex, ageDays);
+  if (!lms) return null;
+  const z = zScore(grams, lms);
+  return {
+    z,
+    percentile: 50 * (1 + errorFunction(z / Math.SQRT2)),
+    needsCheck: Math.abs(z) > PLAUSIBLE_Z,
+  };
+}

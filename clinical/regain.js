@@ -1,0 +1,40 @@
+import { CHARTED_DAYS } from './lms';
+import { SHORTEST_TREND } from './loss';
+import { REGAIN_TARGET_DAY } from './readings';
+import { roundedRatio } from './rounding';
+import { DAY, dayOf, stampAfter } from './time';
+
+const LOSS_EXPECTED_WITHIN = 4 * DAY;
+const LATE_AFTER_DAY = 21;
+const UNKNOWN = { kind: 'unknown' };
+
+function regained([birth, ...followUps]) {
+  const lastUnder = followUps.map(({ weightG }) => weightG < birth.weightG).lastIndexOf(true);
+  if (lastUnder < 0 && followUps.at(-1).age < LOSS_EXPECTED_WITHIN) return UNKNOWN;
+  const { age } = followUps[lastUnder + 1];
+  return { kind: 'regained', at: stampAfter(birth.measuredAt, age), day: dayOf(age) };
+}
+
+function projected(readings) {
+  const [birth] = readings;
+  const latest = readings.at(-1);
+  const lowest = readings.reduce((low, next) => (next.weightG < low.weightG ? next : low));
+  const gained = latest.weightG - lowest.weightG;
+  const gap = latest.age - lowest.age;
+  if (gained <= 0 || gap < SHORTEST_TREND) return UNKNOWN;
+
+  const age = latest.age + Math.floor(((birth.weightG - latest.weightG) * gap) / gained);
+  const day = dayOf(age);
+  const trend = { slopeTenths: roundedRatio(gained * DAY * 10, gap), isLate: day > LATE_AFTER_DAY };
+  if (day >= CHARTED_DAYS) return { kind: 'beyondChart', ...trend };
+  return { kind: 'projected', at: stampAfter(birth.measuredAt, age), day, ...trend };
+}
+
+/** The day-14 target, and whether birth weight is regained, projected or not yet known. */
+export function regainOf(readings) {
+  const [birth] = readings;
+  const targetAt = stampAfter(birth.measuredAt, REGAIN_TARGET_DAY * DAY);
+  if (readings.length === 1) return { targetAt, ...UNKNOWN };
+  const isBack = readings.at(-1).weightG >= birth.weightG;
+  return { targetAt, ...(isBack ? regained(readings) : projected(readings)) };
+}

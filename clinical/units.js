@@ -1,0 +1,15 @@
+import { roundedRatio } from './rounding';
+
+const CENTIGRAMS_PER_OUNCE = 2835;
+const OUNCE_TENTHS_PER_POUND = 160;
+
+export const ounceTenths = (grams) => roundedRatio(grams * 1000, CENTIGRAMS_PER_OUNCE);
+
+/** Rounds before splitting, so 16.0 oz carries into the pounds. */
+export function poundsAndOunces(grams) {
+  const tenths = ounceTenths(grams);
+  return {
+    pounds: Math.floor(tenths / OUNCE_TENTHS_PER_POUND),
+    ounceTenths: tenths % OUNCE_TENTHS_PER_POUND,
+  };
+}
