@@ -1,0 +1,16 @@
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import en from '../locales/en.json';
+
+const i18n = createInstance();
+
+i18n.use(initReactI18next).init({
+  lng: 'en',
+  resources: { en: { translation: en } },
+  initAsync: false,
+  // React draws text as text, and the PDF escapes all that it writes.
+  interpolation: { escapeValue: false },
+});
+
+export const t = i18n.getFixedT('en');
