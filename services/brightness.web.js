@@ -1,0 +1,4 @@
+// A browser cannot set the screen's brightness.
+export const raiseBrightness = async () => {};
+
+export const restoreBrightness = async () => {};

@@ -1,0 +1,42 @@
+import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } from 'expo-crypto';
+
+import { keystore } from './keystore';
+
+const NONCE_BASE64_LENGTH = 16;
+const TAG_BYTES = 16;
+
+const bytesOf = (text) => new TextEncoder().encode(text);
+
+/** The stored 256-bit key, or null if there is none. */
+export async function loadKey() {
+  const text = await keystore.get();
+  return text ? AESEncryptionKey.import(text, 'base64') : null;
+}
+
+export async function createKey() {
+  const key = await AESEncryptionKey.generate(256);
+  await keystore.set(await key.encoded('base64'));
+  return key;
+}
+
+export const destroyKey = () => keystore.remove();
+
+/** AES-GCM, as base64 of nonce, ciphertext and tag. The name is bound in, so values cannot swap. */
+export async function seal(key, name, text) {
+  const sealed = await aesEncryptAsync(bytesOf(text), key, { additionalData: bytesOf(name) });
+  return sealed.combined('base64');
+}
+
+export async function unseal(key, name, base64) {
+  // Android's fromCombined refuses base64; fromParts decodes it natively on both platforms.
+  const sealed = AESSealedData.fromParts(
+    base64.slice(0, NONCE_BASE64_LENGTH),
+    base64.slice(NONCE_BASE64_LENGTH),
+    TAG_BYTES,
+  );
+  const bytes = await aesDecryptAsync(sealed, key, { additionalData: bytesOf(name) });
+  // Some Android devices append zero bytes.
+  let end = bytes.length;
+  while (bytes[end - 1] === 0) end -= 1;
+  return new TextDecoder().decode(bytes.subarray(0, end));
+}

@@ -1,0 +1,35 @@
+import { format } from 'date-fns/format';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { MINUTE } from '../clinical/time';
+
+export const nowMs = () => Date.now();
+
+/** A moment as a stamp in the phone's own zone. */
+export const localStamp = (date) => format(date, "yyyy-MM-dd'T'HH:mmxxx");
+
+export const now = () => localStamp(nowMs());
+
+/** Calls back with the stamp as each minute turns, and when the app returns. */
+export function watchClock(listener) {
+  let timer;
+  const schedule = () => (timer = setTimeout(tick, MINUTE - (nowMs() % MINUTE)));
+  function tick() {
+    clearTimeout(timer);
+    schedule();
+    listener(now());
+  }
+  schedule();
+  const subscription = AppState.addEventListener('change', tick);
+  return () => {
+    clearTimeout(timer);
+    subscription.remove();
+  };
+}
+
+export function useNow() {
+  const [stamp, setStamp] = useState(now);
+  useEffect(() => watchClock(setStamp), []);
+  return stamp;
+}

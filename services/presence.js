@@ -1,0 +1,29 @@
+import { AppState, Platform } from 'react-native';
+
+import { nowMs } from './clock';
+import { isOnErrand } from './errands';
+import { MINUTE } from '../clinical/time';
+
+const LONG_ABSENCE = 5 * MINUTE;
+// Android reports its share sheet and pickers as leaving the app. Writing a mail takes a while,
+// but a phone put down on that screen must still lock.
+const LONG_ERRAND = 30 * MINUTE;
+
+/** Reports { isAway, wasAwayLong } each time the app leaves the screen or returns to it. */
+export function watchPresence(listener) {
+  let absence = null;
+  const subscription = AppState.addEventListener('change', (state) => {
+    if (state === 'background' && !absence) {
+      const isExcused = Platform.OS === 'android' && isOnErrand();
+      absence = { since: nowMs(), limit: isExcused ? LONG_ERRAND : LONG_ABSENCE };
+    }
+    if (state !== 'active') return listener({ isAway: true, wasAwayLong: false });
+
+    const duration = absence ? nowMs() - absence.since : 0;
+    // Setting the phone's clock back must not get round the lock.
+    const wasAwayLong = absence !== null && (duration >= absence.limit || duration < 0);
+    absence = null;
+    listener({ isAway: false, wasAwayLong });
+  });
+  return () => subscription.remove();
+}

@@ -1,0 +1,4 @@
+// The browser prints straight from the page, so no file is ever written.
+export const discardAllPdfs = () => {};
+
+export const watchPdfs = () => () => {};

@@ -1,0 +1,80 @@
+// Each change maps the stored data to the collections it replaces. The first one commits it.
+import { setAsideNamesIn } from './collections';
+import { StoreError } from './StoreError';
+import { readMrn } from '../clinical/input/text';
+import { without, withRecord } from '../clinical/records';
+import { elapsed } from '../clinical/time';
+import { hasLapsed } from '../clinical/transfer';
+
+// The forms check these rules too. Here they hold against changes that waited in the queue.
+function ownerOf(data, { patientId }) {
+  const patient = data.patients.find(({ id }) => id === patientId);
+  if (!patient) throw new StoreError('patientGone');
+  return patient;
+}
+
+function assertAfterBirth(patient, entry) {
+  if (elapsed(patient.birthAt, entry.measuredAt) < 0) throw new StoreError('entryBeforeBirth');
+}
+
+/** The collections that hold anything of these patients, without it. */
+export function sweepPatients(data, ids) {
+  const swept = {};
+  if (ids.length === 0) return swept;
+  for (const name of ['weights', 'feeds', 'drafts', ...setAsideNamesIn(data)]) {
+    const kept = data[name].filter((record) => !ids.includes(record?.patientId ?? record?.id));
+    if (kept.length < data[name].length) swept[name] = kept;
+  }
+  return swept;
+}
+
+export const changes = {
+  saveSettings: (data, fields) => ({ settings: { ...data.settings, ...fields } }),
+
+  savePatient(data, fields, now) {
+    const { problem } = readMrn(fields.mrn, without(data.patients, fields.id));
+    if (problem) throw new StoreError(problem);
+    const old = data.patients.find(({ id }) => id === fields.id);
+    const patient = { createdAt: now, ...old, ...fields, updatedAt: now };
+    for (const entry of [...data.weights, ...data.feeds]) {
+      if (entry.patientId === patient.id) assertAfterBirth(patient, entry);
+    }
+    return { patients: withRecord(data.patients, patient) };
+  },
+
+  deletePatient: (data, id) => ({
+    patients: without(data.patients, id),
+    deleting: [...data.deleting, id],
+    ...sweepPatients(data, [id]),
+  }),
+
+  saveWeight(data, weight) {
+    assertAfterBirth(ownerOf(data, weight), weight);
+    return { weights: withRecord(data.weights, weight) };
+  },
+
+  deleteWeight: (data, id) => ({ weights: without(data.weights, id) }),
+
+  // A feed takes its draft's id, so a load can tell that a draft left behind was already saved.
+  saveFeed(data, feed) {
+    assertAfterBirth(ownerOf(data, feed), feed);
+    const drafts = without(data.drafts, feed.id);
+    return {
+      feeds: withRecord(data.feeds, { ...feed, transferG: feed.postG - feed.preG }),
+      ...(drafts.length < data.drafts.length && { drafts }),
+    };
+  },
+
+  deleteFeed: (data, id) => ({ feeds: without(data.feeds, id) }),
+
+  saveDraft(data, draft, now) {
+    if (data.feeds.some(({ id }) => id === draft.id)) return {};
+    if (draft.patientId) ownerOf(data, draft);
+    const others = data.drafts.filter(
+      (other) => other.patientId !== draft.patientId && !hasLapsed(other, now),
+    );
+    return { drafts: [...others, draft] };
+  },
+
+  discardDraft: (data, id) => ({ drafts: without(data.drafts, id) }),
+};

@@ -1,0 +1,78 @@
+import { isGestationNote } from '../clinical/gestation';
+import { CHART_REFS, SEXES } from '../clinical/lms';
+import { isStamp } from '../clinical/time';
+import { SIDES } from '../clinical/transfer';
+
+export const RECORD_COLLECTIONS = ['patients', 'weights', 'feeds'];
+
+/** In write order: patients commit a deletion, and settings end setup. */
+export const COLLECTIONS = [...RECORD_COLLECTIONS, 'drafts', 'settings'];
+
+export const EMPTY_DATA = {
+  patients: [],
+  // Ids of patients whose deletion is committed but whose records may still be stored.
+  deleting: [],
+  weights: [],
+  feeds: [],
+  drafts: [],
+  settings: {
+    chartRef: 'WHO',
+    lowBandMaxG: 20,
+    goodBandMinG: 60,
+    setupDone: false,
+    disclaimerAccepted: false,
+    lockEnabled: true,
+    setAsideSeen: 0,
+  },
+};
+
+/** Sealed lists of records that could be read but not used. */
+export const SET_ASIDE = 'aside.';
+/** Untouched copies of values that could not be read at all. */
+export const UNREADABLE = 'unreadable.';
+export const ERASE_MARKER = 'erasing';
+
+export const setAsideNamesIn = (data) =>
+  Object.keys(data).filter((name) => name.startsWith(SET_ASIDE));
+
+const isText = (value) => typeof value === 'string' && value !== '';
+const isGrams = (value) => Number.isInteger(value) && value > 0;
+const isFlag = (value) => typeof value === 'boolean';
+const isSide = (value) => SIDES.includes(value);
+const optional = (value, check) => value === undefined || check(value);
+
+const isEntry = (entry) =>
+  isText(entry?.id) &&
+  isText(entry.patientId) &&
+  isStamp(entry.measuredAt) &&
+  optional(entry.note, isText);
+
+/** Shape only, never the clock: a phone set to the wrong date must not lose records. */
+export const hasShape = {
+  patients: (patient) =>
+    isText(patient?.id) &&
+    isText(patient.mrn) &&
+    SEXES.includes(patient.sex) &&
+    isStamp(patient.birthAt) &&
+    isGrams(patient.birthWeightG) &&
+    optional(patient.note, isGestationNote),
+  weights: (weight) => isEntry(weight) && isGrams(weight.weightG),
+  feeds: (feed) =>
+    isEntry(feed) && isGrams(feed.preG) && isGrams(feed.postG) && optional(feed.side, isSide),
+  drafts: (draft) =>
+    isText(draft?.id) &&
+    isStamp(draft.takenAt) &&
+    isGrams(draft.preG) &&
+    optional(draft.patientId, isText) &&
+    optional(draft.measuredAt, isStamp) &&
+    optional(draft.postG, isGrams) &&
+    optional(draft.side, isSide) &&
+    optional(draft.note, isText),
+  settings: (settings) =>
+    CHART_REFS.includes(settings?.chartRef) &&
+    isGrams(settings.lowBandMaxG) &&
+    isGrams(settings.goodBandMinG) &&
+    settings.lowBandMaxG < settings.goodBandMinG &&
+    [settings.setupDone, settings.disclaimerAccepted, settings.lockEnabled].every(isFlag) &&
+    Number.isInteger(settings.setAsideSeen),
+};
