@@ -1,0 +1,59 @@
+import './i18n';
+
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { loadAsync } from 'expo-font';
+import { hide } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import Toasts from './components/ui/Toasts';
+import PrivacyGate from './navigation/PrivacyGate';
+import Recovery from './navigation/Recovery';
+import Routes from './navigation/Routes';
+import { watchPdfs } from './services/temporaryPdfs';
+import { createStore } from './store/createStore';
+import { StoreContext } from './store/hooks';
+import { colors } from './theme';
+import { fontFiles } from './theme/fontFiles';
+
+async function start() {
+  // The system's font will do if the app's own fail to load.
+  const fonts = loadAsync({ ...fontFiles, ...Ionicons.font }).catch(() => {});
+  const [store] = await Promise.all([createStore(), fonts]);
+  return store;
+}
+
+export default function App() {
+  const [store, setStore] = useState(null);
+  useEffect(() => void start().then(setStore), []);
+  useEffect(() => watchPdfs(), []);
+  if (!store) return null;
+
+  // The whole app shrinks above the keyboard, so screens and sheets need no handling of their own.
+  return (
+    <GestureHandlerRootView style={styles.fill} onLayout={() => hide()}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StoreContext value={store}>
+          <StatusBar style="dark" />
+          <PrivacyGate>
+            <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+              <Toasts>
+                <ErrorBoundary FallbackComponent={Recovery}>
+                  <Routes />
+                </ErrorBoundary>
+              </Toasts>
+            </KeyboardAvoidingView>
+          </PrivacyGate>
+        </StoreContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1, backgroundColor: colors.page },
+});

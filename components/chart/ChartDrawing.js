@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import Svg, { Circle, G, Path, Text } from 'react-native-svg';
+
+import { markOf } from './marks';
+import { toneOf } from '../../format/readings';
+import { colors, type } from '../../theme';
+
+const BASELINE = 4;
+
+/** Draws a chartLayout. `selected` is the mark to ring. */
+export default function ChartDrawing({
+  layout,
+  size,
+  selected,
+  pointTestID,
+  fontFamily = type.axis.fontFamily,
+}) {
+  const { t } = useTranslation();
+  const { area } = layout;
+  return (
+    <Svg {...size} aria-hidden>
+      <G fill="none">
+        <Path d={layout.grid} stroke={colors.divider} />
+        <Path d={layout.dashedCurves} stroke={colors.outline} strokeDasharray="4 3" />
+        <Path d={layout.solidCurves} stroke={colors.outline} />
+        <Path d={layout.trend} stroke={colors.accent} strokeWidth={2} strokeLinejoin="round" />
+        {selected && (
+          <Circle cx={selected.x} cy={selected.y} r={12} stroke={colors.text} strokeWidth={2} />
+        )}
+      </G>
+      <G fill={colors.secondary} fontFamily={fontFamily} fontSize={type.axis.fontSize}>
+        <G textAnchor="end">
+          <Text x={area.left - 10} y={12}>
+            {t('unit.g')}
+          </Text>
+          {layout.weightLabels.map(({ y, text }, index) => (
+            <Text key={index} x={area.left - 10} y={y + BASELINE}>
+              {text}
+            </Text>
+          ))}
+        </G>
+        <G textAnchor="middle">
+          {layout.ageLabels.map(({ x, text }, index) => (
+            <Text key={index} x={x} y={area.bottom + 21}>
+              {text}
+            </Text>
+          ))}
+        </G>
+        {layout.curveLabels.map(({ x, y, text }) => (
+          <Text key={text} x={x} y={y + BASELINE}>
+            {text}
+          </Text>
+        ))}
+      </G>
+      <G stroke={colors.card}>
+        {layout.marks.map(({ reading, x, y }) => (
+          <Path key={reading.id} testID={pointTestID} {...markOf(toneOf(reading), x, y)} />
+        ))}
+      </G>
+    </Svg>
+  );
+}

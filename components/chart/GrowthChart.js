@@ -1,0 +1,90 @@
+import { memo, useMemo, useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import Callout from './Callout';
+import ChartDrawing from './ChartDrawing';
+import ChartKey from './ChartKey';
+import ChartToolbar from './ChartToolbar';
+import { createChartView } from './chartView';
+import useChartSize from './useChartSize';
+import { chartTitle, windowText } from '../../format/chart';
+import { referenceCaption } from '../../format/readings';
+import Card from '../ui/Card';
+import Text from '../ui/Text';
+
+const SLOP = 10;
+
+// On the JavaScript thread: d3 would crash a phone inside a worklet.
+function gestureOf(view) {
+  const on = (name) => Gesture[name]().runOnJS(true).withTestId(`chart${name}`);
+  return Gesture.Race(
+    Gesture.Simultaneous(
+      on('Pinch').onStart(view.beginPinch).onUpdate(view.pinch),
+      on('Pan').maxPointers(1).activeOffsetX([-SLOP, SLOP]).onChange(view.pan),
+    ),
+    on('Tap').maxDistance(SLOP).onStart(view.tap),
+  );
+}
+
+const useDrawn = (view) => useSyncExternalStore(view.subscribe, view.current);
+
+function WindowCaption({ view }) {
+  return (
+    <Text testID="chart-window" variant="caption" muted figures aria-live="polite">
+      {windowText(useDrawn(view).window)}
+    </Text>
+  );
+}
+
+function Plot({ view, size }) {
+  const { layout, selected } = useDrawn(view);
+  return (
+    <>
+      <ChartDrawing layout={layout} size={size} selected={selected} pointTestID="chart-point" />
+      {selected && <Callout mark={selected} size={size} />}
+    </>
+  );
+}
+
+export default memo(function GrowthChart({ readings, sex, chartRef }) {
+  const { t } = useTranslation();
+  const size = useChartSize(0.9);
+  const view = useMemo(
+    () => createChartView({ readings, sex, chartRef, size }),
+    [readings, sex, chartRef, size],
+  );
+  const gesture = useMemo(() => gestureOf(view), [view]);
+  const notes = [
+    referenceCaption(chartRef),
+    !readings.at(-1).standing && t('chart.notCharted'),
+    t('chart.hint'),
+  ];
+  return (
+    <Card compact>
+      <View>
+        <Text variant="strong" heading={2}>
+          {chartTitle(chartRef, sex)}
+        </Text>
+        <WindowCaption view={view} />
+      </View>
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <View testID="chart" collapsable={false} style={[styles.plot, size]}>
+          <Plot view={view} size={size} />
+        </View>
+      </GestureDetector>
+      <ChartToolbar view={view} />
+      <ChartKey />
+      {notes.filter(Boolean).map((note) => (
+        <Text key={note} variant="caption" muted>
+          {note}
+        </Text>
+      ))}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  plot: { alignSelf: 'center' },
+});

@@ -1,0 +1,103 @@
+import { scaleLinear } from 'd3-scale';
+import { line } from 'd3-shape';
+
+import { ageTicks } from './ageTicks';
+import { isInWindow } from './ageWindow';
+import { spreadLabels } from './spreadLabels';
+import { curvesBetween } from '../../clinical/curves';
+import { DAY } from '../../clinical/time';
+import { centileText, tickText } from '../../format/chart';
+import { wholeNumber } from '../../format/quantities';
+
+const MARGIN = { left: 54, right: 52, top: 24, bottom: 26 };
+const LABEL_HEIGHT = 14;
+const LEADER = 8;
+const HEADROOM = 0.04;
+
+/** The readings that are plotted: those of the first 12 months, birth first. */
+export const pointsOf = (readings) =>
+  readings
+    .filter(({ standing }) => standing)
+    .map((reading) => ({ reading, day: reading.age / DAY, grams: reading.weightG }));
+
+export const plotAreaOf = ({ width, height }) => ({
+  left: MARGIN.left,
+  right: width - MARGIN.right,
+  top: MARGIN.top,
+  bottom: height - MARGIN.bottom,
+});
+
+// The line through the weights, cut where it crosses the window's edges.
+function trendIn(window, points, inView) {
+  const crossing = (day) => {
+    const next = points.findIndex((point) => point.day > day);
+    if (next < 1 || points[next - 1].day === day) return [];
+    const [a, b] = [points[next - 1], points[next]];
+    return [[day, a.grams + ((b.grams - a.grams) * (day - a.day)) / (b.day - a.day)]];
+  };
+  return [
+    ...crossing(window.from),
+    ...inView.map(({ day, grams }) => [day, grams]),
+    ...crossing(window.to),
+  ];
+}
+
+function weightScale(pairs, { top, bottom }) {
+  const grams = pairs.map((pair) => pair[1]);
+  const [low, high] = [Math.min(...grams), Math.max(...grams)];
+  const pad = (high - low) * HEADROOM;
+  return scaleLinear([Math.max(0, low - pad), high + pad], [bottom, top]);
+}
+
+/** Everything to draw for one window, in points. Paths of one style are merged, as SVG is slow. */
+export function chartLayout({ points, sex, chartRef, window, size }) {
+  const area = plotAreaOf(size);
+  const curves = curvesBetween(chartRef, sex, window.from, window.to);
+  const inView = points.filter(({ day }) => isInWindow(window, day));
+  const trend = trendIn(window, points, inView);
+
+  const x = scaleLinear([window.from, window.to], [area.left, area.right]);
+  const y = weightScale([...curves[0].runs.flat(), ...curves.at(-1).runs.flat(), ...trend], area);
+  const pathOf = line(
+    (pair) => x(pair[0]),
+    (pair) => y(pair[1]),
+  ).digits(1);
+  const curvePath = (parity) =>
+    curves.flatMap(({ runs }, index) => (index % 2 === parity ? runs.map(pathOf) : [])).join('');
+
+  const ends = curves.map(({ runs }) => y(runs.at(-1).at(-1)[1]));
+  const labelYs = spreadLabels(ends, { gap: LABEL_HEIGHT, ...area });
+  const ageLabels = ageTicks(window, area.right - area.left).map((tick) => ({
+    x: x(tick.day),
+    text: tickText(tick),
+  }));
+  const weightLabels = y.ticks(6).map((grams) => ({ y: y(grams), text: wholeNumber(grams) }));
+
+  return {
+    area,
+    ageLabels,
+    weightLabels,
+    curveLabels: curves.map(({ centile }, index) => ({
+      x: area.right + LEADER + 2,
+      y: labelYs[index],
+      text: centileText(centile),
+    })),
+    grid: [
+      ...ageLabels.map((label) => `M${label.x},${area.top}V${area.bottom}`),
+      ...weightLabels.map((label) => `M${area.left},${label.y}H${area.right}`),
+      ...ends.map((end, index) => `M${area.right},${end}L${area.right + LEADER},${labelYs[index]}`),
+    ].join(''),
+    dashedCurves: curvePath(0),
+    solidCurves: curvePath(1),
+    trend: pathOf(trend) ?? '',
+    marks: inView.map(({ reading, day, grams }) => ({ reading, x: x(day), y: y(grams) })),
+  };
+}
+
+/** The mark nearest a tap, if one is within reach of a finger. */
+export function markNear(marks, tap, reach) {
+  const distance = (mark) => Math.hypot(mark.x - tap.x, mark.y - tap.y);
+  return marks
+    .filter((mark) => distance(mark) <= reach)
+    .sort((a, b) => distance(a) - distance(b))[0];
+}

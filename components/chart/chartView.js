@@ -1,0 +1,92 @@
+import {
+  clamp,
+  fitWindow,
+  isInWindow,
+  panWindow,
+  revealDay,
+  spanOf,
+  zoomWindow,
+} from './ageWindow';
+import { chartLayout, markNear, plotAreaOf, pointsOf } from './chartLayout';
+
+const FINGER_REACH = 30;
+// Two fingers cannot centre on the left edge, where the first days are.
+const HOLDS_BIRTH_UP_TO_SHARE = 0.2;
+
+/**
+ * What a chart shows and every way to change it, kept outside React so that a gesture's many events
+ * redraw it at most once a frame.
+ */
+export function createChartView({ readings, sex, chartRef, size }) {
+  const points = pointsOf(readings);
+  const area = plotAreaOf(size);
+  const width = area.right - area.left;
+  const shareAt = (x) => clamp((x - area.left) / width, 0, 1);
+  const fitted = fitWindow(points.map(({ day }) => day));
+
+  let window = fitted;
+  let selected;
+  let pinchStart;
+  let frame = null;
+  const listeners = new Set();
+
+  function draw() {
+    const layout = chartLayout({ points, sex, chartRef, window, size });
+    return {
+      window,
+      layout,
+      selected: layout.marks.find((mark) => mark.reading === selected?.reading),
+    };
+  }
+  let drawn = draw();
+
+  function show(nextWindow, nextSelected = selected) {
+    [window, selected] = [nextWindow, nextSelected];
+    frame ??= requestAnimationFrame(() => {
+      frame = null;
+      drawn = draw();
+      listeners.forEach((listener) => listener());
+    });
+  }
+
+  return {
+    current: () => drawn,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+
+    beginPinch({ focalX, scale }) {
+      pinchStart = { window, scale, share: shareAt(focalX) };
+    },
+    pinch({ focalX, scale, numberOfPointers }) {
+      // As a finger lifts, the focus jumps to the other one.
+      if (numberOfPointers < 2) return;
+      const holdsBirth =
+        pinchStart.window.from === 0 && pinchStart.share <= HOLDS_BIRTH_UP_TO_SHARE;
+      const shares = holdsBirth ? [0] : [pinchStart.share, shareAt(focalX)];
+      show(zoomWindow(pinchStart.window, scale / pinchStart.scale, ...shares));
+    },
+    pan: ({ changeX }) => show(panWindow(window, changeX / width)),
+    tap(position) {
+      const mark = markNear(drawn.layout.marks, position, FINGER_REACH);
+      show(window, points.find(({ reading }) => reading === mark?.reading) ?? null);
+    },
+
+    /** Zooms about the selected weight, else about birth while it is in view, else the middle. */
+    zoom(scale) {
+      let share = window.from === 0 ? 0 : 0.5;
+      if (selected && isInWindow(window, selected.day))
+        share = (selected.day - window.from) / spanOf(window);
+      show(zoomWindow(window, scale, share));
+    },
+    step(by) {
+      const index = selected
+        ? clamp(points.indexOf(selected) + by, 0, points.length - 1)
+        : Math.min(by, 0);
+      const point = points.at(index);
+      show(revealDay(window, point.day), point);
+    },
+    reset: () => show(fitted, null),
+  };
+}

@@ -1,0 +1,20 @@
+import { readWeight } from '../../clinical/input/numbers';
+import { readNote } from '../../clinical/input/text';
+
+/** A feed or a draft as the feed form's values. */
+export const valuesOfFeed = (feed) => ({
+  pre: String(feed?.preG ?? ''),
+  post: String(feed?.postG ?? ''),
+  side: feed?.side ?? null,
+  at: feed?.measuredAt ?? null,
+  note: feed?.note ?? '',
+});
+
+/** The form's values as a feed's fields. Whatever is empty or invalid is left undefined. */
+export const feedOfValues = ({ pre, post, side, at, note }) => ({
+  measuredAt: at || undefined,
+  preG: readWeight(pre).value,
+  postG: readWeight(post).value,
+  side: side ?? undefined,
+  note: readNote(note).value,
+});

@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+
+import FormText from './FormText';
+import { readNote } from '../../clinical/input/text';
+
+export default function NoteField(props) {
+  const { t } = useTranslation();
+  return (
+    <FormText
+      name="note"
+      optional
+      label={t('entry.note')}
+      hint={t('entry.noteHint')}
+      read={readNote}
+      {...props}
+    />
+  );
+}

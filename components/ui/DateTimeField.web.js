@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import Field, { boxStyle } from './Field';
+import { stampOfPick } from './wallClock';
+import { wallClockOf } from '../../clinical/time';
+import { useNow } from '../../services/clock';
+import { colors, sizes, type } from '../../theme';
+
+/** The browser's own control. A half-typed time is reported as '', which the form refuses. */
+export default function DateTimeField({ testID, value, original, earliest, onChange, ...field }) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const [isActive, setActive] = useState(false);
+
+  function report({ target }) {
+    const date = new Date(target.value);
+    onChange(Number.isNaN(date.getTime()) ? '' : stampOfPick(date, original));
+  }
+
+  return (
+    <Field aside={value === null ? t('entry.now') : undefined} isActive={isActive} {...field}>
+      <View style={boxStyle({ ...field, isActive })}>
+        <input
+          type="datetime-local"
+          data-testid={testID}
+          aria-label={field.label}
+          aria-invalid={Boolean(field.error)}
+          autoComplete="off"
+          min={wallClockOf(earliest)}
+          max={wallClockOf(now)}
+          value={wallClockOf(value ?? now)}
+          onChange={report}
+          onFocus={() => setActive(true)}
+          onBlur={() => setActive(false)}
+          style={inputStyle}
+        />
+      </View>
+    </Field>
+  );
+}
+
+const inputStyle = {
+  flex: 1,
+  minWidth: 0,
+  minHeight: sizes.target,
+  padding: 0,
+  border: 'none',
+  outline: 'none',
+  background: 'none',
+  color: colors.text,
+  fontFamily: type.input.fontFamily,
+  fontSize: type.input.fontSize,
+};

@@ -1,0 +1,81 @@
+import { use, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import Line from './Line';
+import Message from './Message';
+import { SightContext } from './ScrollBody';
+import Text from './Text';
+import { colors, radii, sizes, space, tones } from '../../theme';
+
+/** A label, a control, and under it the error, else the warning, else the hint. */
+export default function Field({
+  label,
+  aside,
+  optional,
+  hint,
+  warning,
+  error,
+  isActive,
+  style,
+  children,
+}) {
+  const { t } = useTranslation();
+  const view = useRef(null);
+  const sight = use(SightContext);
+  const note = optional ? t('action.optional') : aside;
+
+  useEffect(() => (isActive ? sight.hold(view.current) : undefined), [isActive, sight]);
+
+  useEffect(() => {
+    if (error) sight.show(view.current);
+  }, [error, sight]);
+
+  return (
+    <View ref={view} collapsable={false} style={[styles.field, style]}>
+      {label && (
+        <Line spread>
+          <Text variant="label">{label}</Text>
+          {note && (
+            <Text variant="caption" muted figures>
+              {note}
+            </Text>
+          )}
+        </Line>
+      )}
+      {children}
+      <Message text={error ?? warning} tone={error ? 'red' : 'amber'} />
+      {hint && !error && !warning && (
+        <Text variant="caption" muted>
+          {hint}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** The outlined box that a field's control sits in. */
+export const boxStyle = ({ error, warning, isActive }) => [
+  styles.box,
+  isActive && styles.active,
+  warning && styles.warned,
+  error && styles.refused,
+];
+
+const styles = StyleSheet.create({
+  field: { gap: space.sm },
+  box: {
+    minHeight: sizes.field,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.row,
+    paddingHorizontal: space.lg,
+    borderWidth: sizes.outline,
+    borderColor: colors.outline,
+    borderRadius: radii.row,
+    backgroundColor: colors.card,
+  },
+  active: { borderColor: colors.accent },
+  warned: { borderColor: tones.amber.text },
+  refused: { borderColor: tones.red.text },
+});

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import IconButton from './IconButton';
+import Line from './Line';
+import Text from './Text';
+import { sizes, space } from '../../theme';
+
+/** A back tile, then either a centred title or a toolbar of children. */
+export default function Header({ title, subtitle, children }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View style={styles.bar}>
+      <IconButton
+        testID="back"
+        icon="chevron-back"
+        label={t('action.back')}
+        onPress={() => navigation.goBack()}
+      />
+      {children ? (
+        <Line style={styles.toolbar}>{children}</Line>
+      ) : (
+        <View style={styles.titles}>
+          <Text variant="heading" heading={1} centered>
+            {title}
+          </Text>
+          {subtitle && (
+            <Text variant="caption" muted centered>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    minHeight: sizes.bar,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.sm,
+  },
+  titles: { flex: 1, marginRight: sizes.target },
+  toolbar: { flex: 1, justifyContent: 'flex-end' },
+});

@@ -1,0 +1,35 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import Shielded from './Shielded';
+import { colors, sizes, space } from '../../theme';
+
+/** The frame of every screen: header, body, pinned footer, and the sheet open over them, if any. */
+export default function Screen({ header, footer, sheet, children }) {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <View role="main" style={styles.page}>
+      <Shielded
+        isShielded={Boolean(sheet)}
+        style={[styles.column, { paddingTop: top, paddingBottom: bottom }]}
+      >
+        {header}
+        <View style={styles.body}>{children}</View>
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </Shielded>
+      {sheet}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.page, overflow: 'hidden' },
+  column: { width: '100%', maxWidth: sizes.column, alignSelf: 'center' },
+  body: { flex: 1 },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.gutter,
+    paddingTop: space.sm,
+    paddingBottom: space.md,
+  },
+});

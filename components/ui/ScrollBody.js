@@ -1,0 +1,68 @@
+import { createContext, useImperativeHandle, useMemo, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { space } from '../../theme';
+
+/** `show(view)` scrolls to a view once; `hold(view)` keeps it in sight until its result is called. */
+export const SightContext = createContext(null);
+
+/** A scrolling body that keeps the field in use in sight as the keyboard takes its room. */
+export default function ScrollBody({ ref, children, contentStyle }) {
+  const scroller = useRef(null);
+  const content = useRef(null);
+  const viewport = useRef({ top: 0, height: 0 });
+  const held = useRef(null);
+
+  useImperativeHandle(ref, () => ({
+    scrollToTop: () => scroller.current.scrollTo({ y: 0, animated: false }),
+  }));
+
+  const sight = useMemo(() => {
+    const show = (view) =>
+      view?.measureLayout(content.current, (_x, y, _width, height) => {
+        const { top, height: room } = viewport.current;
+        const wanted = Math.min(y, Math.max(top, y + height + space.sm - room));
+        if (room > 0 && wanted !== top) scroller.current?.scrollTo({ y: wanted, animated: false });
+      });
+    const hold = (view) => {
+      held.current = view;
+      show(view);
+      return () => {
+        if (held.current === view) held.current = null;
+      };
+    };
+    return { show, hold };
+  }, []);
+
+  return (
+    <ScrollView
+      ref={scroller}
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent }) => (viewport.current.top = nativeEvent.contentOffset.y)}
+      onLayout={({ nativeEvent }) => {
+        viewport.current.height = nativeEvent.layout.height;
+        sight.show(held.current);
+      }}
+    >
+      <View
+        ref={content}
+        collapsable={false}
+        onLayout={() => sight.show(held.current)}
+        style={[styles.content, contentStyle]}
+      >
+        <SightContext value={sight}>{children}</SightContext>
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    gap: space.gutter,
+    paddingHorizontal: space.gutter,
+    paddingTop: space.sm,
+    paddingBottom: space.lg,
+  },
+});

@@ -1,0 +1,147 @@
+import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
+import { useEffect, useLayoutEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import IconButton from './IconButton';
+import Text from './Text';
+import { colors, radii, sizes, space } from '../../theme';
+
+const HANDLE_HEIGHT = 20;
+
+function Handle() {
+  return (
+    <View style={styles.handle}>
+      <View style={styles.grip} />
+    </View>
+  );
+}
+
+function Background({ style }) {
+  return <View style={[style, styles.background]} />;
+}
+
+/**
+ * The frame of every sheet, open while it is mounted. It sizes to its content, or fills the screen
+ * if `tall`. While `isHeld` it cannot be dragged away, but `onClose` still hears other ways out.
+ */
+export default function Sheet({
+  title,
+  subtitle,
+  footer,
+  tall,
+  isHeld,
+  takesKeyboard,
+  onClose,
+  children,
+}) {
+  const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
+  const [room, setRoom] = useState();
+  const maxHeight = room && room - top - space.sm - HANDLE_HEIGHT;
+
+  // A field of the screen behind must not keep taking keys.
+  useLayoutEffect(() => {
+    if (!takesKeyboard) Keyboard.dismiss();
+  }, [takesKeyboard]);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onClose]);
+
+  return (
+    <View
+      style={StyleSheet.absoluteFill}
+      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
+    >
+      <Pressable
+        aria-hidden
+        accessible={false}
+        tabIndex={-1}
+        style={styles.backdrop}
+        onPress={onClose}
+      />
+      <BottomSheet
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        enablePanDownToClose={!isHeld}
+        enableContentPanningGesture={false}
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
+        handleComponent={Handle}
+        backgroundComponent={Background}
+        onClose={onClose}
+      >
+        <BottomSheetView>
+          <View
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            onAccessibilityEscape={onClose}
+            style={[
+              styles.column,
+              { maxHeight, paddingBottom: bottom },
+              tall && { height: maxHeight },
+            ]}
+          >
+            <View style={styles.heading}>
+              <View style={styles.titles}>
+                <Text variant="title" heading={1}>
+                  {title}
+                </Text>
+                {subtitle && (
+                  <Text variant="caption" muted>
+                    {subtitle}
+                  </Text>
+                )}
+              </View>
+              <IconButton
+                testID="sheet-close"
+                flat
+                icon="close"
+                label={t('action.close')}
+                onPress={onClose}
+              />
+            </View>
+            {children}
+            {footer && <View style={styles.footer}>{footer}</View>}
+          </View>
+        </BottomSheetView>
+      </BottomSheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { ...StyleSheet.absoluteFill, backgroundColor: colors.backdrop },
+  background: {
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+    backgroundColor: colors.card,
+  },
+  handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  grip: { width: 38, height: 4, borderRadius: radii.pill, backgroundColor: colors.outline },
+  column: { width: '100%', maxWidth: sizes.column, alignSelf: 'center' },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    paddingLeft: space.gutter,
+    paddingRight: space.sm,
+    paddingBottom: space.sm,
+  },
+  titles: { flex: 1, alignSelf: 'center' },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+});

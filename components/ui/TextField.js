@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import Field, { boxStyle } from './Field';
+import Icon from './Icon';
+import PrivateInput from './PrivateInput';
+import Text from './Text';
+import { colors, type } from '../../theme';
+
+/** `size` is undefined, 'medium' or 'large'. Props that are not the field's go to its input. */
+export default function TextField({
+  label,
+  aside,
+  optional,
+  hint,
+  warning,
+  error,
+  icon,
+  unit,
+  size,
+  style,
+  onFocus,
+  onBlur,
+  ...input
+}) {
+  const [isActive, setActive] = useState(false);
+  const state = { error, warning, isActive };
+  return (
+    <Field {...{ label, aside, optional, hint, style }} {...state}>
+      <View style={boxStyle(state)}>
+        {icon && <Icon name={icon} color={colors.secondary} />}
+        <PrivateInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          maxFontSizeMultiplier={size === 'large' ? 1.4 : undefined}
+          style={styles[size]}
+          onFocus={() => {
+            setActive(true);
+            onFocus?.();
+          }}
+          onBlur={() => {
+            setActive(false);
+            onBlur?.();
+          }}
+          {...input}
+        />
+        {unit && (
+          <Text variant="unit" muted>
+            {unit}
+          </Text>
+        )}
+      </View>
+    </Field>
+  );
+}
+
+const digits = ({ fontFamily, fontSize }) => ({
+  fontFamily,
+  fontSize,
+  fontVariant: ['tabular-nums'],
+});
+
+const styles = StyleSheet.create({
+  medium: digits(type.title),
+  large: { ...digits(type.number), minHeight: 70 },
+});

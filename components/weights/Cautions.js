@@ -1,0 +1,26 @@
+import { StyleSheet } from 'react-native';
+
+import Badge from '../ui/Badge';
+import Line from '../ui/Line';
+import Text from '../ui/Text';
+
+/** What goes under a reading's figures: the word for its colour, then every flag and caveat. */
+export default function Cautions({ words: { change, percentile }, flags = [], remark }) {
+  return (
+    <Line style={styles.centred}>
+      {change.word && <Badge tone={change.tone} label={change.word} />}
+      {[...flags, percentile.check].filter(Boolean).map((flag) => (
+        <Badge key={flag} tone="amber" label={flag} />
+      ))}
+      {[remark, percentile.caveat].filter(Boolean).map((text) => (
+        <Text key={text} variant="caption" muted figures centered>
+          {text}
+        </Text>
+      ))}
+    </Line>
+  );
+}
+
+const styles = StyleSheet.create({
+  centred: { justifyContent: 'center' },
+});

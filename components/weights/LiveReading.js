@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+
+import Cautions from './Cautions';
+import ReadingFigures from './ReadingFigures';
+import { factLine } from '../../format/quantities';
+import { describeReading } from '../../format/readings';
+import ResultPanel from '../ui/ResultPanel';
+
+export default function LiveReading({ reading, flags }) {
+  const { t } = useTranslation();
+  const words = reading && describeReading(reading);
+  return (
+    <ResultPanel
+      testID="weight-result"
+      waiting={t('weight.waiting')}
+      spoken={words && factLine(words.change.label, words.percentile.label)}
+    >
+      {words && (
+        <>
+          <ReadingFigures reading={reading} words={words} />
+          <Cautions words={words} flags={flags} remark={words.step} />
+        </>
+      )}
+    </ResultPanel>
+  );
+}

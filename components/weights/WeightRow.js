@@ -1,0 +1,32 @@
+import Verdict from './Verdict';
+import { factLine } from '../../format/quantities';
+import { describeReading } from '../../format/readings';
+import Line from '../ui/Line';
+import SwipeRow from '../ui/SwipeRow';
+import Text from '../ui/Text';
+
+export default function WeightRow({ reading, onEdit, onDelete }) {
+  const words = describeReading(reading);
+  const edit = () => onEdit(reading);
+  const actions = reading.isBirth ? { edit } : { edit, delete: () => onDelete(reading) };
+  return (
+    <SwipeRow testID="weight-row" recordId={reading.id} actions={actions} onPress={edit}>
+      <Line spread>
+        <Text variant="heading" figures>
+          {words.grams}
+          <Text variant="caption" muted>{`  ${words.pounds}`}</Text>
+        </Text>
+        {words.step && (
+          <Text variant="caption" muted figures>
+            {words.step}
+          </Text>
+        )}
+      </Line>
+      <Verdict words={words} lossLeads={reading.lossLeads} percentileTestID="weight-percentile" />
+      <Text variant="caption" muted>
+        {factLine(words.when, words.age)}
+      </Text>
+      {reading.note && <Text variant="caption">{reading.note}</Text>}
+    </SwipeRow>
+  );
+}

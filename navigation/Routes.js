@@ -1,0 +1,45 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import CalculatorScreen from '../screens/feeds/CalculatorScreen';
+import PatientScreen from '../screens/patient/PatientScreen';
+import PatientFormScreen from '../screens/patients/PatientFormScreen';
+import PatientListScreen from '../screens/patients/PatientListScreen';
+import PdfPreviewScreen from '../screens/pdf/PdfPreviewScreen';
+import FamilyQrScreen from '../screens/qr/FamilyQrScreen';
+import SettingsScreen from '../screens/settings/SettingsScreen';
+import SetupScreen from '../screens/setup/SetupScreen';
+import { useStored } from '../store/hooks';
+import { colors } from '../theme';
+
+const Stack = createNativeStackNavigator();
+
+const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
+
+// Routes carry random ids only. Nothing is linked to the URL or the page title, and no screen is
+// presented as a native modal, which would rise above the lock.
+export default function Routes() {
+  // Setup cannot be stored while saving is off, so the list and its notice come first.
+  const needsSetup = useStored(({ settings, health }) => !settings.setupDone && !health.fault);
+  const animation = useReducedMotion() ? 'none' : 'slide_from_right';
+  return (
+    <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+        {needsSetup ? (
+          <Stack.Screen name="Setup" component={SetupScreen} />
+        ) : (
+          <>
+            <Stack.Screen name="PatientList" component={PatientListScreen} />
+            <Stack.Screen name="PatientForm" component={PatientFormScreen} />
+            <Stack.Screen name="Patient" component={PatientScreen} />
+            <Stack.Screen name="Calculator" component={CalculatorScreen} />
+            <Stack.Screen name="PdfPreview" component={PdfPreviewScreen} />
+            <Stack.Screen name="FamilyQr" component={FamilyQrScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+          </>
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

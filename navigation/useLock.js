@@ -1,0 +1,48 @@
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { AppState, BackHandler, Keyboard, Platform } from 'react-native';
+
+import { confirmOwner } from '../services/deviceLock';
+import { watchPresence } from '../services/presence';
+import { useStored } from '../store/hooks';
+import { holdsData } from '../store/selectors';
+
+/** Locked at launch and after a long absence; away whenever the app is not in front. */
+export default function useLock() {
+  const isGuarded = useStored((state) => state.settings.lockEnabled && holdsData(state));
+  const [isLocked, setLocked] = useState(isGuarded);
+  const [isAway, setAway] = useState(['inactive', 'background'].includes(AppState.currentState));
+  const hasPrompted = useRef(false);
+
+  const unlock = useCallback(async () => {
+    if (await confirmOwner()) setLocked(false);
+  }, []);
+
+  const onPresence = useEffectEvent((presence) => {
+    setAway(presence.isAway);
+    if (!presence.wasAwayLong || !isGuarded) return;
+    hasPrompted.current = false;
+    setLocked(true);
+  });
+  useEffect(() => watchPresence((presence) => onPresence(presence)), []);
+
+  // Once for each locking: the prompt itself takes the app away and back, and may be cancelled.
+  useEffect(() => {
+    if (!isLocked || isAway || hasPrompted.current) return;
+    hasPrompted.current = true;
+    unlock();
+  }, [isLocked, isAway, unlock]);
+
+  useEffect(() => {
+    if (!isLocked) return undefined;
+    Keyboard.dismiss();
+    if (Platform.OS !== 'android') return undefined;
+    // Back leaves the app, instead of closing the work under the lock.
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      BackHandler.exitApp();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isLocked]);
+
+  return { isLocked, isAway, unlock };
+}

@@ -1,0 +1,93 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import PatientPickerSheet from './PatientPickerSheet';
+import useDraftedFeed from './useDraftedFeed';
+import DraftNotice from '../../components/feeds/DraftNotice';
+import FeedFields from '../../components/feeds/FeedFields';
+import { feedOfValues } from '../../components/feeds/feedValues';
+import LiveTransfer from '../../components/feeds/LiveTransfer';
+import SaveButton from '../../components/forms/SaveButton';
+import useSubmit from '../../components/forms/useSubmit';
+import Header from '../../components/ui/Header';
+import PickerField from '../../components/ui/PickerField';
+import Screen from '../../components/ui/Screen';
+import ScrollBody from '../../components/ui/ScrollBody';
+import { useNotify } from '../../components/ui/Toasts';
+import { mrnText } from '../../format/patients';
+import { useActions, useFeeds, usePatient, useSettings } from '../../store/hooks';
+
+/** Linked to a patient by its route, or bare until one is picked. */
+export default function CalculatorScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { saveFeed } = useActions();
+  const notify = useNotify();
+  const linkedId = route.params?.patientId;
+  const [patientId, setPatientId] = useState(linkedId);
+  const [isPicking, setPicking] = useState(false);
+  const [typingIn, setTypingIn] = useState(null);
+  const { form, id, takenAt, status, discard } = useDraftedFeed(linkedId);
+  const patient = usePatient(patientId);
+  const context = {
+    id,
+    takenAt,
+    typingIn,
+    patient,
+    feeds: useFeeds(patientId),
+    bands: useSettings(),
+  };
+
+  const saving = useSubmit(form, async (values) => {
+    if (!patient) return setPicking(true);
+    const fields = feedOfValues(values);
+    await saveFeed({ id, patientId, ...fields, measuredAt: fields.measuredAt ?? takenAt });
+    notify(t('feed.saved'));
+    if (linkedId) navigation.goBack();
+    else navigation.replace('Patient', { patientId, tab: 'feeds' });
+  });
+
+  function pick(pickedId) {
+    setPatientId(pickedId);
+    setPicking(false);
+  }
+
+  const footer = (
+    <>
+      <LiveTransfer control={form.control} {...context} />
+      <SaveButton
+        testID="feed-save"
+        label={t(patient ? 'feed.save' : 'feed.saveTo')}
+        saving={saving}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      header={<Header title={t('feed.calculator')} subtitle={patient && mrnText(patient)} />}
+      footer={footer}
+      sheet={isPicking && <PatientPickerSheet onPick={pick} onClose={() => setPicking(false)} />}
+    >
+      <ScrollBody>
+        <FeedFields
+          control={form.control}
+          birthAt={patient?.birthAt}
+          takenAt={takenAt}
+          onTyping={setTypingIn}
+        >
+          <DraftNotice status={status} takenAt={takenAt} onDiscard={discard} />
+          {!linkedId && (
+            <PickerField
+              testID="feed-patient"
+              icon="person-outline"
+              optional
+              label={t('feed.patient')}
+              text={patient ? mrnText(patient) : t('feed.choosePatient')}
+              onPress={() => setPicking(true)}
+            />
+          )}
+        </FeedFields>
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import FeedFields from '../../components/feeds/FeedFields';
+import { feedOfValues, valuesOfFeed } from '../../components/feeds/feedValues';
+import LiveTransfer from '../../components/feeds/LiveTransfer';
+import EntrySheet from '../../components/forms/EntrySheet';
+import { useNotify } from '../../components/ui/Toasts';
+import { mrnText } from '../../format/patients';
+import { useActions, useFeeds, useSettings } from '../../store/hooks';
+
+/** Edits a saved feed. */
+export default function FeedSheet({ patient, entry, onDelete, onClose }) {
+  const { t } = useTranslation();
+  const { saveFeed } = useActions();
+  const notify = useNotify();
+  const [typingIn, setTypingIn] = useState(null);
+  const form = useForm({ defaultValues: valuesOfFeed(entry) });
+  const context = {
+    id: entry.id,
+    typingIn,
+    patient,
+    feeds: useFeeds(patient.id),
+    bands: useSettings(),
+  };
+
+  async function save(values) {
+    await saveFeed({ id: entry.id, patientId: patient.id, ...feedOfValues(values) });
+    notify(t('feed.saved'));
+    onClose();
+  }
+
+  return (
+    <EntrySheet
+      form={form}
+      title={t('feed.edit')}
+      subtitle={mrnText(patient)}
+      result={<LiveTransfer control={form.control} {...context} />}
+      save={{ testID: 'feed-save', label: t('feed.save'), onPress: save }}
+      remove={{ label: t('feed.delete'), onPress: onDelete }}
+      onClose={onClose}
+    >
+      <FeedFields
+        control={form.control}
+        birthAt={patient.birthAt}
+        original={entry.measuredAt}
+        onTyping={setTypingIn}
+      />
+    </EntrySheet>
+  );
+}

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+
+import ConfirmSheet from '../../components/ui/ConfirmSheet';
+import { useNotify } from '../../components/ui/Toasts';
+import { dateTimeText } from '../../format/dates';
+import { describeTransfer } from '../../format/feeds';
+import { factLine, gramsText } from '../../format/quantities';
+import { useActions } from '../../store/hooks';
+
+/** `kind` is 'weight' or 'feed'. */
+export default function DeleteEntrySheet({ kind, entry, onClose }) {
+  const { t } = useTranslation();
+  const { deleteWeight, deleteFeed } = useActions();
+  const notify = useNotify();
+  const [remove, amount] =
+    kind === 'weight'
+      ? [deleteWeight, gramsText(entry.weightG)]
+      : [deleteFeed, describeTransfer(entry.transfer).label];
+
+  async function confirm() {
+    await remove(entry.id);
+    notify(t(`${kind}.deleted`));
+    onClose();
+  }
+
+  return (
+    <ConfirmSheet
+      title={t(`${kind}.deleteTitle`)}
+      body={t('entry.deleteBody', { entry: factLine(amount, dateTimeText(entry.measuredAt)) })}
+      confirmLabel={t(`${kind}.delete`)}
+      onConfirm={confirm}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { hasLapsed, otherSideOf } from '../../clinical/transfer';
+import Button from '../../components/ui/Button';
+import Message from '../../components/ui/Message';
+import Text from '../../components/ui/Text';
+import useAttempt from '../../components/ui/useAttempt';
+import { timeText } from '../../format/dates';
+import { gramsText } from '../../format/quantities';
+import { now, useNow } from '../../services/clock';
+import { newId } from '../../services/ids';
+import { useActions, useDraft } from '../../store/hooks';
+
+export default function FeedButtons({ patientId, feedResults }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { saveDraft } = useActions();
+  const { attempt, failure } = useAttempt();
+  const draft = useDraft(patientId);
+  const thisMinute = useNow();
+  const isWaiting = draft && !hasLapsed(draft, thisMinute);
+  const otherSide = !isWaiting && otherSideOf(feedResults, thisMinute);
+
+  const weigh = () => navigation.navigate('Calculator', { patientId });
+  async function weighOtherSide() {
+    await saveDraft({ id: newId(), patientId, takenAt: now(), ...otherSide });
+    weigh();
+  }
+
+  return (
+    <>
+      <Message text={failure} />
+      {isWaiting && (
+        <Text variant="caption" muted centered>
+          {t('draft.waiting', { weight: gramsText(draft.preG), time: timeText(draft.takenAt) })}
+        </Text>
+      )}
+      {otherSide && (
+        <Button
+          testID="feed-other-side"
+          kind="tile"
+          icon="swap-horizontal"
+          label={t('feeds.otherSide')}
+          onPress={() => attempt(weighOtherSide)}
+        />
+      )}
+      <Button
+        testID="feed-new"
+        icon={isWaiting ? 'time-outline' : 'add'}
+        label={t(isWaiting ? 'feeds.resume' : 'feeds.new')}
+        onPress={weigh}
+      />
+    </>
+  );
+}

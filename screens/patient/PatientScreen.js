@@ -1,0 +1,110 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import FeedButtons from './FeedButtons';
+import { tabContents } from './tabContents';
+import usePatientSheets from './usePatientSheets';
+import { readingsOf } from '../../clinical/readings';
+import { feedResultsOf } from '../../clinical/transfer';
+import PatientHeader from '../../components/patients/PatientHeader';
+import Button from '../../components/ui/Button';
+import Header from '../../components/ui/Header';
+import IconButton from '../../components/ui/IconButton';
+import RowList from '../../components/ui/RowList';
+import Screen from '../../components/ui/Screen';
+import Segments from '../../components/ui/Segments';
+import { useNow } from '../../services/clock';
+import { useFeeds, usePatient, useSettings, useWeights } from '../../store/hooks';
+import { space } from '../../theme';
+
+const drawBlock = ({ item }) => item;
+
+function PatientRecord({ patient, firstTab = 'weights', navigation }) {
+  const { t } = useTranslation();
+  const [tab, setTab] = useState(firstTab);
+  const [sheet, open] = usePatientSheets(patient);
+  const settings = useSettings();
+  const weights = useWeights(patient.id);
+  const feeds = useFeeds(patient.id);
+  const now = useNow();
+
+  const readings = useMemo(
+    () => readingsOf(patient, weights, settings.chartRef),
+    [patient, weights, settings.chartRef],
+  );
+  const feedResults = useMemo(
+    () => feedResultsOf(patient, feeds, settings),
+    [patient, feeds, settings],
+  );
+  const blocks = useMemo(
+    () => tabContents[tab]({ patient, readings, feedResults, settings, ...open }).filter(Boolean),
+    [tab, patient, readings, feedResults, settings, open],
+  );
+
+  const toolbar = (
+    <Header>
+      <IconButton
+        testID="patient-delete"
+        icon="trash-outline"
+        label={t('patient.delete')}
+        onPress={open.deletePatient}
+      />
+      <IconButton
+        testID="patient-edit"
+        icon="create-outline"
+        label={t('patient.edit')}
+        onPress={open.editPatient}
+      />
+      <Button
+        testID="export-pdf"
+        kind="tile"
+        label={t('pdf.export')}
+        onPress={() => navigation.navigate('PdfPreview', { patientId: patient.id })}
+      />
+    </Header>
+  );
+
+  const summary = (
+    <View style={styles.summary}>
+      <PatientHeader patient={patient} readings={readings} now={now} />
+      <Segments
+        label={t('tab.label')}
+        options={Object.keys(tabContents).map((name) => ({
+          value: name,
+          label: t(`tab.${name}`),
+          testID: `tab-${name}`,
+        }))}
+        value={tab}
+        onChange={setTab}
+      />
+    </View>
+  );
+
+  const footer =
+    tab === 'feeds' ? (
+      <FeedButtons patientId={patient.id} feedResults={feedResults} />
+    ) : (
+      <Button testID="weight-add" icon="add" label={t('weight.add')} onPress={open.addWeight} />
+    );
+
+  return (
+    <Screen header={toolbar} footer={footer} sheet={sheet}>
+      <RowList data={blocks} renderItem={drawBlock} ListHeaderComponent={summary} />
+    </Screen>
+  );
+}
+
+export default function PatientScreen({ navigation, route: { params } }) {
+  const patient = usePatient(params.patientId);
+  // A patient just deleted is gone before the screen has slid away.
+  return patient ? (
+    <PatientRecord patient={patient} firstTab={params.tab} navigation={navigation} />
+  ) : (
+    <Screen />
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: space.row },
+});

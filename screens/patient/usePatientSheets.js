@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+
+import DeleteEntrySheet from './DeleteEntrySheet';
+import FeedSheet from '../feeds/FeedSheet';
+import DeletePatientSheet from '../patients/DeletePatientSheet';
+import WeightSheet from '../weights/WeightSheet';
+
+/** The sheet open over a patient, if any, and the ways to open one. */
+export default function usePatientSheets(patient) {
+  const navigation = useNavigation();
+  const [sheet, setSheet] = useState(null);
+
+  const openers = useMemo(() => {
+    const close = () => setSheet(null);
+    const editPatient = () => navigation.navigate('PatientForm', { patientId: patient.id });
+
+    function entryActions(kind, EditSheet) {
+      const onDelete = (entry) =>
+        setSheet(<DeleteEntrySheet kind={kind} entry={entry} onClose={close} />);
+      const onEdit = (entry) =>
+        // The birth entry follows the patient.
+        entry.isBirth
+          ? editPatient()
+          : setSheet(
+              <EditSheet
+                patient={patient}
+                entry={entry}
+                onDelete={() => onDelete(entry)}
+                onClose={close}
+              />,
+            );
+      return { onEdit, onDelete };
+    }
+
+    return {
+      editPatient,
+      deletePatient: () =>
+        setSheet(
+          <DeletePatientSheet
+            patient={patient}
+            onDeleted={() => navigation.popToTop()}
+            onClose={close}
+          />,
+        ),
+      addWeight: () => setSheet(<WeightSheet patient={patient} onClose={close} />),
+      weightActions: entryActions('weight', WeightSheet),
+      feedActions: entryActions('feed', FeedSheet),
+    };
+  }, [navigation, patient]);
+
+  return [sheet, openers];
+}

@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+
+import ConfirmSheet from '../../components/ui/ConfirmSheet';
+import { useNotify } from '../../components/ui/Toasts';
+import { useActions } from '../../store/hooks';
+
+export default function DeletePatientSheet({ patient, onDeleted, onClose }) {
+  const { t } = useTranslation();
+  const { deletePatient } = useActions();
+  const notify = useNotify();
+
+  async function confirm() {
+    await deletePatient(patient.id);
+    notify(t('patient.deleted'));
+    onDeleted();
+  }
+
+  return (
+    <ConfirmSheet
+      title={t('patient.deleteTitle', { mrn: patient.mrn })}
+      body={t('patient.deleteBody')}
+      confirmLabel={t('patient.delete')}
+      onConfirm={confirm}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,96 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { gestationNote, gestationOf } from '../../clinical/gestation';
+import { readGestationDays, readGestationWeeks, readWeight } from '../../clinical/input/numbers';
+import { readMrn } from '../../clinical/input/text';
+import { without } from '../../clinical/records';
+import SaveButton from '../../components/forms/SaveButton';
+import useSubmit from '../../components/forms/useSubmit';
+import PatientFields from '../../components/patients/PatientFields';
+import DiscardSheet from '../../components/ui/DiscardSheet';
+import Header from '../../components/ui/Header';
+import Screen from '../../components/ui/Screen';
+import ScrollBody from '../../components/ui/ScrollBody';
+import { useNotify } from '../../components/ui/Toasts';
+import { now } from '../../services/clock';
+import { newId } from '../../services/ids';
+import { useActions, useFeeds, usePatient, useStored, useWeights } from '../../store/hooks';
+
+function valuesOfPatient(patient) {
+  const gestation = patient && gestationOf(patient);
+  return {
+    mrn: patient?.mrn ?? '',
+    sex: patient?.sex ?? null,
+    at: patient?.birthAt ?? null,
+    grams: String(patient?.birthWeightG ?? ''),
+    weeks: String(gestation?.weeks ?? ''),
+    days: String(gestation?.days ?? ''),
+  };
+}
+
+function patientOfValues({ mrn, sex, at, grams, weeks, days }) {
+  const gestationWeeks = readGestationWeeks(weeks, days).value;
+  return {
+    mrn: readMrn(mrn).value,
+    sex,
+    birthAt: at ?? now(),
+    birthWeightG: readWeight(grams).value,
+    note: gestationWeeks
+      ? gestationNote(gestationWeeks, readGestationDays(days).value ?? 0)
+      : undefined,
+  };
+}
+
+export default function PatientFormScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { savePatient } = useActions();
+  const notify = useNotify();
+  const patient = usePatient(route.params?.patientId);
+  const [id] = useState(() => patient?.id ?? newId());
+  const otherPatients = without(
+    useStored((state) => state.patients),
+    id,
+  );
+  const form = useForm({ defaultValues: valuesOfPatient(patient) });
+  const isSaved = useRef(false);
+  const [exit, setExit] = useState(null);
+
+  const saving = useSubmit(form, async (values) => {
+    await savePatient({ id, ...patientOfValues(values) });
+    isSaved.current = true;
+    notify(t('patient.saved'));
+    if (patient) navigation.goBack();
+    else navigation.replace('Patient', { patientId: id });
+  });
+
+  // Leaving a form that has just been refused is a decision already made.
+  const { isDirty, errors } = form.formState;
+  usePreventRemove(isDirty && Object.keys(errors).length === 0, ({ data: { action } }) =>
+    isSaved.current ? navigation.dispatch(action) : setExit(action),
+  );
+
+  return (
+    <Screen
+      header={<Header title={t(patient ? 'patient.edit' : 'patients.add')} />}
+      footer={<SaveButton testID="patient-save" label={t('patient.save')} saving={saving} />}
+      sheet={
+        exit && (
+          <DiscardSheet onDiscard={() => navigation.dispatch(exit)} onClose={() => setExit(null)} />
+        )
+      }
+    >
+      <ScrollBody>
+        <PatientFields
+          control={form.control}
+          patient={patient}
+          otherPatients={otherPatients}
+          weights={useWeights(id)}
+          feeds={useFeeds(id)}
+        />
+      </ScrollBody>
+    </Screen>
+  );
+}

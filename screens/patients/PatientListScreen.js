@@ -1,0 +1,96 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import DeletePatientSheet from './DeletePatientSheet';
+import PatientFinder from './PatientFinder';
+import NoLockNotice from '../../components/settings/NoLockNotice';
+import Button from '../../components/ui/Button';
+import IconButton from '../../components/ui/IconButton';
+import Line from '../../components/ui/Line';
+import Screen from '../../components/ui/Screen';
+import SwipeRow from '../../components/ui/SwipeRow';
+import Text from '../../components/ui/Text';
+import { useSettings } from '../../store/hooks';
+import { space } from '../../theme';
+import EraseSheet from '../settings/EraseSheet';
+import StorageNotice from '../settings/StorageNotice';
+
+const TOOLS = [
+  {
+    testID: 'open-calculator',
+    icon: 'calculator-outline',
+    label: 'feed.calculator',
+    route: 'Calculator',
+  },
+  { testID: 'open-qr', icon: 'qr-code-outline', label: 'qr.title', route: 'FamilyQr' },
+  { testID: 'open-settings', icon: 'settings-outline', label: 'settings.title', route: 'Settings' },
+];
+
+export default function PatientListScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { lockEnabled } = useSettings();
+  const [sheet, setSheet] = useState(null);
+  const close = () => setSheet(null);
+
+  function open(route, params) {
+    Keyboard.dismiss();
+    navigation.navigate(route, params);
+  }
+
+  const header = (
+    <Line spread style={styles.header}>
+      <Text variant="headline" heading={1}>
+        {t('patients.title')}
+      </Text>
+      <Line>
+        {TOOLS.map(({ route, label, ...tool }) => (
+          <IconButton key={route} label={t(label)} onPress={() => open(route)} {...tool} />
+        ))}
+      </Line>
+    </Line>
+  );
+
+  const notices = (
+    <View style={styles.notices}>
+      <StorageNotice onErase={() => setSheet(<EraseSheet onClose={close} />)} />
+      {lockEnabled && <NoLockNotice phoneOnly />}
+    </View>
+  );
+
+  const renderRow = (patient, facts) => (
+    <SwipeRow
+      testID="patient-row"
+      recordId={patient.id}
+      actions={{
+        delete: () =>
+          setSheet(<DeletePatientSheet patient={patient} onDeleted={close} onClose={close} />),
+      }}
+      onPress={() => open('Patient', { patientId: patient.id })}
+    >
+      {facts}
+    </SwipeRow>
+  );
+
+  return (
+    <Screen
+      header={header}
+      sheet={sheet}
+      footer={
+        <Button
+          testID="patient-add"
+          icon="add"
+          label={t('patients.add')}
+          onPress={() => open('PatientForm')}
+        />
+      }
+    >
+      <PatientFinder searchTestID="patient-search" header={notices} renderRow={renderRow} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: space.gutter, paddingVertical: space.lg },
+  notices: { gap: space.row },
+});

@@ -1,0 +1,92 @@
+import { useCallback, useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import PrintChart from '../../components/pdf/PrintChart';
+import PrintedPage from '../../components/pdf/PrintedPage';
+import SummaryPreview from '../../components/pdf/SummaryPreview';
+import Button from '../../components/ui/Button';
+import Header from '../../components/ui/Header';
+import Screen from '../../components/ui/Screen';
+import ScrollBody from '../../components/ui/ScrollBody';
+import Text from '../../components/ui/Text';
+import { useNotify } from '../../components/ui/Toasts';
+import useAttempt from '../../components/ui/useAttempt';
+import { pdfFileName, summaryOf } from '../../format/summary';
+import { summaryHtml } from '../../format/summaryHtml';
+import { captureChart } from '../../services/chartImage';
+import { now, useNow } from '../../services/clock';
+import { newId } from '../../services/ids';
+import { savePdf, sharePdf } from '../../services/pdfExport';
+import { useFeeds, usePatient, useSettings, useWeights } from '../../store/hooks';
+
+const CONFIRMED = ['sent', 'saved'];
+
+export default function PdfPreviewScreen({ route: { params } }) {
+  const { t } = useTranslation();
+  const notify = useNotify();
+  const patient = usePatient(params.patientId);
+  const weights = useWeights(patient.id);
+  const feeds = useFeeds(patient.id);
+  const settings = useSettings();
+  const thisMinute = useNow();
+  const summary = useMemo(
+    () => summaryOf({ patient, weights, feeds, settings, now: thisMinute }),
+    [patient, weights, feeds, settings, thisMinute],
+  );
+
+  const scroller = useRef(null);
+  const chart = useRef(null);
+  const buildHtml = useCallback(
+    async () => summaryHtml(summary, await captureChart(chart.current)),
+    [summary],
+  );
+
+  const { attempt, busy } = useAttempt();
+  async function send(deliver, onReady) {
+    try {
+      // iOS can capture a view that is off screen as blank.
+      scroller.current.scrollToTop();
+      const name = pdfFileName(now(), newId().slice(0, 4));
+      const outcome = await deliver({ html: await buildHtml(), name, onReady });
+      notify(t(`pdf.outcome.${outcome}`), CONFIRMED.includes(outcome) ? 'green' : 'neutral');
+    } catch {
+      notify(t('pdf.outcome.notSent'), 'amber');
+    }
+  }
+  // The buttons come back once the share sheet is up, since iOS may never say that it closed.
+  const start = (deliver) => attempt(() => new Promise((free) => send(deliver, free).then(free)));
+
+  const footer = (
+    <>
+      <Text variant="caption" muted centered>
+        {t('pdf.warning')}
+      </Text>
+      <Button
+        testID="pdf-share"
+        icon="share-outline"
+        label={t('pdf.share')}
+        busy={busy}
+        onPress={() => start(sharePdf)}
+      />
+      <Button
+        testID="pdf-save"
+        kind="text"
+        icon="folder-outline"
+        label={t('pdf.save')}
+        disabled={busy}
+        onPress={() => start(savePdf)}
+      />
+    </>
+  );
+
+  return (
+    <Screen header={<Header title={t('pdf.title')} />} footer={footer}>
+      <ScrollBody ref={scroller}>
+        <SummaryPreview summary={summary}>
+          <PrintChart ref={chart} chart={summary.chart} />
+        </SummaryPreview>
+        <PrintedPage buildHtml={buildHtml} />
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { checkBandOrder, readBandLimit } from '../../clinical/input/numbers';
+import FormText from '../../components/forms/FormText';
+import Field from '../../components/ui/Field';
+import Pair from '../../components/ui/Pair';
+import { bandLimitsText } from '../../format/feeds';
+import { useSettings } from '../../store/hooks';
+
+function readLowLimit(text, { good }) {
+  const read = readBandLimit(text);
+  return read.problem ? read : checkBandOrder(read.value, readBandLimit(good).value);
+}
+
+/** Saved as a field is left, like every other setting. The line under them is what is in force. */
+export default function BandLimits({ onSave }) {
+  const { t } = useTranslation();
+  const settings = useSettings();
+  const { control, handleSubmit } = useForm({
+    defaultValues: { low: String(settings.lowBandMaxG), good: String(settings.goodBandMinG) },
+    shouldFocusError: false,
+  });
+
+  const save = handleSubmit(({ low, good }) => {
+    const limits = {
+      lowBandMaxG: readBandLimit(low).value,
+      goodBandMinG: readBandLimit(good).value,
+    };
+    if (Object.keys(limits).some((name) => limits[name] !== settings[name])) onSave(limits);
+  });
+
+  // Going back does not leave the field first.
+  const navigation = useNavigation();
+  useEffect(() => navigation.addListener('beforeRemove', () => save()), [navigation, save]);
+
+  const shared = { control, numeric: true, unit: t('unit.g'), onBlur: save };
+  return (
+    <Field label={t('settings.bands')} hint={bandLimitsText(settings)}>
+      <Pair>
+        <FormText
+          testID="band-low"
+          name="low"
+          label={t('settings.bandLow')}
+          read={readLowLimit}
+          {...shared}
+        />
+        <FormText
+          testID="band-good"
+          name="good"
+          label={t('settings.bandGood')}
+          read={readBandLimit}
+          deps={['low']}
+          {...shared}
+        />
+      </Pair>
+    </Field>
+  );
+}

@@ -1,0 +1,41 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import ConfirmSheet from '../../components/ui/ConfirmSheet';
+import TextField from '../../components/ui/TextField';
+import { useNotify } from '../../components/ui/Toasts';
+import { problemText } from '../../format/problems';
+import { useActions } from '../../store/hooks';
+
+export default function EraseSheet({ onClose }) {
+  const { t } = useTranslation();
+  const { deleteAllData } = useActions();
+  const notify = useNotify();
+  const [word, setWord] = useState('');
+
+  async function erase() {
+    const { isFinished } = await deleteAllData();
+    if (isFinished) notify(t('erase.done'));
+    else notify(problemText({ problem: 'eraseUnfinished' }), 'amber');
+    onClose();
+  }
+
+  return (
+    <ConfirmSheet
+      title={t('erase.title')}
+      body={t('erase.body')}
+      confirmLabel={t('erase.action')}
+      disabled={word.trim() !== t('erase.word')}
+      onConfirm={erase}
+      onClose={onClose}
+    >
+      <TextField
+        testID="delete-word"
+        label={t('erase.label')}
+        autoCapitalize="characters"
+        value={word}
+        onChangeText={setWord}
+      />
+    </ConfirmSheet>
+  );
+}

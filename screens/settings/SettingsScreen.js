@@ -1,0 +1,92 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import BandLimits from './BandLimits';
+import EraseSheet from './EraseSheet';
+import { CREDITS } from '../../clinical/lms';
+import NoLockNotice from '../../components/settings/NoLockNotice';
+import ReferenceChoice from '../../components/settings/ReferenceChoice';
+import Button from '../../components/ui/Button';
+import Field from '../../components/ui/Field';
+import Header from '../../components/ui/Header';
+import Notice from '../../components/ui/Notice';
+import Screen from '../../components/ui/Screen';
+import ScrollBody from '../../components/ui/ScrollBody';
+import SwitchRow from '../../components/ui/SwitchRow';
+import Text from '../../components/ui/Text';
+import { useNotify } from '../../components/ui/Toasts';
+import { problemText } from '../../format/problems';
+import { appInfo } from '../../services/appInfo';
+import { confirmOwner } from '../../services/deviceLock';
+import { useActions, useSettings, useStored } from '../../store/hooks';
+
+export default function SettingsScreen() {
+  const { t } = useTranslation();
+  const { saveSettings } = useActions();
+  const notify = useNotify();
+  const settings = useSettings();
+  const { hasUnreadableCopies } = useStored((state) => state.health);
+  const [isErasing, setErasing] = useState(false);
+
+  const save = (fields) =>
+    saveSettings(fields).then(
+      () => notify(t('settings.saved')),
+      (error) => notify(problemText(error), 'red'),
+    );
+
+  async function switchLock(lockEnabled) {
+    if (lockEnabled || (await confirmOwner())) save({ lockEnabled });
+    else notify(t('lock.staysOn'), 'neutral');
+  }
+
+  return (
+    <Screen
+      header={<Header title={t('settings.title')} />}
+      sheet={isErasing && <EraseSheet onClose={() => setErasing(false)} />}
+    >
+      <ScrollBody>
+        <Notice lines={[t('disclaimer')]} />
+        <ReferenceChoice
+          testID="settings-ref"
+          value={settings.chartRef}
+          onChange={(chartRef) => save({ chartRef })}
+        />
+        <BandLimits onSave={save} />
+        <Field label={t('settings.privacy')}>
+          <SwitchRow
+            testID="lock-switch"
+            label={t('lock.setting')}
+            about={t('lock.settingHint')}
+            value={settings.lockEnabled}
+            onChange={switchLock}
+          />
+          <NoLockNotice />
+          <Notice
+            testID="privacy-note"
+            icon="shield-checkmark-outline"
+            lines={[
+              t('settings.privacyNote'),
+              hasUnreadableCopies && t('settings.unreadableCopies'),
+            ]}
+          />
+          <Button
+            testID="delete-all"
+            kind="tile"
+            danger
+            icon="trash-outline"
+            label={t('erase.action')}
+            onPress={() => setErasing(true)}
+          />
+        </Field>
+        <Field label={t('settings.about')}>
+          <Text variant="caption" muted>
+            {t('settings.credits', { credits: CREDITS.UKWHO.join('; ') })}
+          </Text>
+          <Text variant="caption" muted>
+            {t('settings.version', { version: appInfo.version })}
+          </Text>
+        </Field>
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+
+import Button from '../../components/ui/Button';
+import Line from '../../components/ui/Line';
+import Message from '../../components/ui/Message';
+import Notice from '../../components/ui/Notice';
+import useAnnouncement from '../../components/ui/useAnnouncement';
+import useAttempt from '../../components/ui/useAttempt';
+import { useActions, useSettings, useStored } from '../../store/hooks';
+
+/** What the launch could not read, and the ways forward. It cannot be dismissed while saving is off. */
+export default function StorageNotice({ onErase }) {
+  const { t } = useTranslation();
+  const { dismissNotice } = useActions();
+  const { fault, reset, copies } = useStored((state) => state.health);
+  const { setAsideSeen } = useSettings();
+  const { attempt, failure } = useAttempt();
+  const causes = fault ? [fault] : [...(copies > setAsideSeen ? ['setAside'] : []), ...reset];
+  const live = useAnnouncement(causes.length > 0 && t('storage.title'));
+  if (causes.length === 0) return null;
+  return (
+    <Notice
+      testID="storage-notice"
+      role="alert"
+      {...live}
+      tone={fault ? 'red' : 'amber'}
+      title={t('storage.title')}
+      lines={causes.map((cause) => t(`storage.${cause}`))}
+    >
+      <Message text={failure} />
+      <Line>
+        {!fault && (
+          <Button
+            testID="notice-dismiss"
+            kind="tile"
+            label={t('storage.dismiss')}
+            onPress={() => attempt(dismissNotice)}
+          />
+        )}
+        <Button
+          testID="delete-all"
+          kind="tile"
+          danger
+          label={t('erase.action')}
+          onPress={onErase}
+        />
+      </Line>
+    </Notice>
+  );
+}

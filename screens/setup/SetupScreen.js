@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import SaveButton from '../../components/forms/SaveButton';
+import NoLockNotice from '../../components/settings/NoLockNotice';
+import ReferenceChoice from '../../components/settings/ReferenceChoice';
+import Field from '../../components/ui/Field';
+import Notice from '../../components/ui/Notice';
+import Screen from '../../components/ui/Screen';
+import ScrollBody from '../../components/ui/ScrollBody';
+import Text from '../../components/ui/Text';
+import useAttempt from '../../components/ui/useAttempt';
+import { useActions, useSettings } from '../../store/hooks';
+import { space } from '../../theme';
+import EraseSheet from '../settings/EraseSheet';
+import StorageNotice from '../settings/StorageNotice';
+
+export default function SetupScreen() {
+  const { t } = useTranslation();
+  const { finishSetup } = useActions();
+  const [chartRef, setChartRef] = useState(useSettings().chartRef);
+  const [isErasing, setErasing] = useState(false);
+  const { attempt, ...status } = useAttempt();
+  const saving = { ...status, submit: () => attempt(() => finishSetup(chartRef)) };
+  return (
+    <Screen
+      footer={<SaveButton testID="setup-accept" label={t('setup.accept')} saving={saving} />}
+      sheet={isErasing && <EraseSheet onClose={() => setErasing(false)} />}
+    >
+      <ScrollBody contentStyle={styles.content}>
+        <StorageNotice onErase={() => setErasing(true)} />
+        <View style={styles.welcome}>
+          <Text variant="headline" heading={1} centered>
+            {t('setup.headline')}
+          </Text>
+          <Text muted centered>
+            {t('setup.purpose')}
+          </Text>
+        </View>
+        <ReferenceChoice testID="setup-ref" value={chartRef} onChange={setChartRef} />
+        <Field label={t('setup.unitLabel')}>
+          <Text muted>{t('setup.unit')}</Text>
+        </Field>
+        <Notice icon="shield-checkmark-outline" lines={[t('disclaimer'), t('setup.onlyHere')]} />
+        <NoLockNotice />
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: space.xxl },
+  welcome: { gap: space.sm },
+});

@@ -1,0 +1,115 @@
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { mayBeUnfinished, readWeight } from '../../clinical/input/numbers';
+import { readNote } from '../../clinical/input/text';
+import { readEntryTime } from '../../clinical/input/times';
+import { expectedGrams, readingsOf } from '../../clinical/readings';
+import { withRecord } from '../../clinical/records';
+import EntrySheet from '../../components/forms/EntrySheet';
+import GramsField from '../../components/forms/GramsField';
+import NoteField from '../../components/forms/NoteField';
+import TimeField from '../../components/forms/TimeField';
+import { useNotify } from '../../components/ui/Toasts';
+import LiveReading from '../../components/weights/LiveReading';
+import { mrnText, sexAndAgeText } from '../../format/patients';
+import { factLine } from '../../format/quantities';
+import { flagTexts, surpriseText } from '../../format/readings';
+import { now, useNow } from '../../services/clock';
+import { newId } from '../../services/ids';
+import { useActions, useSettings, useWeights } from '../../store/hooks';
+
+/** What the weight being typed would read as if saved. Empty while it is invalid or unfinished. */
+function usePreview({ control, id, patient, isTyping }) {
+  const [grams, at] = useWatch({ control, name: ['grams', 'at'] });
+  const weights = useWeights(patient.id);
+  const { chartRef } = useSettings();
+  // Draws again as each minute turns, since "Now" moves on.
+  useNow();
+  const weightG = readWeight(grams).value;
+  const measuredAt = readEntryTime(at ?? now(), { birthAt: patient.birthAt, now: now() }).value;
+  if (!weightG || !measuredAt) return {};
+
+  const readings = readingsOf(patient, withRecord(weights, { id, measuredAt, weightG }), chartRef);
+  const reading = readings.find((candidate) => candidate.id === id);
+  if (isTyping && mayBeUnfinished(weightG, expectedGrams(reading, patient))) return {};
+  return { reading, flags: reading === readings.at(-1) ? flagTexts(readings, patient) : [] };
+}
+
+function LiveResult(typed) {
+  return <LiveReading {...usePreview(typed)} />;
+}
+
+function WeightField({ typed, ...rest }) {
+  const { reading } = usePreview(typed);
+  return (
+    <GramsField
+      control={typed.control}
+      name="grams"
+      size="large"
+      warning={reading && surpriseText(reading)}
+      {...rest}
+    />
+  );
+}
+
+/** Adds a weight, or edits `entry`. */
+export default function WeightSheet({ patient, entry, onDelete, onClose }) {
+  const { t } = useTranslation();
+  const { saveWeight } = useActions();
+  const notify = useNotify();
+  const [id] = useState(() => entry?.id ?? newId());
+  const [isTyping, setTyping] = useState(!entry);
+  const form = useForm({
+    defaultValues: {
+      grams: String(entry?.weightG ?? ''),
+      at: entry?.measuredAt ?? null,
+      note: entry?.note ?? '',
+    },
+  });
+  const { control } = form;
+  const typed = { control, id, patient, isTyping };
+  const { birthAt } = patient;
+
+  async function save({ grams, at, note }) {
+    await saveWeight({
+      id,
+      patientId: patient.id,
+      measuredAt: at ?? now(),
+      weightG: readWeight(grams).value,
+      note: readNote(note).value,
+    });
+    notify(t('weight.saved'));
+    onClose();
+  }
+
+  return (
+    <EntrySheet
+      form={form}
+      title={t(entry ? 'weight.edit' : 'weight.add')}
+      subtitle={factLine(mrnText(patient), sexAndAgeText(patient, now()))}
+      result={<LiveResult {...typed} />}
+      save={{ testID: 'weight-save', label: t('weight.save'), onPress: save }}
+      remove={entry && { label: t('weight.delete'), onPress: onDelete }}
+      onClose={onClose}
+    >
+      <WeightField
+        testID="weight-grams"
+        typed={typed}
+        label={t('weight.label')}
+        autoFocus={!entry}
+        onTyping={setTyping}
+      />
+      <TimeField
+        testID="weight-at"
+        control={control}
+        label={t('entry.time')}
+        earliest={birthAt}
+        original={entry?.measuredAt}
+        read={(at) => readEntryTime(at, { birthAt, now: now() })}
+      />
+      <NoteField testID="weight-note" control={control} />
+    </EntrySheet>
+  );
+}
