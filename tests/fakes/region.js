@@ -1,0 +1,6 @@
+export const region = { code: 'US' };
+
+export const library = {
+  getLocales: () => [{ regionCode: region.code }],
+  getCalendars: () => [{ uses24hourClock: false }],
+};

@@ -1,0 +1,31 @@
+import { Platform } from 'react-native';
+
+export const display = {
+  reset() {
+    Object.assign(this, { systemLevel: 0.4, appLevel: null, isSecure: false, switcherBlur: 0 });
+  },
+  level() {
+    return this.appLevel ?? this.systemLevel;
+  },
+};
+
+// iOS sets the whole screen's level. Android overrides it for the app's window until told to stop.
+export const brightnessLibrary = {
+  getBrightnessAsync: async () => display.level(),
+  async setBrightnessAsync(level) {
+    display[Platform.OS === 'ios' ? 'systemLevel' : 'appLevel'] = level;
+  },
+  async restoreSystemBrightnessAsync() {
+    display.appLevel = null;
+  },
+};
+
+export const captureLibrary = {
+  async preventScreenCaptureAsync() {
+    display.isSecure = true;
+  },
+  async enableAppSwitcherProtectionAsync(blur = 0.5) {
+    if (Platform.OS !== 'ios') throw new Error('Not available on Android');
+    display.switcherBlur = blur;
+  },
+};

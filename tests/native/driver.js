@@ -1,0 +1,163 @@
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { Platform, StyleSheet } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import App from '../../App';
+import { appState } from '../fakes/appState';
+import { disk } from '../fakes/asyncStorage';
+import { confirmDialog } from '../fakes/datePicker';
+import { interruptions } from '../fakes/interruptions';
+import { resetPhone } from '../fakes/phone';
+import { keychain } from '../fakes/secureStore';
+import { shareSheet } from '../fakes/shareSheet';
+import { consultantOn, TODAY } from '../journeys/consultant';
+
+const settle = (ms = 60) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+async function perform(action) {
+  await act(async () => void action());
+  await settle();
+}
+
+function textOf(node) {
+  if (typeof node === 'string') return node;
+  const isHidden =
+    node.props['aria-hidden'] || node.props.importantForAccessibility === 'no-hide-descendants';
+  if (isHidden && !node.props.bbWidth && !node.props.width) return '';
+  if (node.type === 'RNSVGTSpan') return `${node.props.content}\n`;
+  return (
+    node.children.map(textOf).join('') + (node.type === 'View' || node.type === 'Text' ? '\n' : '')
+  );
+}
+
+const all = (id) => screen.queryAllByTestId(id, { includeHiddenElements: id === 'chart-point' });
+
+function one(id, text = '') {
+  const found = all(id).filter((node) => textOf(node).includes(text));
+  if (found.length !== 1)
+    throw new Error(`${found.length} views match ${id} ${text} in:\n${textOf(screen.root)}`);
+  return found[0];
+}
+
+const gesture = (name, events) =>
+  perform(() => fireGestureHandler(getByGestureTestId(name), events));
+
+async function launch() {
+  render(<App />);
+  await settle();
+  await settle();
+}
+
+function driver() {
+  let focused = null;
+  const leave = async () => {
+    const input = focused && screen.queryByTestId(focused);
+    if (input) await perform(() => fireEvent(input, 'blur'));
+    focused = null;
+  };
+  return {
+    expect,
+    launch,
+    settle,
+    perform,
+    gesture,
+    locate: one,
+    leave,
+    eventually: (check) => check(),
+    setClock: async (wallClock) => jest.setSystemTime(new Date(wallClock)),
+
+    texts: async (id) => (id ? all(id) : [screen.root]).map(textOf),
+    valueOf: async (id) => one(id).props.value,
+    isChecked: async (id) => one(id).props.accessibilityState.checked,
+    isDisabled: async (id) => one(id).props.accessibilityState.disabled,
+    colourOf: async (id, text) =>
+      StyleSheet.flatten(within(one(id, text)).getByText(text).props.style).color,
+    storedKeys: async () => [...disk.values.keys(), ...keychain.items.keys()],
+
+    tap: (id, text) => perform(() => fireEvent.press(one(id, text))),
+    doubleTap: (id) =>
+      perform(() => [1, 2].map(() => one(id)).forEach((node) => fireEvent.press(node))),
+    async type(id, text) {
+      if (focused !== id) await leave();
+      focused = id;
+      await perform(() => fireEvent(one(id), 'focus'));
+      await perform(() => fireEvent.changeText(one(id), text));
+    },
+    async setTime(id, wallClock) {
+      const wanted = new Date(wallClock);
+      await perform(() => fireEvent.press(one(id)));
+      if (Platform.OS === 'android') {
+        await perform(() => confirmDialog(wanted));
+        return perform(() => confirmDialog(wanted));
+      }
+      await perform(() =>
+        fireEvent(one('date-wheel'), 'valueChange', {}, new Date(+wanted + 42_000)),
+      );
+      return perform(() => fireEvent.press(screen.getByRole('button', { name: 'Done' })));
+    },
+    // As a screen reader would; the browser tests swipe with a finger.
+    swipe: (id, text, action) =>
+      perform(() =>
+        fireEvent(one(id, text), 'accessibilityAction', {
+          nativeEvent: { actionName: action.toLowerCase() },
+        }),
+      ),
+    tapPoint(index) {
+      const [x, y] = /^M([\d.]+),([\d.]+)/
+        .exec(all('chart-point')[index].props.d)
+        .slice(1)
+        .map(Number);
+      return gesture('chartTap', [
+        { state: State.BEGAN },
+        { state: State.ACTIVE, x: x + 8, y: y - 8 },
+        { state: State.END },
+      ]);
+    },
+    pinch({ at, scale }) {
+      const focalX = StyleSheet.flatten(one('chart').props.style).width * at;
+      return gesture('chartPinch', [
+        { state: State.BEGAN },
+        { state: State.ACTIVE, scale: 1, focalX },
+        { scale, focalX },
+        { state: State.END, scale, focalX },
+      ]);
+    },
+
+    async share() {
+      await perform(() => fireEvent.press(one('pdf-share')));
+      return shareSheet.offered.at(-1).content;
+    },
+    setDiskFull: async (isFull) => void (interruptions.isFull = isFull),
+    async restart() {
+      screen.unmount();
+      jest.useFakeTimers({ now: Date.now() });
+      await launch();
+    },
+    /** Leaves the app for some minutes, during which its timers do not run. */
+    async stayAway(minutes) {
+      if (Platform.OS === 'ios') await perform(() => appState.set('inactive'));
+      await perform(() => appState.set('background'));
+      jest.setSystemTime(Date.now() + minutes * 60_000);
+      await perform(() => appState.set('active'));
+    },
+  };
+}
+
+/** Gives each test in the file an empty phone, and fails it on anything written to the console. */
+export function onEmptyPhone() {
+  let logged;
+  beforeEach(() => {
+    jest.useFakeTimers({ now: new Date(TODAY) });
+    resetPhone();
+    logged = ['log', 'info', 'warn', 'error'].map((level) =>
+      jest.spyOn(console, level).mockImplementation(() => {}),
+    );
+  });
+  afterEach(() => {
+    const calls = logged.flatMap((spy) => spy.mock.calls);
+    logged.forEach((spy) => spy.mockRestore());
+    expect(calls).toEqual([]);
+  });
+  return consultantOn(driver());
+}

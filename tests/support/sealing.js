@@ -1,0 +1,47 @@
+// Format 1 as docs/architecture.md describes it, written apart from the app's own code.
+const { createCipheriv, createDecipheriv, randomBytes } = require('node:crypto');
+
+exports.encrypt = (key, plain, additionalData) => {
+  const nonce = randomBytes(12);
+  const cipher = createCipheriv('aes-256-gcm', key, nonce).setAAD(Buffer.from(additionalData));
+  return Buffer.concat([nonce, cipher.update(plain), cipher.final(), cipher.getAuthTag()]);
+};
+
+exports.decrypt = (key, sealed, additionalData) => {
+  const decipher = createDecipheriv('aes-256-gcm', key, sealed.subarray(0, 12));
+  decipher.setAAD(Buffer.from(additionalData)).setAuthTag(sealed.subarray(-16));
+  return Buffer.concat([decipher.update(sealed.subarray(12, -16)), decipher.final()]);
+};
+
+exports.sealEnvelope = (key, name, envelope) =>
+  exports.encrypt(key, JSON.stringify(envelope), name).toString('base64');
+
+const SETTINGS = {
+  chartRef: 'WHO',
+  lowBandMaxG: 20,
+  goodBandMinG: 60,
+  setupDone: true,
+  disclaimerAccepted: true,
+  lockEnabled: true,
+  setAsideSeen: 0,
+};
+
+/** A set-up store holding these records, as its base64 key and its stored values. */
+exports.sealStore = ({ patients = [], weights = [], feeds = [], drafts = [], settings } = {}) => {
+  const key = randomBytes(32);
+  const collections = { patients, weights, feeds, drafts, settings: { ...SETTINGS, ...settings } };
+  const values = Object.entries(collections).map(([name, data]) => [
+    `growth.${name}`,
+    exports.sealEnvelope(key, name, { format: 1, data }),
+  ]);
+  return { key: key.toString('base64'), values: Object.fromEntries(values) };
+};
+
+exports.storeInBrowser = (page, { key, values }) =>
+  page.evaluate(
+    (entries) => {
+      localStorage.clear();
+      for (const [name, value] of Object.entries(entries)) localStorage.setItem(name, value);
+    },
+    { ...values, 'records-key': key },
+  );
