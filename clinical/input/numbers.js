@@ -6,7 +6,7 @@ const GESTATION_WEEKS = { min: 22, max: 44 };
 const GESTATION_DAYS = { min: 0, max: 6 };
 
 const GRAM_SUFFIX = /\s*(g|gm|gms|gr|grams?)\.?$/;
-const GROUPED_THOUSANDS = /^([1-9]\d{0,2})[,.'’ ](\d{3})/;
+const GROUPED_THOUSANDS = /^([1-9]\d{0,2})[,.'’ ](\d{3})(?!\d)/;
 
 const tidy = (text) => text.normalize('NFKC').trim().toLowerCase();
 
