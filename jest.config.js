@@ -10,10 +10,8 @@ module.exports = {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.js'],
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/fakes/install.js'],
-    // Their CommonJS builds do not run under Jest; their sources do.
+    // Its CommonJS build does not run under Jest; its source does.
     moduleNameMapper: {
-      '^react-native-gesture-handler/ReanimatedSwipeable$':
-        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
       '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
     },
     transform: { '\\.mjs$': 'babel-jest' },

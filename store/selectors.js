@@ -11,12 +11,21 @@ function perCollection(compute) {
   };
 }
 
+const groupStartingWith = new WeakMap();
+
 const byPatient = perCollection((entries) => {
   const groups = new Map();
   for (const entry of entries) {
     const group = groups.get(entry.patientId);
     if (group) group.push(entry);
     else groups.set(entry.patientId, [entry]);
+  }
+  // An unchanged group keeps its identity, so one patient's save does not redraw the others.
+  for (const [patientId, group] of groups) {
+    const old = groupStartingWith.get(group[0]);
+    const isSame = old?.length === group.length && old.every((entry, i) => entry === group[i]);
+    if (isSame) groups.set(patientId, old);
+    else groupStartingWith.set(group[0], group);
   }
   return groups;
 });

@@ -30,11 +30,11 @@ export default function ChartDrawing({
       </G>
       <G fill={colors.secondary} fontFamily={fontFamily} fontSize={type.axis.fontSize}>
         <G textAnchor="end">
-          <Text x={area.left - 10} y={12}>
+          <Text x={area.left - 8} y={12}>
             {t('unit.g')}
           </Text>
           {layout.weightLabels.map(({ y, text }, index) => (
-            <Text key={index} x={area.left - 10} y={y + BASELINE}>
+            <Text key={index} x={area.left - 8} y={y + BASELINE}>
               {text}
             </Text>
           ))}

@@ -17,7 +17,7 @@ export default function ChartToolbar({ view }) {
     ['zoomIn', 'add', () => view.zoom(ZOOM_STEP)],
   ];
   return (
-    <Line spread>
+    <Line spread style={{ columnGap: 0 }}>
       {tools.map(([name, icon, onPress]) => (
         <IconButton
           key={name}

@@ -1,6 +1,6 @@
 import { memo, useMemo, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import Callout from './Callout';
@@ -17,11 +17,14 @@ import Text from '../ui/Text';
 const SLOP = 10;
 
 // On the JavaScript thread: d3 would crash a phone inside a worklet.
-function gestureOf(view) {
+function gestureOf(view, chartLeft) {
+  // In a browser, and only there, a pinch's focus is measured from the page's edge.
+  const origin = Platform.OS === 'web' ? chartLeft : 0;
+  const local = (handle) => (event) => handle({ ...event, focalX: event.focalX - origin });
   const on = (name) => Gesture[name]().runOnJS(true).withTestId(`chart${name}`);
   return Gesture.Race(
     Gesture.Simultaneous(
-      on('Pinch').onStart(view.beginPinch).onUpdate(view.pinch),
+      on('Pinch').onStart(local(view.beginPinch)).onUpdate(local(view.pinch)),
       on('Pan').maxPointers(1).activeOffsetX([-SLOP, SLOP]).onChange(view.pan),
     ),
     on('Tap').maxDistance(SLOP).onStart(view.tap),
@@ -55,7 +58,8 @@ export default memo(function GrowthChart({ readings, sex, chartRef }) {
     () => createChartView({ readings, sex, chartRef, size }),
     [readings, sex, chartRef, size],
   );
-  const gesture = useMemo(() => gestureOf(view), [view]);
+  const left = (useWindowDimensions().width - size.width) / 2;
+  const gesture = useMemo(() => gestureOf(view, left), [view, left]);
   const notes = [
     referenceCaption(chartRef),
     !readings.at(-1).standing && t('chart.notCharted'),

@@ -1,13 +1,13 @@
 import { useMemo } from 'react';
-import { useWindowDimensions } from 'react-native';
 
-import { sizes, space } from '../../theme';
+import { space } from '../../theme';
+import useContentWidth from '../ui/useContentWidth';
 
-/** The size of a chart inside a card, known before layout so that it is drawn only once. */
+/** The size of a chart that fills a card. */
 export default function useChartSize(heightPerWidth) {
-  const { width: screen } = useWindowDimensions();
-  return useMemo(() => {
-    const width = Math.min(screen, sizes.column) - 2 * (space.gutter + space.xs);
-    return { width, height: Math.round(width * heightPerWidth) };
-  }, [screen, heightPerWidth]);
+  const width = useContentWidth() - 2 * space.xs;
+  return useMemo(
+    () => ({ width, height: Math.round(width * heightPerWidth) }),
+    [width, heightPerWidth],
+  );
 }

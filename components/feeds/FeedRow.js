@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import PairTotal from './PairTotal';
@@ -8,7 +10,7 @@ import Line from '../ui/Line';
 import SwipeRow from '../ui/SwipeRow';
 import Text from '../ui/Text';
 
-export default function FeedRow({ feed, onEdit, onDelete }) {
+function FeedRow({ feed, onEdit, onDelete }) {
   const { t } = useTranslation();
   const { when, age, side, weighings, transfer, usual, pair } = describeFeed(feed);
   const edit = () => onEdit(feed);
@@ -36,3 +38,6 @@ export default function FeedRow({ feed, onEdit, onDelete }) {
     </SwipeRow>
   );
 }
+
+// Results are worked out afresh on each save, so they are compared by value.
+export default memo(FeedRow, isEqual);

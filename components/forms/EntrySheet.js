@@ -2,16 +2,17 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 
 import SaveButton from './SaveButton';
-import useSubmit from './useSubmit';
 import Button from '../ui/Button';
 import DiscardSheet from '../ui/DiscardSheet';
 import ScrollBody from '../ui/ScrollBody';
 import Sheet from '../ui/Sheet';
 
-/** The sheet for one weight or feed: fields, live result and Save. It asks before losing input. */
-export default function EntrySheet({ form, result, save, remove, onClose, children, ...heading }) {
+/**
+ * The sheet for one weight or feed: fields, live result and Save. It asks before losing input.
+ * Its height is fixed, so that it holds still as results and warnings come and go.
+ */
+export default function EntrySheet({ form, result, save, remove, onClose, children, ...frame }) {
   const [isAsking, setAsking] = useState(false);
-  const saving = useSubmit(form, save.onPress);
   const { isDirty } = form.formState;
   usePreventRemove(isDirty, () => setAsking(true));
 
@@ -20,12 +21,12 @@ export default function EntrySheet({ form, result, save, remove, onClose, childr
   const footer = (
     <>
       {result}
-      <SaveButton testID={save.testID} label={save.label} saving={saving} />
+      <SaveButton form={form} {...save} />
     </>
   );
   return (
     <Sheet
-      {...heading}
+      {...frame}
       takesKeyboard
       footer={footer}
       isHeld={isDirty}

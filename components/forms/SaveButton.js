@@ -1,12 +1,18 @@
+import { Keyboard } from 'react-native';
+
 import Button from '../ui/Button';
 import Message from '../ui/Message';
+import useAttempt from '../ui/useAttempt';
 
-/** Takes the result of useSubmit as `saving`. */
-export default function SaveButton({ saving: { submit, busy, failure }, ...rest }) {
+/** Validates the `form`, if there is one, and saves once. A failed save says why, above the button. */
+export default function SaveButton({ form, onSave, ...rest }) {
+  const { attempt, busy, failure } = useAttempt();
+  // With the keyboard down, a refused form's errors have room to show.
+  const save = () => attempt(form ? form.handleSubmit(onSave, () => Keyboard.dismiss()) : onSave);
   return (
     <>
       <Message text={failure} />
-      <Button busy={busy} onPress={submit} {...rest} />
+      <Button busy={busy} onPress={save} {...rest} />
     </>
   );
 }

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { readingsOf } from '../../clinical/readings';
@@ -12,7 +11,7 @@ import Line from '../ui/Line';
 import Text from '../ui/Text';
 
 /** The inside of a patient's row, on the list and in the calculator's picker. */
-export default memo(function PatientFacts({ patient, weights, chartRef, now }) {
+export default function PatientFacts({ patient, weights, chartRef, now }) {
   const readings = readingsOf(patient, weights, chartRef);
   const latest = readings.at(-1);
   const { tone, label } = describeChange(latest);
@@ -38,7 +37,7 @@ export default memo(function PatientFacts({ patient, weights, chartRef, now }) {
       </View>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },

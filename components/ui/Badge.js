@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import Icon from './Icon';
 import Text from './Text';
 import { radii, space, tones } from '../../theme';
 
-export default function Badge({ tone, label }) {
+function Badge({ tone, label }) {
   const { text, tint, icon } = tones[tone];
   return (
     <View style={[styles.badge, { backgroundColor: tint }]}>
@@ -15,6 +16,8 @@ export default function Badge({ tone, label }) {
     </View>
   );
 }
+
+export default memo(Badge);
 
 const styles = StyleSheet.create({
   badge: {

@@ -1,15 +1,21 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import Text from './Text';
 import { colors, space } from '../../theme';
 
-/** Columns of a bold value over its caption, split by hairlines. */
+const ROOMY_SCREEN = 375;
+const NARROWEST_COLUMN = 80;
+
+/** Equal columns of a bold value over its caption, split by hairlines. */
 export default function Figures({ items }) {
+  const { width, fontScale } = useWindowDimensions();
+  const variant = width < ROOMY_SCREEN ? 'heading' : 'title';
+  const column = { flexBasis: NARROWEST_COLUMN * fontScale };
   return (
     <View style={styles.figures}>
       {items.map(({ value, caption, color }, index) => (
-        <View key={index} accessible style={[styles.column, index > 0 && styles.divided]}>
-          <Text variant="title" color={color} figures centered>
+        <View key={index} accessible style={[styles.column, column, index > 0 && styles.divided]}>
+          <Text variant={variant} color={color} figures centered>
             {value}
           </Text>
           {caption && (
@@ -25,6 +31,6 @@ export default function Figures({ items }) {
 
 const styles = StyleSheet.create({
   figures: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.sm },
-  column: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: space.xs },
+  column: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: 2 },
   divided: { borderLeftWidth: 1, borderLeftColor: colors.divider },
 });

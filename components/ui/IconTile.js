@@ -1,15 +1,18 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import Icon from './Icon';
 import { colors, radii } from '../../theme';
 
-export default function IconTile({ name, large }) {
+function IconTile({ name, large }) {
   return (
     <View style={[styles.tile, large && styles.large]}>
       <Icon name={name} size={large ? 28 : 22} />
     </View>
   );
 }
+
+export default memo(IconTile);
 
 const styles = StyleSheet.create({
   tile: {

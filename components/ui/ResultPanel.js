@@ -20,7 +20,7 @@ export default function ResultPanel({ testID, waiting, spoken, children }) {
 
 const styles = StyleSheet.create({
   panel: {
-    minHeight: 84,
+    minHeight: 96,
     justifyContent: 'center',
     gap: space.xs,
     paddingHorizontal: space.md,

@@ -11,7 +11,7 @@ export default function RowList(props) {
       keyboardDismissMode="on-drag"
       initialNumToRender={6}
       maxToRenderPerBatch={6}
-      windowSize={3}
+      windowSize={2}
       contentContainerStyle={styles.content}
       {...props}
     />

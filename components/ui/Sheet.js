@@ -1,7 +1,15 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { useEffect, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
+import {
+  BackHandler,
+  Keyboard,
+  Platform,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import IconButton from './IconButton';
@@ -23,14 +31,15 @@ function Background({ style }) {
 }
 
 /**
- * The frame of every sheet, open while it is mounted. It sizes to its content, or fills the screen
- * if `tall`. While `isHeld` it cannot be dragged away, but `onClose` still hears other ways out.
+ * The frame of every sheet, open while it is mounted. It sizes to its content unless given a `height`,
+ * and never outgrows the screen. While `isHeld` it cannot be dragged away, but `onClose` still hears
+ * the other ways out.
  */
 export default function Sheet({
   title,
   subtitle,
   footer,
-  tall,
+  height,
   isHeld,
   takesKeyboard,
   onClose,
@@ -38,8 +47,9 @@ export default function Sheet({
 }) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
-  const [room, setRoom] = useState();
-  const maxHeight = room && room - top - space.sm - HANDLE_HEIGHT;
+  const screen = useWindowDimensions();
+  const [room, setRoom] = useState(screen.height);
+  const maxHeight = room - top - space.sm - HANDLE_HEIGHT;
 
   // A field of the screen behind must not keep taking keys.
   useLayoutEffect(() => {
@@ -73,6 +83,8 @@ export default function Sheet({
         accessibilityLabel={null}
         enablePanDownToClose={!isHeld}
         enableContentPanningGesture={false}
+        // A browser scrolls to a focused field while it is still sliding in.
+        animateOnMount={Platform.OS !== 'web'}
         enableOverDrag={false}
         overDragResistanceFactor={0}
         handleComponent={Handle}
@@ -88,7 +100,7 @@ export default function Sheet({
             style={[
               styles.column,
               { maxHeight, paddingBottom: bottom },
-              tall && { height: maxHeight },
+              height && { height: Math.min(height * screen.fontScale + bottom, maxHeight) },
             ]}
           >
             <View style={styles.heading}>

@@ -1,78 +1,92 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import Icon from './Icon';
 import RowCard from './RowCard';
 import Text from './Text';
 import Touchable from './Touchable';
+import useContentWidth from './useContentWidth';
 import { colors, radii, shadows, space, tones } from '../../theme';
+
+const ACTION_WIDTH = 84;
 
 const LOOKS = {
   edit: { icon: 'create-outline', fill: colors.accent },
   delete: { icon: 'trash-outline', fill: tones.red.text },
 };
 
-/**
- * A row with actions behind it. A screen reader gets them as the row's own actions, and the screen
- * that the row opens has them as buttons.
- */
-export default function SwipeRow({ recordId, actions, ...rest }) {
+function Action({ name, onRun }) {
   const { t } = useTranslation();
-  const swipeable = useRef(null);
+  return (
+    <Touchable
+      style={[styles.action, { backgroundColor: LOOKS[name].fill }]}
+      onPress={() => onRun(name)}
+    >
+      <Icon name={LOOKS[name].icon} color={colors.onFill} />
+      <Text variant="tag" color={colors.onFill} maxFontSizeMultiplier={1.4}>
+        {t(`action.${name}`)}
+      </Text>
+    </Touchable>
+  );
+}
+
+/**
+ * A row with actions to its right. A screen reader gets them as the row's own actions, and the
+ * screen that the row opens has them as buttons. It is a paged scroll view, which costs a fraction
+ * of a gesture-driven row to build.
+ */
+export default function SwipeRow({ recordId, actions, onPress, ...rest }) {
+  const { t } = useTranslation();
+  const width = useContentWidth();
+  const scroller = useRef(null);
   const [isOpen, setOpen] = useState(false);
   const names = Object.keys(actions);
+  const close = () => scroller.current.scrollTo({ x: 0 });
 
   // A row handed another record must not stay open on it.
   useEffect(() => {
-    const row = swipeable.current;
-    if (isOpen) return () => row?.close();
+    const row = scroller.current;
+    if (isOpen) return () => row.scrollTo({ x: 0, animated: false });
   }, [recordId, isOpen]);
 
-  const renderActions = () =>
-    names.map((name) => (
-      <Touchable
-        key={name}
-        aria-hidden={!isOpen}
-        disabled={!isOpen}
-        style={[styles.action, isOpen && { backgroundColor: LOOKS[name].fill }]}
-        onPress={() => {
-          swipeable.current.close();
-          actions[name]();
-        }}
-      >
-        {isOpen && <Icon name={LOOKS[name].icon} color={colors.onFill} />}
-        {isOpen && (
-          <Text variant="tag" color={colors.onFill} maxFontSizeMultiplier={1.4}>
-            {t(`action.${name}`)}
-          </Text>
-        )}
-      </Touchable>
-    ));
+  function run(name) {
+    close();
+    actions[name]?.();
+  }
 
   return (
-    <Swipeable
-      ref={swipeable}
-      overshootRight={false}
-      containerStyle={styles.container}
-      renderRightActions={renderActions}
-      onSwipeableOpenStartDrag={() => setOpen(true)}
-      onSwipeableClose={() => setOpen(false)}
+    <ScrollView
+      ref={scroller}
+      horizontal
+      pagingEnabled
+      bounces={false}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent }) => setOpen(nativeEvent.contentOffset.x > 0)}
+      style={styles.track}
     >
       <RowCard
+        style={[styles.card, { width }]}
         accessibilityActions={names.map((name) => ({ name, label: t(`action.${name}`) }))}
-        onAccessibilityAction={({ nativeEvent }) => actions[nativeEvent.actionName]?.()}
+        onAccessibilityAction={({ nativeEvent }) => run(nativeEvent.actionName)}
+        onPress={isOpen ? close : onPress}
         {...rest}
       />
-    </Swipeable>
+      <View style={[styles.actions, { width: names.length * ACTION_WIDTH }]}>
+        {isOpen && names.map((name) => <Action key={name} name={name} onRun={run} />)}
+      </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { borderRadius: radii.row, boxShadow: shadows.row },
+  track: { flexGrow: 0, borderRadius: radii.row, boxShadow: shadows.row },
+  card: { flexGrow: 1 },
+  actions: { flexGrow: 1, flexDirection: 'row' },
   action: {
-    width: 76,
+    flex: 1,
     marginLeft: space.sm,
     alignItems: 'center',
     justifyContent: 'center',

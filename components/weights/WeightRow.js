@@ -1,3 +1,6 @@
+import isEqual from 'fast-deep-equal';
+import { memo } from 'react';
+
 import Verdict from './Verdict';
 import { factLine } from '../../format/quantities';
 import { describeReading } from '../../format/readings';
@@ -5,7 +8,7 @@ import Line from '../ui/Line';
 import SwipeRow from '../ui/SwipeRow';
 import Text from '../ui/Text';
 
-export default function WeightRow({ reading, onEdit, onDelete }) {
+function WeightRow({ reading, onEdit, onDelete }) {
   const words = describeReading(reading);
   const edit = () => onEdit(reading);
   const actions = reading.isBirth ? { edit } : { edit, delete: () => onDelete(reading) };
@@ -30,3 +33,6 @@ export default function WeightRow({ reading, onEdit, onDelete }) {
     </SwipeRow>
   );
 }
+
+// Results are worked out afresh on each save, so they are compared by value.
+export default memo(WeightRow, isEqual);

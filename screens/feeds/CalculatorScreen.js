@@ -8,7 +8,6 @@ import FeedFields from '../../components/feeds/FeedFields';
 import { feedOfValues } from '../../components/feeds/feedValues';
 import LiveTransfer from '../../components/feeds/LiveTransfer';
 import SaveButton from '../../components/forms/SaveButton';
-import useSubmit from '../../components/forms/useSubmit';
 import Header from '../../components/ui/Header';
 import PickerField from '../../components/ui/PickerField';
 import Screen from '../../components/ui/Screen';
@@ -37,14 +36,14 @@ export default function CalculatorScreen({ navigation, route }) {
     bands: useSettings(),
   };
 
-  const saving = useSubmit(form, async (values) => {
+  async function save(values) {
     if (!patient) return setPicking(true);
     const fields = feedOfValues(values);
     await saveFeed({ id, patientId, ...fields, measuredAt: fields.measuredAt ?? takenAt });
     notify(t('feed.saved'));
     if (linkedId) navigation.goBack();
     else navigation.replace('Patient', { patientId, tab: 'feeds' });
-  });
+  }
 
   function pick(pickedId) {
     setPatientId(pickedId);
@@ -57,7 +56,8 @@ export default function CalculatorScreen({ navigation, route }) {
       <SaveButton
         testID="feed-save"
         label={t(patient ? 'feed.save' : 'feed.saveTo')}
-        saving={saving}
+        form={form}
+        onSave={save}
       />
     </>
   );

@@ -34,10 +34,11 @@ export default function FeedSheet({ patient, entry, onDelete, onClose }) {
   return (
     <EntrySheet
       form={form}
+      height={790}
       title={t('feed.edit')}
       subtitle={mrnText(patient)}
       result={<LiveTransfer control={form.control} {...context} />}
-      save={{ testID: 'feed-save', label: t('feed.save'), onPress: save }}
+      save={{ testID: 'feed-save', label: t('feed.save'), onSave: save }}
       remove={{ label: t('feed.delete'), onPress: onDelete }}
       onClose={onClose}
     >

@@ -14,7 +14,7 @@ export default function PatientPickerSheet({ onPick, onClose }) {
     </RowCard>
   );
   return (
-    <Sheet tall title={t('feed.choosePatient')} onClose={onClose}>
+    <Sheet height={Infinity} title={t('feed.choosePatient')} onClose={onClose}>
       <PatientFinder searchTestID="picker-search" renderRow={renderRow} />
     </Sheet>
   );

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -20,7 +20,38 @@ import { space } from '../../theme';
 
 const drawBlock = ({ item }) => item;
 
-function PatientRecord({ patient, firstTab = 'weights', navigation }) {
+const PatientToolbar = memo(function PatientToolbar({ open }) {
+  const { t } = useTranslation();
+  return (
+    <Header>
+      <IconButton
+        testID="patient-delete"
+        icon="trash-outline"
+        label={t('patient.delete')}
+        onPress={open.deletePatient}
+      />
+      <IconButton
+        testID="patient-edit"
+        icon="create-outline"
+        label={t('patient.edit')}
+        onPress={open.editPatient}
+      />
+      <Button testID="export-pdf" kind="tile" label={t('pdf.export')} onPress={open.exportPdf} />
+    </Header>
+  );
+});
+
+const PatientTabs = memo(function PatientTabs({ tab, onChange }) {
+  const { t } = useTranslation();
+  const options = Object.keys(tabContents).map((name) => ({
+    value: name,
+    label: t(`tab.${name}`),
+    testID: `tab-${name}`,
+  }));
+  return <Segments label={t('tab.label')} options={options} value={tab} onChange={onChange} />;
+});
+
+function PatientRecord({ patient, firstTab = 'weights' }) {
   const { t } = useTranslation();
   const [tab, setTab] = useState(firstTab);
   const [sheet, open] = usePatientSheets(patient);
@@ -42,42 +73,10 @@ function PatientRecord({ patient, firstTab = 'weights', navigation }) {
     [tab, patient, readings, feedResults, settings, open],
   );
 
-  const toolbar = (
-    <Header>
-      <IconButton
-        testID="patient-delete"
-        icon="trash-outline"
-        label={t('patient.delete')}
-        onPress={open.deletePatient}
-      />
-      <IconButton
-        testID="patient-edit"
-        icon="create-outline"
-        label={t('patient.edit')}
-        onPress={open.editPatient}
-      />
-      <Button
-        testID="export-pdf"
-        kind="tile"
-        label={t('pdf.export')}
-        onPress={() => navigation.navigate('PdfPreview', { patientId: patient.id })}
-      />
-    </Header>
-  );
-
   const summary = (
     <View style={styles.summary}>
       <PatientHeader patient={patient} readings={readings} now={now} />
-      <Segments
-        label={t('tab.label')}
-        options={Object.keys(tabContents).map((name) => ({
-          value: name,
-          label: t(`tab.${name}`),
-          testID: `tab-${name}`,
-        }))}
-        value={tab}
-        onChange={setTab}
-      />
+      <PatientTabs tab={tab} onChange={setTab} />
     </View>
   );
 
@@ -89,20 +88,16 @@ function PatientRecord({ patient, firstTab = 'weights', navigation }) {
     );
 
   return (
-    <Screen header={toolbar} footer={footer} sheet={sheet}>
+    <Screen header={<PatientToolbar open={open} />} footer={footer} sheet={sheet}>
       <RowList data={blocks} renderItem={drawBlock} ListHeaderComponent={summary} />
     </Screen>
   );
 }
 
-export default function PatientScreen({ navigation, route: { params } }) {
+export default function PatientScreen({ route: { params } }) {
   const patient = usePatient(params.patientId);
   // A patient just deleted is gone before the screen has slid away.
-  return patient ? (
-    <PatientRecord patient={patient} firstTab={params.tab} navigation={navigation} />
-  ) : (
-    <Screen />
-  );
+  return patient ? <PatientRecord patient={patient} firstTab={params.tab} /> : <Screen />;
 }
 
 const styles = StyleSheet.create({

@@ -6,7 +6,7 @@ import FeedSheet from '../feeds/FeedSheet';
 import DeletePatientSheet from '../patients/DeletePatientSheet';
 import WeightSheet from '../weights/WeightSheet';
 
-/** The sheet open over a patient, if any, and the ways to open one. */
+/** The sheet open over a patient, if any, and the ways to open a sheet or screen about them. */
 export default function usePatientSheets(patient) {
   const navigation = useNavigation();
   const [sheet, setSheet] = useState(null);
@@ -35,6 +35,7 @@ export default function usePatientSheets(patient) {
 
     return {
       editPatient,
+      exportPdf: () => navigation.navigate('PdfPreview', { patientId: patient.id }),
       deletePatient: () =>
         setSheet(
           <DeletePatientSheet

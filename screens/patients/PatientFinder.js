@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,20 +7,27 @@ import EmptyState from '../../components/ui/EmptyState';
 import RowList from '../../components/ui/RowList';
 import SearchBox from '../../components/ui/SearchBox';
 import { useNow } from '../../services/clock';
-import { useSettings, useStored } from '../../store/hooks';
-import { entriesOf, findPatients } from '../../store/selectors';
+import { useSettings, useStored, useWeights } from '../../store/hooks';
+import { findPatients } from '../../store/selectors';
 import { space } from '../../theme';
 
 // By position, so that a search refills the rows on screen instead of building new ones.
 const keyOf = (_patient, index) => String(index);
+
+const PatientItem = memo(function PatientItem({ patient, now, renderRow }) {
+  const weights = useWeights(patient.id);
+  const { chartRef } = useSettings();
+  return renderRow(
+    patient,
+    <PatientFacts patient={patient} weights={weights} chartRef={chartRef} now={now} />,
+  );
+});
 
 /** A search box over the list of patients. `renderRow` wraps each patient's facts in a row. */
 export default function PatientFinder({ searchTestID, header, renderRow }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const patients = useStored((state) => state.patients);
-  const weights = useStored((state) => state.weights);
-  const { chartRef } = useSettings();
   const now = useNow();
 
   const empty =
@@ -55,17 +62,7 @@ export default function PatientFinder({ searchTestID, header, renderRow }) {
         keyExtractor={keyOf}
         ListHeaderComponent={header}
         ListEmptyComponent={empty}
-        renderItem={({ item: patient }) =>
-          renderRow(
-            patient,
-            <PatientFacts
-              patient={patient}
-              weights={entriesOf(weights, patient.id)}
-              chartRef={chartRef}
-              now={now}
-            />,
-          )
-        }
+        renderItem={({ item }) => <PatientItem patient={item} now={now} renderRow={renderRow} />}
       />
     </>
   );

@@ -8,7 +8,6 @@ import { readGestationDays, readGestationWeeks, readWeight } from '../../clinica
 import { readMrn } from '../../clinical/input/text';
 import { without } from '../../clinical/records';
 import SaveButton from '../../components/forms/SaveButton';
-import useSubmit from '../../components/forms/useSubmit';
 import PatientFields from '../../components/patients/PatientFields';
 import DiscardSheet from '../../components/ui/DiscardSheet';
 import Header from '../../components/ui/Header';
@@ -58,13 +57,13 @@ export default function PatientFormScreen({ navigation, route }) {
   const isSaved = useRef(false);
   const [exit, setExit] = useState(null);
 
-  const saving = useSubmit(form, async (values) => {
+  async function save(values) {
     await savePatient({ id, ...patientOfValues(values) });
     isSaved.current = true;
     notify(t('patient.saved'));
     if (patient) navigation.goBack();
     else navigation.replace('Patient', { patientId: id });
-  });
+  }
 
   // Leaving a form that has just been refused is a decision already made.
   const { isDirty, errors } = form.formState;
@@ -75,7 +74,9 @@ export default function PatientFormScreen({ navigation, route }) {
   return (
     <Screen
       header={<Header title={t(patient ? 'patient.edit' : 'patients.add')} />}
-      footer={<SaveButton testID="patient-save" label={t('patient.save')} saving={saving} />}
+      footer={
+        <SaveButton testID="patient-save" label={t('patient.save')} form={form} onSave={save} />
+      }
       sheet={
         exit && (
           <DiscardSheet onDiscard={() => navigation.dispatch(exit)} onClose={() => setExit(null)} />

@@ -10,7 +10,6 @@ import Notice from '../../components/ui/Notice';
 import Screen from '../../components/ui/Screen';
 import ScrollBody from '../../components/ui/ScrollBody';
 import Text from '../../components/ui/Text';
-import useAttempt from '../../components/ui/useAttempt';
 import { useActions, useSettings } from '../../store/hooks';
 import { space } from '../../theme';
 import EraseSheet from '../settings/EraseSheet';
@@ -21,11 +20,15 @@ export default function SetupScreen() {
   const { finishSetup } = useActions();
   const [chartRef, setChartRef] = useState(useSettings().chartRef);
   const [isErasing, setErasing] = useState(false);
-  const { attempt, ...status } = useAttempt();
-  const saving = { ...status, submit: () => attempt(() => finishSetup(chartRef)) };
   return (
     <Screen
-      footer={<SaveButton testID="setup-accept" label={t('setup.accept')} saving={saving} />}
+      footer={
+        <SaveButton
+          testID="setup-accept"
+          label={t('setup.accept')}
+          onSave={() => finishSetup(chartRef)}
+        />
+      }
       sheet={isErasing && <EraseSheet onClose={() => setErasing(false)} />}
     >
       <ScrollBody contentStyle={styles.content}>

@@ -87,10 +87,11 @@ export default function WeightSheet({ patient, entry, onDelete, onClose }) {
   return (
     <EntrySheet
       form={form}
+      height={entry ? 700 : 630}
       title={t(entry ? 'weight.edit' : 'weight.add')}
       subtitle={factLine(mrnText(patient), sexAndAgeText(patient, now()))}
       result={<LiveResult {...typed} />}
-      save={{ testID: 'weight-save', label: t('weight.save'), onPress: save }}
+      save={{ testID: 'weight-save', label: t('weight.save'), onSave: save }}
       remove={entry && { label: t('weight.delete'), onPress: onDelete }}
       onClose={onClose}
     >
