@@ -1,13 +1,13 @@
 import { test as base, expect } from '@playwright/test';
 
+import { browserDriver } from './driver';
 import { consultantOn, TODAY } from '../journeys/consultant';
 import { serveExport } from '../support/serve';
-import { browserDriver } from './driver';
 
 /** Every browser test gets a fresh app, and fails on any leak or console error. */
 export const test = base.extend({
   site: [
-    async ({}, provide) => {
+    async ({ browserName: _browserName }, provide) => {
       const site = await serveExport();
       await provide(site);
       site.close();

@@ -1,6 +1,5 @@
 import { Share } from 'react-native';
 
-import { sealStore } from '../support/sealing';
 import { appState } from './appState';
 import { disk } from './asyncStorage';
 import { files } from './files';
@@ -10,6 +9,7 @@ import { region } from './region';
 import { display } from './screen';
 import { keychain } from './secureStore';
 import { reactNativeShare, shareSheet } from './shareSheet';
+import { sealStore } from '../support/sealing';
 
 /** A phone with nothing on it. */
 export function resetPhone() {

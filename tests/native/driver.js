@@ -68,6 +68,7 @@ function driver() {
     setClock: async (wallClock) => jest.setSystemTime(new Date(wallClock)),
 
     texts: async (id) => (id ? all(id) : [screen.root]).map(textOf),
+    liveTexts: () => screen.root.findAll(({ props }) => props['aria-live']).map(textOf),
     valueOf: async (id) => one(id).props.value,
     isChecked: async (id) => one(id).props.accessibilityState.checked,
     isDisabled: async (id) => one(id).props.accessibilityState.disabled,
@@ -159,5 +160,6 @@ export function onEmptyPhone() {
     logged.forEach((spy) => spy.mockRestore());
     expect(calls).toEqual([]);
   });
-  return consultantOn(driver());
+  const forgetConsole = () => logged.forEach((spy) => spy.mockClear());
+  return consultantOn({ ...driver(), forgetConsole });
 }

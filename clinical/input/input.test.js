@@ -1,0 +1,167 @@
+import * as fc from 'fast-check';
+
+import {
+  mayBeUnfinished,
+  readBandLimit,
+  readGestationDays,
+  readGestationWeeks,
+  readWeight,
+} from './numbers';
+import { readMrn, readNote, searchKeyOf } from './text';
+import { readBirthTime, readEntryTime } from './times';
+import { problemText } from '../../format/problems';
+import { poundsText } from '../../format/quantities';
+import { atAge, BIRTH_AT, feedsAt, SEEDED, weightsAt } from '../../tests/support/examples';
+
+describe('grams', () => {
+  test.each([
+    '3400',
+    ' 3400 ',
+    '3,400',
+    '3 400',
+    '3.400',
+    '3400 g',
+    '3400G',
+    '3\u202f400',
+    '3\u00a0400 grams',
+    '3’400',
+    '３４００',
+    '03400',
+    '3400.0',
+    '3400\n',
+  ])('%j is 3,400 g', (typed) => {
+    expect(readWeight(typed)).toEqual({ value: 3400 });
+  });
+
+  test.each([
+    ...['3.4', '3,4', '3.45', '.85', '3.4 kg', '3kg', '1.2345', '3.400 kg'].map((typed) => [
+      typed,
+      'kilograms',
+    ]),
+    ...['3400.5', '3,400.5', '3400,5'].map((typed) => [typed, 'whole grams']),
+    ...['7 lb 8', '7lbs', '120 oz'].map((typed) => [typed, 'pounds or ounces']),
+    ...['1e3', '0x800', '34 00', '34O0', 'Infinity'].map((typed) => [typed, 'digits only']),
+    ['-3400', 'negative'],
+    ['299', 'Too low'],
+    ['20001', 'Too high'],
+    ['9'.repeat(400), 'Too high'],
+    ['', 'Enter the weight'],
+  ])('%j is refused: %s', (typed, cause) => {
+    expect(problemText(readWeight(typed))).toContain(cause);
+  });
+
+  test('any weight in range reads the same however its thousands are grouped', () => {
+    const separators = fc.constantFrom('', ',', '.', ' ', "'");
+    fc.assert(
+      fc.property(
+        fc.integer({ min: 300, max: 20_000 }),
+        separators,
+        fc.constantFrom('', 'g', ' g '),
+        (grams, separator, unit) => {
+          expect(readWeight(grams.toLocaleString('en-US').replace(',', separator) + unit)).toEqual({
+            value: grams,
+          });
+        },
+      ),
+      SEEDED,
+    );
+  });
+
+  test('any text gives a weight in range or a worded problem', () => {
+    fc.assert(
+      fc.property(fc.string({ unit: fc.constantFrom(...'0123456789.,- gke') }), (typed) => {
+        const read = readWeight(typed);
+        expect(
+          read.problem
+            ? /^[A-Z].* .*\.$/.test(problemText(read))
+            : read.value >= 300 && read.value <= 20_000,
+        ).toBe(true);
+      }),
+      SEEDED,
+    );
+  });
+
+  test('a verdict waits on three digits, and on four when five are likelier', () => {
+    expect([mayBeUnfinished(315, 3400), mayBeUnfinished(3150, 3400)]).toEqual([true, false]);
+    expect([mayBeUnfinished(1050, 9800), mayBeUnfinished(1050, 3400)]).toEqual([true, false]);
+  });
+
+  test('the 300 g floor is not for band limits', () => {
+    expect(readBandLimit(' 15 g')).toEqual({ value: 15 });
+    expect(problemText(readBandLimit('0'))).toBe('Enter 1 to 500 g.');
+  });
+
+  test('pounds and ounces carry at 16', () => {
+    expect([3402, 3628].map(poundsText)).toEqual(['7 lb 8.0 oz', '8 lb 0.0 oz']);
+  });
+});
+
+describe('MRN', () => {
+  test.each(['A-100', ' a-100 ', 'A–100', '\u200bA-100\n'])('%j already exists', (typed) => {
+    expect(problemText(readMrn(typed, [{ mrn: 'A-100' }]))).toBe('MRN already exists');
+  });
+
+  test('leading zeros are kept and count', () => {
+    expect(readMrn('00123', [{ mrn: '123' }]).value).toBe('00123');
+  });
+
+  test.each([
+    ['', 'Enter the MRN'],
+    ['Jane Doe', 'Names are not allowed'],
+    ['A/1', 'hyphens only'],
+    ['é1', 'hyphens only'],
+    ['1'.repeat(31), 'at most 30'],
+  ])('%j is refused: %s', (typed, cause) => {
+    expect(problemText(readMrn(typed))).toContain(cause);
+  });
+
+  test('one with no digit is warned about but accepted', () => {
+    expect(readMrn('Jane-Doe')).toEqual({ value: 'Jane-Doe', looksLikeName: true });
+    expect(readMrn('1'.repeat(30)).looksLikeName).toBe(false);
+  });
+
+  test('a search ignores case, spaces and hyphens', () => {
+    expect([' a 100', 'a100', 'A-100'].map(searchKeyOf)).toEqual(['A100', 'A100', 'A100']);
+  });
+});
+
+test('gestation is 22 to 44 weeks and 0 to 6 days', () => {
+  expect(
+    ['21', '22', '44', '45', '35.5'].map((typed) => readGestationWeeks(typed, '').value),
+  ).toEqual([undefined, 22, 44, undefined, undefined]);
+  expect(['0', '6', '7', ''].map((typed) => readGestationDays(typed).value)).toEqual([
+    0,
+    6,
+    undefined,
+    null,
+  ]);
+});
+
+test('a note holds 120 characters', () => {
+  expect([readNote('🍼'.repeat(120)).problem, readNote('x'.repeat(121)).problem]).toEqual([
+    undefined,
+    'noteTooLong',
+  ]);
+});
+
+describe('times', () => {
+  const now = atAge(10);
+
+  test('an entry may be in the birth minute or this one, and no further', () => {
+    const problemAt = (days) => readEntryTime(atAge(days), { birthAt: BIRTH_AT, now }).problem;
+    expect([-1 / 1440, 0, 10, 10 + 1 / 1440].map(problemAt)).toEqual([
+      'timeBeforeBirth',
+      undefined,
+      undefined,
+      'timeFuture',
+    ]);
+    expect(readEntryTime('', { now }).problem).toBe('timeIncomplete');
+  });
+
+  test('a birth moved past an entry names the first one in the way', () => {
+    const entries = { weights: weightsAt([[3, 3100]]), feeds: feedsAt([[2, 3200, 3220]]), now };
+    expect(problemText(readBirthTime(atAge(4), entries))).toContain('feed of 3 Jun 2026, 9:00 AM');
+    expect(readBirthTime(atAge(2), entries)).toEqual({ value: atAge(2) });
+    expect(readBirthTime('0026-06-01T09:00-04:00', entries).problem).toBe('birthYear');
+  });
+});

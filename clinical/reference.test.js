@@ -1,0 +1,55 @@
+// Checks against published figures kept beside the project. CI must have them; a clone need not.
+import { existsSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { standingOf } from './percentile';
+import uk90 from '../data/uk90-lms.json';
+import who from '../data/who-lms.json';
+
+const FOLDER = join(process.cwd(), '../shared/reference');
+
+function rowsOf(file) {
+  const [names, ...lines] = readFileSync(join(FOLDER, file), 'utf8')
+    .trim()
+    .split(/\r?\n/)
+    .map((line) => line.split(','));
+  return lines.map((cells) =>
+    Object.fromEntries(
+      cells.map((cell, i) => [names[i], names[i] === 'sex' ? cell : Number(cell)]),
+    ),
+  );
+}
+
+const withReference =
+  existsSync(FOLDER) || process.env.REQUIRE_REFERENCE ? describe : describe.skip;
+
+withReference('published figures', () => {
+  test('the bundled tables hold the published L, M and S', () => {
+    const figures = (rows) => rows.map(({ sex, ageDays, L, M, S }) => [sex, ageDays, L, M, S]);
+    expect(figures(who.rows)).toEqual(figures(rowsOf('who-lms.csv')));
+    expect(figures(uk90.rows)).toEqual(figures(rowsOf('uk90-birth-lms.csv')));
+  });
+
+  test('all 10,980 WHO weights print their column’s percentile', () => {
+    const cases = rowsOf('who-published-percentiles.csv').flatMap(({ sex, ageDays, ...columns }) =>
+      Object.entries(columns).map(([column, grams]) => ({
+        sex,
+        ageDays,
+        grams,
+        wanted: Number(column.slice(1)).toFixed(1),
+      })),
+    );
+    const isWrong = ({ sex, ageDays, grams, wanted }) =>
+      standingOf('WHO', sex, ageDays, grams).percentile.toFixed(1) !== wanted;
+    expect(cases).toHaveLength(10_980);
+    expect(cases.filter(isWrong)).toEqual([]);
+  });
+
+  test('all 536 RCPCH cases are within 0.01 z', () => {
+    const cases = rowsOf('rcpch-uk-who-cases.csv');
+    const isClose = ({ sex, ageDays, weightG, z }) =>
+      Math.abs(standingOf('UKWHO', sex, ageDays, weightG).z - z) <= 0.01;
+    expect(cases).toHaveLength(536);
+    expect(cases.filter((row) => !isClose(row))).toEqual([]);
+  });
+});

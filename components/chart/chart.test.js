@@ -1,0 +1,125 @@
+import * as fc from 'fast-check';
+
+import { ageTicks } from './ageTicks';
+import { fitWindow, panWindow, spanOf, zoomWindow } from './ageWindow';
+import { chartLayout, markNear, pointsOf } from './chartLayout';
+import { CHART_REFS } from '../../clinical/lms';
+import { windowText } from '../../format/chart';
+import { readingsWith, SEEDED } from '../../tests/support/examples';
+
+const SIZE = { width: 342, height: 308 };
+const between = (min, max) => fc.double({ min, max, noNaN: true });
+const windows = fc
+  .tuple(between(0, 6), between(0, 1))
+  .map(([power, share]) => zoomWindow({ from: 0, to: 366 }, Math.exp(power), share));
+
+const layoutOf = (pairs, window, chartRef = 'WHO', size = SIZE) =>
+  chartLayout({
+    points: pointsOf(readingsWith(pairs, { chartRef })),
+    sex: 'female',
+    chartRef,
+    window,
+    size,
+  });
+
+describe('window', () => {
+  test('a lone birth point gets two weeks, and other data is all shown', () => {
+    expect(fitWindow([0])).toEqual({ from: 0, to: 14 });
+    expect(fitWindow([0, 0.1])).toEqual({ from: 0, to: 1 });
+    expect(windowText(fitWindow([0, 365.9]))).toBe('Birth to 12 months');
+  });
+
+  test('a pinch keeps the age under the fingers, and a drag moves it with them', () => {
+    expect(zoomWindow({ from: 0, to: 100 }, 2, 0.5)).toEqual({ from: 25, to: 75 });
+    expect(panWindow({ from: 25, to: 75 }, 0.2)).toEqual({ from: 15, to: 65 });
+  });
+
+  test('it is always 1 day to 12 months wide, between birth and 12 months', () => {
+    fc.assert(
+      fc.property(
+        windows,
+        between(0.001, 1000),
+        between(0, 1),
+        between(-5, 5),
+        (start, scale, share, drag) => {
+          const window = panWindow(zoomWindow(start, scale, share), drag);
+          expect([window.from >= 0, window.to <= 366, spanOf(window) > 0.999999]).toEqual([
+            true,
+            true,
+            true,
+          ]);
+        },
+      ),
+      SEEDED,
+    );
+  });
+});
+
+test.each([
+  [0, 1, 'hours'],
+  [200, 201, 'daysAndHours'],
+  [0, 7, 'days'],
+  [0, 56, 'weeks'],
+  [0, 183, 'months'],
+])('days %i to %i read in %s', (from, to, unit) => {
+  const ticks = ageTicks({ from, to }, 236);
+  expect(ticks.length).toBeGreaterThan(1);
+  expect(ticks[0].unit).toBe(unit);
+});
+
+test('labels never collide and marks stay inside the plot, on any window and screen', () => {
+  const weights = fc.array(fc.tuple(fc.nat(365), fc.integer({ min: 300, max: 20_000 })), {
+    maxLength: 5,
+  });
+  fc.assert(
+    fc.property(
+      windows,
+      fc.constantFrom(...CHART_REFS),
+      weights,
+      fc.integer({ min: 272, max: 512 }),
+      (window, chartRef, pairs, width) => {
+        const { area, ageLabels, weightLabels, curveLabels, marks } = layoutOf(
+          pairs,
+          window,
+          chartRef,
+          { width, height: width * 0.75 },
+        );
+        const neighbours = (labels) =>
+          labels.slice(1).map((label, index) => [labels[index], label]);
+        const halfWidth = ({ text }) => (text.length * 7) / 2;
+        expect(ageLabels.length).toBeGreaterThan(0);
+        for (const [a, b] of neighbours(ageLabels))
+          expect(b.x - a.x).toBeGreaterThan(halfWidth(a) + halfWidth(b));
+        for (const [a, b] of [...neighbours(curveLabels), ...neighbours(weightLabels)])
+          expect(a.y - b.y).toBeGreaterThan(12);
+        for (const { y } of [...marks, ...curveLabels])
+          expect(y >= area.top - 0.01 && y <= area.bottom + 0.01).toBe(true);
+      },
+    ),
+    SEEDED,
+  );
+});
+
+test.each(CHART_REFS)(
+  'on %s a 200 g dip in week one is deeper than a point is tall',
+  (chartRef) => {
+    const [birth, dip] = layoutOf(
+      [
+        [3, 3200],
+        [180, 7200],
+      ],
+      { from: 0, to: 7 },
+      chartRef,
+    ).marks;
+    expect(dip.y - birth.y).toBeGreaterThan(14);
+  },
+);
+
+test('a tap finds the nearest point within reach', () => {
+  const marks = [
+    { x: 10, y: 10 },
+    { x: 30, y: 10 },
+  ];
+  expect(markNear(marks, { x: 24, y: 12 }, 30)).toBe(marks[1]);
+  expect(markNear(marks, { x: 90, y: 12 }, 30)).toBeUndefined();
+});

@@ -1,0 +1,40 @@
+import { readingsOf } from '../../clinical/readings';
+import { DAY, stampAfter } from '../../clinical/time';
+
+export const SEEDED = { seed: 20270106, numRuns: 300 };
+
+export const BIRTH_AT = '2026-06-01T09:00-04:00';
+export const BANDS = { lowBandMaxG: 20, goodBandMinG: 60 };
+
+export const atAge = (days) => stampAfter(BIRTH_AT, Math.round(days * DAY));
+
+export const babyWith = (fields) => ({
+  id: 'baby',
+  mrn: 'A-100',
+  sex: 'female',
+  birthAt: BIRTH_AT,
+  birthWeightG: 3400,
+  ...fields,
+});
+
+export const weightsAt = (pairs) =>
+  pairs.map(([days, weightG], index) => ({
+    id: `w${index}`,
+    patientId: 'baby',
+    measuredAt: atAge(days),
+    weightG,
+  }));
+
+export const feedsAt = (rows) =>
+  rows.map(([days, preG, postG, side], index) => ({
+    id: `f${index}`,
+    patientId: 'baby',
+    measuredAt: atAge(days),
+    preG,
+    postG,
+    side,
+  }));
+
+/** The readings of a 3,400 g girl with these [age in days, grams] follow-ups. */
+export const readingsWith = (pairs, { chartRef = 'WHO', ...fields } = {}) =>
+  readingsOf(babyWith(fields), weightsAt(pairs), chartRef);
