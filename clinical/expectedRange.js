@@ -20,7 +20,7 @@ function gramsAlong(corners, birthWeightG, age) {
 }
 
 /** Whole-gram limits at an exact age. During day 14 they stay at their day-14 values. */
-export function limitsAt(birthWeightG, age) {
+function limitsAt(birthWeightG, age) {
   const capped = Math.min(age, REGAIN_TARGET_DAY * DAY);
   return {
     lowerG: gramsAlong(LOWER, birthWeightG, capped),

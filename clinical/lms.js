@@ -7,7 +7,7 @@ export const CREDITS = { WHO: [who.credit], UKWHO: [uk90.credit, who.credit] };
 
 /** "12 months" ends with day 365. */
 export const CHARTED_DAYS = 366;
-export const UK90_ENDS_AT_DAY = 14;
+const UK90_ENDS_AT_DAY = 14;
 
 function sectionOf({ rows }, fromDay, toDay) {
   const [male, female] = SEXES.map((sex) => rows.filter((row) => row.sex === sex));

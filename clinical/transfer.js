@@ -29,7 +29,7 @@ export function transferOf({ preG, postG }, bands) {
   };
 }
 
-export const usualIntakeAt = (age) => USUAL_INTAKE[dayOf(age)] ?? null;
+const usualIntakeAt = (age) => USUAL_INTAKE[dayOf(age)] ?? null;
 
 const isSecondSide = (first, second) =>
   first.side in OPPOSITE &&

@@ -4,7 +4,7 @@ import { getCalendars, getLocales } from 'expo-localization';
 const LETTER_REGIONS = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' ');
 
 /** Sizes in points. */
-export const PAPERS = {
+const PAPERS = {
   letter: { width: 612, height: 792 },
   a4: { width: 595, height: 842 },
 };

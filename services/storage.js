@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 const PREFIX = 'growth.';
 
-export class WriteFailure extends Error {
+class WriteFailure extends Error {
   /** `written` counts the leading entries known to be stored. */
   constructor(written) {
     super('write failed');

@@ -1,6 +1,6 @@
 // Each reader returns { value } or { problem }, where the problem names the cause.
 
-export const WEIGHT_G = { min: 300, max: 20_000 };
+const WEIGHT_G = { min: 300, max: 20_000 };
 const BAND_LIMIT_G = { min: 1, max: 500 };
 const GESTATION_WEEKS = { min: 22, max: 44 };
 const GESTATION_DAYS = { min: 0, max: 6 };

@@ -1,5 +1,4 @@
 /** The journeys run in New York, starting at this time. */
-export const ZONE = 'America/New_York';
 export const TODAY = '2026-06-20T10:00';
 
 /** A wall-clock time some days and hours before TODAY. No clock change falls in the last 100 days. */
@@ -8,7 +7,7 @@ export function ago(days, hours = 0) {
   return new Date(moment).toISOString().slice(0, 16);
 }
 
-export const COLOURS = { green: '#23704A', amber: '#8A5A00', red: '#B92F3A' };
+const COLOURS = { green: '#23704A', amber: '#8A5A00', red: '#B92F3A' };
 
 /** What a consultant does and sees, on top of a driver for the browser or for the native presets. */
 export function consultantOn(driver) {
