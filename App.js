@@ -41,11 +41,14 @@ export default function App() {
           <StatusBar style="dark" />
           <PrivacyGate>
             <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-              <Toasts>
-                <ErrorBoundary FallbackComponent={Recovery}>
-                  <Routes />
-                </ErrorBoundary>
-              </Toasts>
+              {/* Measured again in here, so that the keyboard replaces the bottom inset. */}
+              <SafeAreaProvider>
+                <Toasts>
+                  <ErrorBoundary FallbackComponent={Recovery}>
+                    <Routes />
+                  </ErrorBoundary>
+                </Toasts>
+              </SafeAreaProvider>
             </KeyboardAvoidingView>
           </PrivacyGate>
         </StoreContext>

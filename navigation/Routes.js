@@ -22,10 +22,15 @@ const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: c
 export default function Routes() {
   // Setup cannot be stored while saving is off, so the list and its notice come first.
   const needsSetup = useStored(({ settings, health }) => !settings.setupDone && !health.fault);
-  const animation = useReducedMotion() ? 'none' : 'slide_from_right';
+  const screenOptions = {
+    headerShown: false,
+    animation: useReducedMotion() ? 'none' : 'slide_from_right',
+    // Otherwise iOS 26 takes a drag on the chart for a swipe back.
+    fullScreenGestureEnabled: false,
+  };
   return (
     <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+      <Stack.Navigator screenOptions={screenOptions}>
         {needsSetup ? (
           <Stack.Screen name="Setup" component={SetupScreen} />
         ) : (

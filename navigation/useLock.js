@@ -1,8 +1,8 @@
 import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { AppState, BackHandler, Keyboard, Platform } from 'react-native';
+import { BackHandler, Keyboard, Platform } from 'react-native';
 
 import { confirmOwner } from '../services/deviceLock';
-import { watchPresence } from '../services/presence';
+import { isAppAway, watchPresence } from '../services/presence';
 import { useStored } from '../store/hooks';
 import { holdsData } from '../store/selectors';
 
@@ -10,7 +10,7 @@ import { holdsData } from '../store/selectors';
 export default function useLock() {
   const isGuarded = useStored((state) => state.settings.lockEnabled && holdsData(state));
   const [isLocked, setLocked] = useState(isGuarded);
-  const [isAway, setAway] = useState(['inactive', 'background'].includes(AppState.currentState));
+  const [isAway, setAway] = useState(isAppAway);
   const hasPrompted = useRef(false);
 
   const unlock = useCallback(async () => {

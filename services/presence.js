@@ -9,7 +9,9 @@ const LONG_ABSENCE = 5 * MINUTE;
 // but a phone put down on that screen must still lock.
 const LONG_ERRAND = 30 * MINUTE;
 
-/** Reports { isAway, wasAwayLong } each time the app leaves the screen or returns to it. */
+export const isAppAway = () => ['inactive', 'background'].includes(AppState.currentState);
+
+/** Reports { isAway, wasAwayLong } at once, and as the app leaves the screen or returns. */
 export function watchPresence(listener) {
   let absence = null;
   const subscription = AppState.addEventListener('change', (state) => {
@@ -25,5 +27,7 @@ export function watchPresence(listener) {
     absence = null;
     listener({ isAway: false, wasAwayLong });
   });
+  // A change just before this call is not replayed.
+  listener({ isAway: isAppAway(), wasAwayLong: false });
   return () => subscription.remove();
 }

@@ -1,8 +1,9 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
-import { AppState } from 'react-native';
+import { Platform } from 'react-native';
 
 import { nowMs } from './clock';
+import { watchPresence } from './presence';
 import { MINUTE } from '../clinical/time';
 import { regionalPaper } from '../i18n/region';
 
@@ -60,6 +61,8 @@ export function discardAllPdfs() {
 /** Clears what an earlier run left, then checks on each return, since timers stop in the background. */
 export function watchPdfs() {
   discardAllPdfs();
-  const subscription = AppState.addEventListener('change', sweep);
-  return () => subscription.remove();
+  // An iOS share sheet left open stands above the lock, so it must have nothing left to send.
+  return watchPresence(({ wasAwayLong }) =>
+    wasAwayLong && Platform.OS === 'ios' ? discardAllPdfs() : sweep(),
+  );
 }

@@ -44,6 +44,10 @@ export async function readStorage() {
           .map(async (name) => [name, await readValue(key, name)]),
       ),
     );
+    // Android reports even a lack of memory as a failed decryption, so try once more, one at a time.
+    for (const [name, { status }] of Object.entries(values)) {
+      if (status === 'sealed') values[name] = await readValue(key, name);
+    }
     return { key, names, values, fault: faultIn(values) };
   } catch {
     return { ...nothing, fault: 'readFailed' };

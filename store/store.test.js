@@ -1,6 +1,7 @@
 import { createStore } from './createStore';
 import { findPatients } from './selectors';
 import { disk } from '../tests/fakes/asyncStorage';
+import { library as cryptoLibrary } from '../tests/fakes/crypto';
 import { interruptions } from '../tests/fakes/interruptions';
 import { installRecords, installStore, resetPhone, storedKey } from '../tests/fakes/phone';
 import { keychain } from '../tests/fakes/secureStore';
@@ -214,6 +215,11 @@ test.each([0, 1, 2, 3, 4, 5])(
     expect(JSON.parse(plainTextOf('growth.aside.weights.1')).data).toEqual(RECORDS.weights);
   },
 );
+
+test('a passing failure to decrypt is not taken for corruption', async () => {
+  jest.spyOn(cryptoLibrary, 'aesDecryptAsync').mockRejectedValueOnce(new Error('Out of memory'));
+  expect(await reopened()).toMatchObject({ ...RECORDS, health: { fault: null, copies: 0 } });
+});
 
 test('loading never consults the clock', async () => {
   const future = babyWith({ birthAt: '2099-01-01T00:00+00:00' });

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import Field from './Field';
 import Icon from './Icon';
@@ -7,12 +7,16 @@ import Touchable from './Touchable';
 import { tickSelection } from '../../services/haptics';
 import { colors, radii, sizes, space } from '../../theme';
 
+const NARROWEST_CARD = 136;
+
 /**
  * One choice among { value, label, about, icon, testID }, laid out as 'cards', 'stacked' or 'chips'.
  * An optional choice is cleared by tapping it again.
  */
 export default function Choices({ layout, options, value, onChange, ...field }) {
   const isChips = layout === 'chips';
+  // Without a basis, a phone measures each card at the row's full width and stacks them.
+  const card = { flexBasis: NARROWEST_CARD * useWindowDimensions().fontScale };
   return (
     <Field {...field}>
       <View
@@ -30,6 +34,7 @@ export default function Choices({ layout, options, value, onChange, ...field }) 
               aria-checked={isChosen}
               style={[
                 styles.choice,
+                layout === 'cards' && card,
                 isChips && styles.chip,
                 isChosen && (isChips ? styles.chosenChip : styles.chosen),
               ]}

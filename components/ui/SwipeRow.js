@@ -33,7 +33,7 @@ function Action({ name, onRun }) {
 
 /**
  * A row with actions to its right. A screen reader gets them as the row's own actions, and the
- * screen that the row opens has them as buttons. It is a paged scroll view, which costs a fraction
+ * screen that the row opens has them as buttons. It is a snapping scroll view, which costs a fraction
  * of a gesture-driven row to build.
  */
 export default function SwipeRow({ recordId, actions, onPress, ...rest }) {
@@ -42,6 +42,7 @@ export default function SwipeRow({ recordId, actions, onPress, ...rest }) {
   const scroller = useRef(null);
   const [isOpen, setOpen] = useState(false);
   const names = Object.keys(actions);
+  const actionsWidth = names.length * ACTION_WIDTH;
   const close = () => scroller.current.scrollTo({ x: 0 });
 
   // A row handed another record must not stay open on it.
@@ -59,7 +60,10 @@ export default function SwipeRow({ recordId, actions, onPress, ...rest }) {
     <ScrollView
       ref={scroller}
       horizontal
+      // A browser snaps by page and ignores the offsets; a phone needs them to stay open.
       pagingEnabled
+      snapToOffsets={[0, actionsWidth]}
+      decelerationRate="fast"
       bounces={false}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -74,7 +78,7 @@ export default function SwipeRow({ recordId, actions, onPress, ...rest }) {
         onPress={isOpen ? close : onPress}
         {...rest}
       />
-      <View style={[styles.actions, { width: names.length * ACTION_WIDTH }]}>
+      <View style={[styles.actions, { width: actionsWidth }]}>
         {isOpen && names.map((name) => <Action key={name} name={name} onRun={run} />)}
       </View>
     </ScrollView>

@@ -2,7 +2,13 @@ import { Platform } from 'react-native';
 
 export const display = {
   reset() {
-    Object.assign(this, { systemLevel: 0.4, appLevel: null, isSecure: false, switcherBlur: 0 });
+    Object.assign(this, {
+      systemLevel: 0.4,
+      appLevel: null,
+      isSecure: false,
+      switcherBlur: 0,
+      seenKeys: new Set(),
+    });
   },
   level() {
     return this.appLevel ?? this.systemLevel;
@@ -21,8 +27,9 @@ export const brightnessLibrary = {
 };
 
 export const captureLibrary = {
-  async preventScreenCaptureAsync() {
-    display.isSecure = true;
+  async preventScreenCaptureAsync(key = 'default') {
+    if (!display.seenKeys.has(key)) display.isSecure = true;
+    display.seenKeys.add(key);
   },
   async enableAppSwitcherProtectionAsync(blur = 0.5) {
     if (Platform.OS !== 'ios') throw new Error('Not available on Android');

@@ -100,6 +100,11 @@ describe('the PDF', () => {
       expect(files.temporary()).toEqual([]);
     });
 
+    test('is taken from an iOS sheet when the app locks, and left for an Android mail app', async () => {
+      await app.stayAway(6);
+      expect(files.temporary()).toHaveLength(isIos ? 0 : 1);
+    });
+
     test.each([
       ['a weight', ['back', ['weight-row', '3,150'], 'entry-delete']],
       ['the patient', ['back', 'patient-delete']],
