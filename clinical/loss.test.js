@@ -125,6 +125,12 @@ test.each([
   expect(flagTexts(readingsWith(pairs), {})).toEqual(flags);
 });
 
+test('an implausible birth weight is flagged beside the gain it produces', () => {
+  const flagsFor = (fields) => flagTexts(readingsWith([[3, 3100]], fields), {});
+  expect(flagsFor({ birthWeightG: 340 })).toEqual(['Check birth weight']);
+  expect(flagsFor({ birthWeightG: 900, note: '27+0' })).toEqual([]);
+});
+
 test('the 15% warning compares with the entry before it in time', () => {
   const warningOn = (grams) =>
     surpriseText(

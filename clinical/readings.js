@@ -43,14 +43,18 @@ export function expectedGrams({ age, fromPrevious }, { sex }) {
 
 /** What a green change from birth would hide about the latest weight. */
 export function flagsOf(readings) {
+  const [birth] = readings;
   const latest = readings.at(-1);
   const earlier = readings.filter(({ age }) => latest.age - age >= SHORTEST_TREND).at(-1);
   const flags = [];
-  if (latest.age >= REGAIN_TARGET_DAY * DAY && latest.weightG < readings[0].weightG) {
+  if (latest.age >= REGAIN_TARGET_DAY * DAY && latest.weightG < birth.weightG) {
     flags.push('belowBirthWeight');
   }
   if (latest.age >= GAIN_EXPECTED_FROM_DAY * DAY && latest.weightG < earlier.weightG) {
     flags.push('downSinceLast');
   }
+  // Every loss figure rests on the birth weight. A preterm baby's is off the chart by nature.
+  if (latest !== birth && birth.standing.needsCheck && !birth.isUncorrected)
+    flags.push('checkBirthWeight');
   return flags;
 }

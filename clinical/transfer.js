@@ -67,3 +67,5 @@ export function otherSideOf(feedResults, now) {
 }
 
 export const hasLapsed = (draft, now) => elapsed(draft.takenAt, now) >= ONE_SITTING;
+
+export const isWaiting = (draft, now) => draft !== undefined && !hasLapsed(draft, now);

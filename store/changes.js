@@ -70,7 +70,7 @@ export const changes = {
   saveDraft(data, draft, now) {
     if (data.feeds.some(({ id }) => id === draft.id)) return {};
     if (draft.patientId) ownerOf(data, draft);
-    const others = data.drafts.filter(
+    const others = without(data.drafts, draft.id).filter(
       (other) => other.patientId !== draft.patientId && !hasLapsed(other, now),
     );
     return { drafts: [...others, draft] };

@@ -1,3 +1,4 @@
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,15 +7,16 @@ import { space } from '../../theme';
 import Button from '../ui/Button';
 import Message from '../ui/Message';
 
-export default function DraftNotice({ status, takenAt, onDiscard }) {
+export default function DraftNotice({ control, status, takenAt, onDiscard }) {
   const { t } = useTranslation();
+  const weighedAt = useWatch({ control, name: 'at' }) || takenAt;
   if (!status) return null;
   return (
     <View testID="feed-draft" style={styles.notice}>
       <View style={styles.words}>
         <Message
           tone={status === 'kept' ? 'neutral' : 'amber'}
-          text={t(`draft.${status}`, { time: takenAt && timeText(takenAt) })}
+          text={t(`draft.${status}`, { time: weighedAt && timeText(weighedAt) })}
         />
       </View>
       {takenAt && (

@@ -12,11 +12,13 @@ import Sheet from '../ui/Sheet';
  * Its height is fixed, so that it holds still as results and warnings come and go.
  */
 export default function EntrySheet({ form, result, save, remove, onClose, children, ...frame }) {
-  const [isAsking, setAsking] = useState(false);
+  const [question, setQuestion] = useState(null);
+  const resume = () => setQuestion(null);
+  const askToDiscard = () => setQuestion(<DiscardSheet onDiscard={onClose} onClose={resume} />);
   const { isDirty } = form.formState;
-  usePreventRemove(isDirty, () => setAsking(true));
+  usePreventRemove(isDirty, askToDiscard);
 
-  if (isAsking) return <DiscardSheet onDiscard={onClose} onClose={() => setAsking(false)} />;
+  if (question) return question;
 
   const footer = (
     <>
@@ -30,12 +32,19 @@ export default function EntrySheet({ form, result, save, remove, onClose, childr
       takesKeyboard
       footer={footer}
       isHeld={isDirty}
-      onClose={isDirty ? () => setAsking(true) : onClose}
+      onClose={isDirty ? askToDiscard : onClose}
     >
       <ScrollBody>
         {children}
         {remove && (
-          <Button testID="entry-delete" kind="text" danger icon="trash-outline" {...remove} />
+          <Button
+            testID="entry-delete"
+            kind="text"
+            danger
+            icon="trash-outline"
+            label={remove.label}
+            onPress={() => setQuestion(remove.question(resume))}
+          />
         )}
       </ScrollBody>
     </Sheet>

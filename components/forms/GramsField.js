@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import FormText from './FormText';
-import { readWeight } from '../../clinical/input/numbers';
+import { mayBeUnfinished, readWeight } from '../../clinical/input/numbers';
 import { problemText } from '../../format/problems';
 import { poundsText } from '../../format/quantities';
 
@@ -10,7 +10,7 @@ import { poundsText } from '../../format/quantities';
 const BEYOND_MENDING = ['weightTooHigh', 'gramsImperial', 'gramsNegative'];
 
 /** A weight in grams, echoed in pounds and ounces. `onTyping` hears whether the field is in use. */
-export default function GramsField({ echoBelow, onTyping, ...rest }) {
+export default function GramsField({ echoBelow, warning, onTyping, ...rest }) {
   const { t } = useTranslation();
   const [isTyping, setTyping] = useState(false);
   const report = (state) => () => {
@@ -24,7 +24,11 @@ export default function GramsField({ echoBelow, onTyping, ...rest }) {
       const isDue = isTyping ? BEYOND_MENDING.includes(read.problem) : text.trim() !== '';
       return { error: isDue ? problemText(read) : undefined };
     }
-    return { [echoBelow ? 'hint' : 'aside']: poundsText(read.value) };
+    const looksShort = !isTyping && mayBeUnfinished(read.value);
+    return {
+      [echoBelow ? 'hint' : 'aside']: poundsText(read.value),
+      warning: warning ?? (looksShort ? t('weight.threeDigits') : undefined),
+    };
   }
 
   return (

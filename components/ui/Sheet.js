@@ -13,6 +13,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import IconButton from './IconButton';
+import TapGuard from './TapGuard';
 import Text from './Text';
 import { colors, radii, sizes, space } from '../../theme';
 
@@ -127,6 +128,7 @@ export default function Sheet({
           </View>
         </BottomSheetView>
       </BottomSheet>
+      <TapGuard />
     </View>
   );
 }

@@ -25,7 +25,10 @@ export default function CalculatorScreen({ navigation, route }) {
   const [patientId, setPatientId] = useState(linkedId);
   const [isPicking, setPicking] = useState(false);
   const [typingIn, setTypingIn] = useState(null);
-  const { form, id, takenAt, status, discard } = useDraftedFeed(linkedId);
+  const { form, id, takenAt, status, waitingFor, storeFor, clear } = useDraftedFeed(
+    linkedId,
+    patientId,
+  );
   const patient = usePatient(patientId);
   const context = {
     id,
@@ -41,12 +44,17 @@ export default function CalculatorScreen({ navigation, route }) {
     const fields = feedOfValues(values);
     await saveFeed({ id, patientId, ...fields, measuredAt: fields.measuredAt ?? takenAt });
     notify(t('feed.saved'));
-    if (linkedId) navigation.goBack();
+    if (linkedId && !route.params.wasPicked) navigation.goBack();
     else navigation.replace('Patient', { patientId, tab: 'feeds' });
   }
 
   function pick(pickedId) {
+    // With no weight of its own on screen, the calculator takes up the patient's waiting feed.
+    if (waitingFor(pickedId) && (!takenAt || (status === 'leftOver' && !form.getValues('post')))) {
+      return navigation.replace('Calculator', { patientId: pickedId, wasPicked: true });
+    }
     setPatientId(pickedId);
+    storeFor(pickedId);
     setPicking(false);
   }
 
@@ -75,7 +83,7 @@ export default function CalculatorScreen({ navigation, route }) {
           takenAt={takenAt}
           onTyping={setTypingIn}
         >
-          <DraftNotice status={status} takenAt={takenAt} onDiscard={discard} />
+          <DraftNotice control={form.control} status={status} takenAt={takenAt} onDiscard={clear} />
           {!linkedId && (
             <PickerField
               testID="feed-patient"

@@ -11,7 +11,7 @@ import { mrnText } from '../../format/patients';
 import { useActions, useFeeds, useSettings } from '../../store/hooks';
 
 /** Edits a saved feed. */
-export default function FeedSheet({ patient, entry, onDelete, onClose }) {
+export default function FeedSheet({ patient, entry, deleteQuestion, onClose }) {
   const { t } = useTranslation();
   const { saveFeed } = useActions();
   const notify = useNotify();
@@ -39,7 +39,7 @@ export default function FeedSheet({ patient, entry, onDelete, onClose }) {
       subtitle={mrnText(patient)}
       result={<LiveTransfer control={form.control} {...context} />}
       save={{ testID: 'feed-save', label: t('feed.save'), onSave: save }}
-      remove={{ label: t('feed.delete'), onPress: onDelete }}
+      remove={{ label: t('feed.delete'), question: deleteQuestion }}
       onClose={onClose}
     >
       <FeedFields

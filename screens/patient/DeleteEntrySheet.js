@@ -8,7 +8,7 @@ import { factLine, gramsText } from '../../format/quantities';
 import { useActions } from '../../store/hooks';
 
 /** `kind` is 'weight' or 'feed'. */
-export default function DeleteEntrySheet({ kind, entry, onClose }) {
+export default function DeleteEntrySheet({ kind, entry, onDeleted, onClose }) {
   const { t } = useTranslation();
   const { deleteWeight, deleteFeed } = useActions();
   const notify = useNotify();
@@ -20,7 +20,7 @@ export default function DeleteEntrySheet({ kind, entry, onClose }) {
   async function confirm() {
     await remove(entry.id);
     notify(t(`${kind}.deleted`));
-    onClose();
+    onDeleted();
   }
 
   return (

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { hasLapsed, otherSideOf } from '../../clinical/transfer';
+import { isWaiting, otherSideOf } from '../../clinical/transfer';
 import Button from '../../components/ui/Button';
 import Message from '../../components/ui/Message';
 import Text from '../../components/ui/Text';
@@ -19,8 +19,8 @@ export default function FeedButtons({ patientId, feedResults }) {
   const { attempt, failure } = useAttempt();
   const draft = useDraft(patientId);
   const thisMinute = useNow();
-  const isWaiting = draft && !hasLapsed(draft, thisMinute);
-  const otherSide = !isWaiting && otherSideOf(feedResults, thisMinute);
+  const hasDraft = isWaiting(draft, thisMinute);
+  const otherSide = !hasDraft && otherSideOf(feedResults, thisMinute);
 
   const weigh = () => navigation.navigate('Calculator', { patientId });
   async function weighOtherSide() {
@@ -31,9 +31,12 @@ export default function FeedButtons({ patientId, feedResults }) {
   return (
     <>
       <Message text={failure} />
-      {isWaiting && (
+      {hasDraft && (
         <Text variant="caption" muted centered>
-          {t('draft.waiting', { weight: gramsText(draft.preG), time: timeText(draft.takenAt) })}
+          {t('draft.waiting', {
+            weight: gramsText(draft.preG),
+            time: timeText(draft.measuredAt ?? draft.takenAt),
+          })}
         </Text>
       )}
       {otherSide && (
@@ -47,8 +50,8 @@ export default function FeedButtons({ patientId, feedResults }) {
       )}
       <Button
         testID="feed-new"
-        icon={isWaiting ? 'time-outline' : 'add'}
-        label={t(isWaiting ? 'feeds.resume' : 'feeds.new')}
+        icon={hasDraft ? 'time-outline' : 'add'}
+        label={t(hasDraft ? 'feeds.resume' : 'feeds.new')}
         onPress={weigh}
       />
     </>

@@ -73,6 +73,8 @@ function PatientRecord({ patient, firstTab = 'weights' }) {
     [tab, patient, readings, feedResults, settings, open],
   );
 
+  const lastAdded = [weights, feeds].map((entries) => entries.at(-1)?.id).join();
+
   const summary = (
     <View style={styles.summary}>
       <PatientHeader patient={patient} readings={readings} now={now} />
@@ -89,7 +91,12 @@ function PatientRecord({ patient, firstTab = 'weights' }) {
 
   return (
     <Screen header={<PatientToolbar open={open} />} footer={footer} sheet={sheet}>
-      <RowList data={blocks} renderItem={drawBlock} ListHeaderComponent={summary} />
+      <RowList
+        topKey={lastAdded}
+        data={blocks}
+        renderItem={drawBlock}
+        ListHeaderComponent={summary}
+      />
     </Screen>
   );
 }

@@ -16,8 +16,10 @@ export default function usePatientSheets(patient) {
     const editPatient = () => navigation.navigate('PatientForm', { patientId: patient.id });
 
     function entryActions(kind, EditSheet) {
-      const onDelete = (entry) =>
-        setSheet(<DeleteEntrySheet kind={kind} entry={entry} onClose={close} />);
+      const question = (entry, onCancel) => (
+        <DeleteEntrySheet kind={kind} entry={entry} onDeleted={close} onClose={onCancel} />
+      );
+      const onDelete = (entry) => setSheet(question(entry, close));
       const onEdit = (entry) =>
         // The birth entry follows the patient.
         entry.isBirth
@@ -26,7 +28,7 @@ export default function usePatientSheets(patient) {
               <EditSheet
                 patient={patient}
                 entry={entry}
-                onDelete={() => onDelete(entry)}
+                deleteQuestion={(onCancel) => question(entry, onCancel)}
                 onClose={close}
               />,
             );

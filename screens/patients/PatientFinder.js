@@ -58,6 +58,7 @@ export default function PatientFinder({ searchTestID, header, renderRow }) {
         </View>
       )}
       <RowList
+        topKey={query}
         data={findPatients(patients, query)}
         keyExtractor={keyOf}
         ListHeaderComponent={header}

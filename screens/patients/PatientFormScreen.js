@@ -65,9 +65,10 @@ export default function PatientFormScreen({ navigation, route }) {
     else navigation.replace('Patient', { patientId: id });
   }
 
-  // Leaving a form that has just been refused is a decision already made.
+  // A new patient who turns out to exist already is not work worth keeping.
   const { isDirty, errors } = form.formState;
-  usePreventRemove(isDirty && Object.keys(errors).length === 0, ({ data: { action } }) =>
+  const isDuplicate = !patient && errors.mrn?.message === t('problem.mrnTaken');
+  usePreventRemove(isDirty && !isDuplicate, ({ data: { action } }) =>
     isSaved.current ? navigation.dispatch(action) : setExit(action),
   );
 

@@ -11,7 +11,7 @@ import Line from '../../components/ui/Line';
 import Screen from '../../components/ui/Screen';
 import SwipeRow from '../../components/ui/SwipeRow';
 import Text from '../../components/ui/Text';
-import { useSettings } from '../../store/hooks';
+import { useSettings, useStored } from '../../store/hooks';
 import { space } from '../../theme';
 import EraseSheet from '../settings/EraseSheet';
 import StorageNotice from '../settings/StorageNotice';
@@ -30,6 +30,8 @@ const TOOLS = [
 export default function PatientListScreen({ navigation }) {
   const { t } = useTranslation();
   const { lockEnabled } = useSettings();
+  // Adding a patient starts the search afresh, or an old query would hide them.
+  const lastAdded = useStored((state) => state.patients.at(-1)?.id);
   const [sheet, setSheet] = useState(null);
   const close = () => setSheet(null);
 
@@ -85,7 +87,12 @@ export default function PatientListScreen({ navigation }) {
         />
       }
     >
-      <PatientFinder searchTestID="patient-search" header={notices} renderRow={renderRow} />
+      <PatientFinder
+        key={lastAdded}
+        searchTestID="patient-search"
+        header={notices}
+        renderRow={renderRow}
+      />
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import { checkBandOrder, readBandLimit } from '../../clinical/input/numbers';
 import FormText from '../../components/forms/FormText';
 import Field from '../../components/ui/Field';
 import Pair from '../../components/ui/Pair';
+import { useNotify } from '../../components/ui/Toasts';
 import { bandLimitsText } from '../../format/feeds';
 import { useSettings } from '../../store/hooks';
 
@@ -24,19 +25,27 @@ export default function BandLimits({ onSave }) {
     shouldFocusError: false,
   });
 
-  const save = handleSubmit(({ low, good }) => {
+  function store({ low, good }) {
     const limits = {
       lowBandMaxG: readBandLimit(low).value,
       goodBandMinG: readBandLimit(good).value,
     };
     if (Object.keys(limits).some((name) => limits[name] !== settings[name])) onSave(limits);
-  });
+  }
+
+  const notify = useNotify();
+  const saveOnLeaving = handleSubmit(store, ({ low, good }) =>
+    notify(t('settings.bandsRefused', { cause: (low ?? good).message }), 'red'),
+  );
 
   // Going back does not leave the field first.
   const navigation = useNavigation();
-  useEffect(() => navigation.addListener('beforeRemove', () => save()), [navigation, save]);
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => saveOnLeaving()),
+    [navigation, saveOnLeaving],
+  );
 
-  const shared = { control, numeric: true, unit: t('unit.g'), onBlur: save };
+  const shared = { control, numeric: true, unit: t('unit.g'), onBlur: handleSubmit(store) };
   return (
     <Field label={t('settings.bands')} hint={bandLimitsText(settings)}>
       <Pair>

@@ -55,7 +55,7 @@ function WeightField({ typed, ...rest }) {
 }
 
 /** Adds a weight, or edits `entry`. */
-export default function WeightSheet({ patient, entry, onDelete, onClose }) {
+export default function WeightSheet({ patient, entry, deleteQuestion, onClose }) {
   const { t } = useTranslation();
   const { saveWeight } = useActions();
   const notify = useNotify();
@@ -92,7 +92,7 @@ export default function WeightSheet({ patient, entry, onDelete, onClose }) {
       subtitle={factLine(mrnText(patient), sexAndAgeText(patient, now()))}
       result={<LiveResult {...typed} />}
       save={{ testID: 'weight-save', label: t('weight.save'), onSave: save }}
-      remove={entry && { label: t('weight.delete'), onPress: onDelete }}
+      remove={entry && { label: t('weight.delete'), question: deleteQuestion }}
       onClose={onClose}
     >
       <WeightField

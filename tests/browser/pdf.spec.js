@@ -84,6 +84,13 @@ const CASES = {
   },
 };
 
+// A term baby can carry one flag more than a preterm one.
+CASES['four-flag'] = {
+  ...CASES.worst,
+  baby: { ...CASES.worst.baby, note: undefined },
+  shows: ['Check birth weight', 'may be incomplete'],
+};
+
 const squeezed = (text) => text.normalize('NFKC').replace(/\s+/g, '');
 
 /** What the patient's screens say, as the pieces that the page must repeat. */

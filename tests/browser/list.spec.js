@@ -1,0 +1,41 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { expect, test } from './fixtures';
+import { seed } from './tour';
+import { TODAY } from '../journeys/consultant';
+import { caseloadOf } from '../support/records';
+
+const CASELOAD = caseloadOf(100, TODAY);
+
+test.beforeEach(({ app }) => seed(app, CASELOAD));
+
+test('a search after scrolling keeps every key, and starts from the top', async ({ app, page }) => {
+  for (let swipes = 0; swipes < 3; swipes += 1)
+    await app.drag({ from: [200, 700], to: [200, 200] });
+  await app.tap('patient-search');
+  await page.keyboard.type('00', { delay: 150 });
+  await expect(app.locate('patient-row', CASELOAD[99].mrn)).toBeInViewport();
+  await page.keyboard.type('42', { delay: 150 });
+  await app.seeValue('patient-search', '0042');
+  await app.see('patient-row', CASELOAD[42].mrn);
+});
+
+test('a double tap on Delete does not also confirm it', async ({ app, page }) => {
+  const { mrn } = CASELOAD[99];
+  await app.swipe('patient-row', mrn, 'Delete');
+  await sleep(100);
+  await page.touchscreen.tap(195, 750);
+  await sleep(500);
+  await app.see(null, `Delete MRN ${mrn}?`);
+  await page.touchscreen.tap(195, 750);
+  await app.see('toast', 'Patient deleted');
+});
+
+test('an open row closes when a search gives it another patient', async ({ app, page }) => {
+  const { y } = await app.boxOf(app.locate('patient-row', CASELOAD[99].mrn));
+  await app.drag({ from: [340, y + 30], to: [100, y + 30] });
+  const action = page.getByRole('button', { name: 'Delete', exact: true });
+  await expect(action).toBeInViewport();
+  await app.type('patient-search', '0042');
+  await expect(action).toHaveCount(0);
+});
