@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import Svg, { Circle, G, Path, Text } from 'react-native-svg';
 
-import { markOf } from './marks';
-import { toneOf } from '../../format/readings';
+import ChartMarks from './ChartMarks';
 import { colors, type } from '../../theme';
 
 const BASELINE = 4;
@@ -53,9 +52,7 @@ export default function ChartDrawing({
         ))}
       </G>
       <G stroke={colors.card}>
-        {layout.marks.map(({ reading, x, y }) => (
-          <Path key={reading.id} testID={pointTestID} {...markOf(toneOf(reading), x, y)} />
-        ))}
+        <ChartMarks marks={layout.marks} testID={pointTestID} />
       </G>
     </Svg>
   );

@@ -22,6 +22,7 @@ async function perform(action) {
 
 function textOf(node) {
   if (typeof node === 'string') return node;
+  // An SVG is hidden from screen readers, but its text is on show.
   const isHidden =
     node.props['aria-hidden'] || node.props.importantForAccessibility === 'no-hide-descendants';
   if (isHidden && !node.props.bbWidth && !node.props.width) return '';
@@ -31,7 +32,15 @@ function textOf(node) {
   );
 }
 
-const all = (id) => screen.queryAllByTestId(id, { includeHiddenElements: id === 'chart-point' });
+const all = (id) => screen.queryAllByTestId(id);
+
+// A phone draws many points as one path, each starting with a move to its centre.
+const chartPoints = () =>
+  screen
+    .queryAllByTestId('chart-point', { includeHiddenElements: true })
+    .flatMap(({ props }) => [...props.d.matchAll(/M([\d.]+),([\d.]+)/g)])
+    .map(([, x, y]) => [Number(x), Number(y)])
+    .sort((a, b) => a[0] - b[0]);
 
 function one(id, text = '') {
   const found = all(id).filter((node) => textOf(node).includes(text));
@@ -67,7 +76,8 @@ function driver() {
     eventually: (check) => check(),
     setClock: async (wallClock) => jest.setSystemTime(new Date(wallClock)),
 
-    texts: async (id) => (id ? all(id) : [screen.root]).map(textOf),
+    texts: async (id) =>
+      id === 'chart-point' ? chartPoints().map(String) : (id ? all(id) : [screen.root]).map(textOf),
     liveTexts: () => screen.root.findAll(({ props }) => props['aria-live']).map(textOf),
     valueOf: async (id) => one(id).props.value,
     isChecked: async (id) => one(id).props.accessibilityState.checked,
@@ -105,10 +115,7 @@ function driver() {
         }),
       ),
     tapPoint(index) {
-      const [x, y] = /^M([\d.]+),([\d.]+)/
-        .exec(all('chart-point')[index].props.d)
-        .slice(1)
-        .map(Number);
+      const [x, y] = chartPoints()[index];
       return gesture('chartTap', [
         { state: State.BEGAN },
         { state: State.ACTIVE, x: x + 8, y: y - 8 },
