@@ -10,8 +10,8 @@ import TimeField from '../forms/TimeField';
 import Choices from '../ui/Choices';
 import Pair from '../ui/Pair';
 
-/** `onTyping` hears which weight is being typed, or null. Children go under the two weights. */
-export default function FeedFields({ control, birthAt, takenAt, original, onTyping, children }) {
+/** Children go under the two weights. */
+export default function FeedFields({ control, birthAt, takenAt, original, children }) {
   const { t } = useTranslation();
   return (
     <>
@@ -25,7 +25,6 @@ export default function FeedFields({ control, birthAt, takenAt, original, onTypi
             label={t(`feed.${name}`)}
             size="medium"
             echoBelow
-            onTyping={(isTyping) => onTyping(isTyping ? name : null)}
           />
         ))}
       </Pair>

@@ -10,6 +10,7 @@ import { feedResultsOf, transferOf } from '../../clinical/transfer';
 import { describePair, describeTransfer, usualIntakeText } from '../../format/feeds';
 import { factLine } from '../../format/quantities';
 import { now } from '../../services/clock';
+import { useTyping } from '../forms/Typing';
 import Badge from '../ui/Badge';
 import Figures from '../ui/Figures';
 import Line from '../ui/Line';
@@ -32,7 +33,8 @@ function resultOf(values, { id, takenAt, typingIn, patient, feeds, bands }) {
 /** The result of the feed being typed, among the patient's other feeds if there is a patient. */
 export default function LiveTransfer({ control, ...context }) {
   const { t } = useTranslation();
-  const result = resultOf(useWatch({ control }), context);
+  const [typingIn] = useTyping();
+  const result = resultOf(useWatch({ control }), { ...context, typingIn });
   const words = result && describeTransfer(result.transfer);
   const pair = result && describePair(result);
   return (

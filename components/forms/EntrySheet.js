@@ -2,6 +2,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 
 import SaveButton from './SaveButton';
+import Typing from './Typing';
 import Button from '../ui/Button';
 import DiscardSheet from '../ui/DiscardSheet';
 import ScrollBody from '../ui/ScrollBody';
@@ -27,26 +28,28 @@ export default function EntrySheet({ form, result, save, remove, onClose, childr
     </>
   );
   return (
-    <Sheet
-      {...frame}
-      takesKeyboard
-      footer={footer}
-      isHeld={isDirty}
-      onClose={isDirty ? askToDiscard : onClose}
-    >
-      <ScrollBody>
-        {children}
-        {remove && (
-          <Button
-            testID="entry-delete"
-            kind="text"
-            danger
-            icon="trash-outline"
-            label={remove.label}
-            onPress={() => setQuestion(remove.question(resume))}
-          />
-        )}
-      </ScrollBody>
-    </Sheet>
+    <Typing>
+      <Sheet
+        {...frame}
+        takesKeyboard
+        footer={footer}
+        isHeld={isDirty}
+        onClose={isDirty ? askToDiscard : onClose}
+      >
+        <ScrollBody>
+          {children}
+          {remove && (
+            <Button
+              testID="entry-delete"
+              kind="text"
+              danger
+              icon="trash-outline"
+              label={remove.label}
+              onPress={() => setQuestion(remove.question(resume))}
+            />
+          )}
+        </ScrollBody>
+      </Sheet>
+    </Typing>
   );
 }

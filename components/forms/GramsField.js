@@ -1,7 +1,7 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import FormText from './FormText';
+import { useTyping } from './Typing';
 import { mayBeUnfinished, readWeight } from '../../clinical/input/numbers';
 import { problemText } from '../../format/problems';
 import { poundsText } from '../../format/quantities';
@@ -9,14 +9,11 @@ import { poundsText } from '../../format/quantities';
 // No further key can mend these, so they show at once. Other problems wait until the field is left.
 const BEYOND_MENDING = ['weightTooHigh', 'gramsImperial', 'gramsNegative'];
 
-/** A weight in grams, echoed in pounds and ounces. `onTyping` hears whether the field is in use. */
-export default function GramsField({ echoBelow, warning, onTyping, ...rest }) {
+/** A weight in grams, echoed in pounds and ounces. It stands inside a `Typing`. */
+export default function GramsField({ echoBelow, warning, ...rest }) {
   const { t } = useTranslation();
-  const [isTyping, setTyping] = useState(false);
-  const report = (state) => () => {
-    setTyping(state);
-    onTyping?.(state);
-  };
+  const [typingIn, setTypingIn] = useTyping();
+  const isTyping = typingIn === rest.name;
 
   function describe(text) {
     const read = readWeight(text);
@@ -37,8 +34,9 @@ export default function GramsField({ echoBelow, warning, onTyping, ...rest }) {
       unit={t('unit.g')}
       read={readWeight}
       describe={describe}
-      onFocus={report(true)}
-      onBlur={report(false)}
+      onFocus={() => setTypingIn(rest.name)}
+      // Android can report the next field's focus before this one's blur.
+      onBlur={() => setTypingIn((name) => (name === rest.name ? null : name))}
       {...rest}
     />
   );

@@ -16,7 +16,7 @@ export default function PatientFacts({ patient, weights, chartRef, now }) {
   const latest = readings.at(-1);
   const { tone, label } = describeChange(latest);
   return (
-    <View style={styles.row}>
+    <>
       <IconTile name={`${patient.sex}-outline`} />
       <View style={styles.facts}>
         <Line spread>
@@ -35,11 +35,10 @@ export default function PatientFacts({ patient, weights, chartRef, now }) {
           ))}
         </Line>
       </View>
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   facts: { flex: 1, gap: space.xs },
 });

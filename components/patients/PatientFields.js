@@ -11,6 +11,7 @@ import { now } from '../../services/clock';
 import FormText from '../forms/FormText';
 import GramsField from '../forms/GramsField';
 import TimeField from '../forms/TimeField';
+import Typing from '../forms/Typing';
 import Choices from '../ui/Choices';
 import Field from '../ui/Field';
 import Pair from '../ui/Pair';
@@ -30,7 +31,7 @@ export default function PatientFields({ control, patient, otherPatients, weights
   }
 
   return (
-    <>
+    <Typing>
       <FormText
         testID="mrn"
         control={control}
@@ -104,6 +105,6 @@ export default function PatientFields({ control, patient, otherPatients, weights
           />
         </Pair>
       </Field>
-    </>
+    </Typing>
   );
 }

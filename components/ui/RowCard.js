@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 import Touchable from './Touchable';
 import { colors, radii, space } from '../../theme';
 
-/** A list row. Its spoken label is the text it shows. */
-export default function RowCard({ style, ...rest }) {
-  return <Touchable style={[styles.row, style]} {...rest} />;
+/** A list row, its parts stacked or laid `across`. Its spoken label is the text it shows. */
+export default function RowCard({ across, style, ...rest }) {
+  return <Touchable style={[styles.row, across && styles.across, style]} {...rest} />;
 }
 
 const styles = StyleSheet.create({
@@ -18,4 +18,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.row,
     backgroundColor: colors.card,
   },
+  across: { flexDirection: 'row', alignItems: 'center', gap: space.md },
 });

@@ -14,7 +14,7 @@ export default function RowList({ topKey, ...rest }) {
       keyboardShouldPersistTaps="handled"
       // A browser would count any scroll as a drag, even one that a search causes.
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-      initialNumToRender={6}
+      initialNumToRender={7}
       maxToRenderPerBatch={6}
       windowSize={2}
       contentContainerStyle={styles.content}

@@ -2,7 +2,7 @@ import { StyleSheet, Switch, View } from 'react-native';
 
 import RowCard from './RowCard';
 import Text from './Text';
-import { colors, space } from '../../theme';
+import { colors } from '../../theme';
 
 /** The whole row is the switch, since the platform's own is smaller than a thumb. */
 export default function SwitchRow({ testID, label, about, value, onChange }) {
@@ -12,7 +12,7 @@ export default function SwitchRow({ testID, label, about, value, onChange }) {
       role="switch"
       aria-label={label}
       aria-checked={value}
-      style={styles.row}
+      across
       onPress={() => onChange(!value)}
     >
       <View style={styles.words}>
@@ -34,7 +34,6 @@ export default function SwitchRow({ testID, label, about, value, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   words: { flex: 1 },
   picture: { pointerEvents: 'none' },
 });

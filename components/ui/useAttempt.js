@@ -2,23 +2,29 @@ import { useRef, useState } from 'react';
 
 import { problemText } from '../../format/problems';
 
+// Most saves take less, and a spinner would only flicker.
+const LOOKS_BUSY_AFTER_MS = 150;
+
 /** Runs one save or deletion at a time, so a double tap acts once, and keeps why it failed. */
 export default function useAttempt() {
   const isRunning = useRef(false);
-  const [status, setStatus] = useState({ busy: false });
+  const [busy, setBusy] = useState(false);
+  const [failure, setFailure] = useState();
 
   async function attempt(task) {
     if (isRunning.current) return;
     isRunning.current = true;
-    setStatus({ busy: true });
+    setFailure(undefined);
+    const timer = setTimeout(setBusy, LOOKS_BUSY_AFTER_MS, true);
     try {
       await task();
-      setStatus({ busy: false });
     } catch ({ problem = 'writeFailed' }) {
-      setStatus({ busy: false, failure: problemText({ problem }) });
+      setFailure(problemText({ problem }));
     }
+    clearTimeout(timer);
+    setBusy(false);
     isRunning.current = false;
   }
 
-  return { attempt, ...status };
+  return { attempt, busy, failure };
 }

@@ -8,6 +8,7 @@ import FeedFields from '../../components/feeds/FeedFields';
 import { feedOfValues } from '../../components/feeds/feedValues';
 import LiveTransfer from '../../components/feeds/LiveTransfer';
 import SaveButton from '../../components/forms/SaveButton';
+import Typing from '../../components/forms/Typing';
 import Header from '../../components/ui/Header';
 import PickerField from '../../components/ui/PickerField';
 import Screen from '../../components/ui/Screen';
@@ -24,7 +25,6 @@ export default function CalculatorScreen({ navigation, route }) {
   const linkedId = route.params?.patientId;
   const [patientId, setPatientId] = useState(linkedId);
   const [isPicking, setPicking] = useState(false);
-  const [typingIn, setTypingIn] = useState(null);
   const { form, id, takenAt, status, waitingFor, storeFor, clear } = useDraftedFeed(
     linkedId,
     patientId,
@@ -33,7 +33,7 @@ export default function CalculatorScreen({ navigation, route }) {
   const context = {
     id,
     takenAt,
-    typingIn,
+
     patient,
     feeds: useFeeds(patientId),
     bands: useSettings(),
@@ -71,31 +71,33 @@ export default function CalculatorScreen({ navigation, route }) {
   );
 
   return (
-    <Screen
-      header={<Header title={t('feed.calculator')} subtitle={patient && mrnText(patient)} />}
-      footer={footer}
-      sheet={isPicking && <PatientPickerSheet onPick={pick} onClose={() => setPicking(false)} />}
-    >
-      <ScrollBody>
-        <FeedFields
-          control={form.control}
-          birthAt={patient?.birthAt}
-          takenAt={takenAt}
-          onTyping={setTypingIn}
-        >
-          <DraftNotice control={form.control} status={status} takenAt={takenAt} onDiscard={clear} />
-          {!linkedId && (
-            <PickerField
-              testID="feed-patient"
-              icon="person-outline"
-              optional
-              label={t('feed.patient')}
-              text={patient ? mrnText(patient) : t('feed.choosePatient')}
-              onPress={() => setPicking(true)}
+    <Typing>
+      <Screen
+        header={<Header title={t('feed.calculator')} subtitle={patient && mrnText(patient)} />}
+        footer={footer}
+        sheet={isPicking && <PatientPickerSheet onPick={pick} onClose={() => setPicking(false)} />}
+      >
+        <ScrollBody>
+          <FeedFields control={form.control} birthAt={patient?.birthAt} takenAt={takenAt}>
+            <DraftNotice
+              control={form.control}
+              status={status}
+              takenAt={takenAt}
+              onDiscard={clear}
             />
-          )}
-        </FeedFields>
-      </ScrollBody>
-    </Screen>
+            {!linkedId && (
+              <PickerField
+                testID="feed-patient"
+                icon="person-outline"
+                optional
+                label={t('feed.patient')}
+                text={patient ? mrnText(patient) : t('feed.choosePatient')}
+                onPress={() => setPicking(true)}
+              />
+            )}
+          </FeedFields>
+        </ScrollBody>
+      </Screen>
+    </Typing>
   );
 }

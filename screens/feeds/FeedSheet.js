@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -15,11 +14,10 @@ export default function FeedSheet({ patient, entry, deleteQuestion, onClose }) {
   const { t } = useTranslation();
   const { saveFeed } = useActions();
   const notify = useNotify();
-  const [typingIn, setTypingIn] = useState(null);
   const form = useForm({ defaultValues: valuesOfFeed(entry) });
   const context = {
     id: entry.id,
-    typingIn,
+
     patient,
     feeds: useFeeds(patient.id),
     bands: useSettings(),
@@ -42,12 +40,7 @@ export default function FeedSheet({ patient, entry, deleteQuestion, onClose }) {
       remove={{ label: t('feed.delete'), question: deleteQuestion }}
       onClose={onClose}
     >
-      <FeedFields
-        control={form.control}
-        birthAt={patient.birthAt}
-        original={entry.measuredAt}
-        onTyping={setTypingIn}
-      />
+      <FeedFields control={form.control} birthAt={patient.birthAt} original={entry.measuredAt} />
     </EntrySheet>
   );
 }

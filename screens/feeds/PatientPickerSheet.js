@@ -9,7 +9,7 @@ import PatientFinder from '../patients/PatientFinder';
 export default function PatientPickerSheet({ onPick, onClose }) {
   const { t } = useTranslation();
   const renderRow = (patient, facts) => (
-    <RowCard testID="patient-row" style={styles.row} onPress={() => onPick(patient.id)}>
+    <RowCard testID="patient-row" across style={styles.row} onPress={() => onPick(patient.id)}>
       {facts}
     </RowCard>
   );

@@ -63,6 +63,7 @@ export default function PatientListScreen({ navigation }) {
   const renderRow = (patient, facts) => (
     <SwipeRow
       testID="patient-row"
+      across
       recordId={patient.id}
       actions={{
         delete: () =>

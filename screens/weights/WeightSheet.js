@@ -11,6 +11,7 @@ import EntrySheet from '../../components/forms/EntrySheet';
 import GramsField from '../../components/forms/GramsField';
 import NoteField from '../../components/forms/NoteField';
 import TimeField from '../../components/forms/TimeField';
+import { useTyping } from '../../components/forms/Typing';
 import { useNotify } from '../../components/ui/Toasts';
 import LiveReading from '../../components/weights/LiveReading';
 import { mrnText, sexAndAgeText } from '../../format/patients';
@@ -21,8 +22,9 @@ import { newId } from '../../services/ids';
 import { useActions, useSettings, useWeights } from '../../store/hooks';
 
 /** What the weight being typed would read as if saved. Empty while it is invalid or unfinished. */
-function usePreview({ control, id, patient, isTyping }) {
+function usePreview({ control, id, patient }) {
   const [grams, at] = useWatch({ control, name: ['grams', 'at'] });
+  const [typingIn] = useTyping();
   const weights = useWeights(patient.id);
   const { chartRef } = useSettings();
   // Draws again as each minute turns, since "Now" moves on.
@@ -33,7 +35,7 @@ function usePreview({ control, id, patient, isTyping }) {
 
   const readings = readingsOf(patient, withRecord(weights, { id, measuredAt, weightG }), chartRef);
   const reading = readings.find((candidate) => candidate.id === id);
-  if (isTyping && mayBeUnfinished(weightG, expectedGrams(reading, patient))) return {};
+  if (typingIn && mayBeUnfinished(weightG, expectedGrams(reading, patient))) return {};
   return { reading, flags: reading === readings.at(-1) ? flagTexts(readings, patient) : [] };
 }
 
@@ -60,7 +62,6 @@ export default function WeightSheet({ patient, entry, deleteQuestion, onClose })
   const { saveWeight } = useActions();
   const notify = useNotify();
   const [id] = useState(() => entry?.id ?? newId());
-  const [isTyping, setTyping] = useState(!entry);
   const form = useForm({
     defaultValues: {
       grams: String(entry?.weightG ?? ''),
@@ -69,7 +70,7 @@ export default function WeightSheet({ patient, entry, deleteQuestion, onClose })
     },
   });
   const { control } = form;
-  const typed = { control, id, patient, isTyping };
+  const typed = { control, id, patient };
   const { birthAt } = patient;
 
   async function save({ grams, at, note }) {
@@ -100,7 +101,6 @@ export default function WeightSheet({ patient, entry, deleteQuestion, onClose })
         typed={typed}
         label={t('weight.label')}
         autoFocus={!entry}
-        onTyping={setTyping}
       />
       <TimeField
         testID="weight-at"
