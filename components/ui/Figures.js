@@ -1,6 +1,7 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { use } from 'react';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import Text from './Text';
+import Text, { TextScaleLimit } from './Text';
 import { colors, space } from '../../theme';
 
 const ROOMY_SCREEN = 375;
@@ -10,7 +11,9 @@ const NARROWEST_COLUMN = 80;
 export default function Figures({ items }) {
   const { width, fontScale } = useWindowDimensions();
   const variant = width < ROOMY_SCREEN ? 'heading' : 'title';
-  const column = { flexBasis: NARROWEST_COLUMN * fontScale };
+  const column = {
+    flexBasis: NARROWEST_COLUMN * Math.min(fontScale, use(TextScaleLimit) ?? fontScale),
+  };
   return (
     <View style={styles.figures}>
       {items.map(({ value, caption, color }, index) => (
@@ -31,6 +34,12 @@ export default function Figures({ items }) {
 
 const styles = StyleSheet.create({
   figures: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.sm },
-  column: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: 2 },
+  // A browser does not report its text size, and must not break a number in two.
+  column: {
+    ...Platform.select({ web: { minWidth: 'min-content' } }),
+    flexGrow: 1,
+    maxWidth: '100%',
+    paddingHorizontal: 2,
+  },
   divided: { borderLeftWidth: 1, borderLeftColor: colors.divider },
 });

@@ -1,19 +1,24 @@
 import { StyleSheet, View } from 'react-native';
 
-import Text from './Text';
+import Text, { TextScaleLimit } from './Text';
 import useAnnouncement from './useAnnouncement';
 import { colors, radii, space } from '../../theme';
+
+// Any larger, and with the keyboard up no room would be left for the field being typed in.
+const LARGEST_SCALE = 1.3;
 
 /** A live result, pinned above Save so that the keyboard cannot hide it. */
 export default function ResultPanel({ testID, waiting, spoken, children }) {
   const live = useAnnouncement(spoken);
   return (
     <View testID={testID} {...live} style={styles.panel}>
-      {children || (
-        <Text variant="caption" muted centered>
-          {waiting}
-        </Text>
-      )}
+      <TextScaleLimit value={LARGEST_SCALE}>
+        {children || (
+          <Text variant="caption" muted centered>
+            {waiting}
+          </Text>
+        )}
+      </TextScaleLimit>
     </View>
   );
 }

@@ -1,6 +1,10 @@
+import { createContext, use } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 
 import { colors, type } from '../../theme';
+
+/** The most that text inside may grow with the phone's text size. */
+export const TextScaleLimit = createContext(undefined);
 
 /** `figures` lines digits up; `heading` is a level from 1 to 3. */
 export default function Text({
@@ -17,6 +21,7 @@ export default function Text({
     <NativeText
       role={heading && 'heading'}
       aria-level={heading}
+      maxFontSizeMultiplier={use(TextScaleLimit)}
       style={[
         variants[variant],
         muted ? styles.muted : styles.plain,
