@@ -30,14 +30,7 @@ export default function CalculatorScreen({ navigation, route }) {
     patientId,
   );
   const patient = usePatient(patientId);
-  const context = {
-    id,
-    takenAt,
-
-    patient,
-    feeds: useFeeds(patientId),
-    bands: useSettings(),
-  };
+  const context = { id, takenAt, patient, feeds: useFeeds(patientId), bands: useSettings() };
 
   async function save(values) {
     if (!patient) return setPicking(true);

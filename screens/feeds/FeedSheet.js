@@ -15,13 +15,7 @@ export default function FeedSheet({ patient, entry, deleteQuestion, onClose }) {
   const { saveFeed } = useActions();
   const notify = useNotify();
   const form = useForm({ defaultValues: valuesOfFeed(entry) });
-  const context = {
-    id: entry.id,
-
-    patient,
-    feeds: useFeeds(patient.id),
-    bands: useSettings(),
-  };
+  const context = { id: entry.id, patient, feeds: useFeeds(patient.id), bands: useSettings() };
 
   async function save(values) {
     await saveFeed({ id: entry.id, patientId: patient.id, ...feedOfValues(values) });

@@ -59,6 +59,7 @@ export default function PatientFinder({ searchTestID, header, renderRow }) {
       )}
       <RowList
         topKey={query}
+
         data={findPatients(patients, query)}
         keyExtractor={keyOf}
         ListHeaderComponent={header}

@@ -20,6 +20,14 @@ test('a search after scrolling keeps every key, and starts from the top', async 
   await app.see('patient-row', CASELOAD[42].mrn);
 });
 
+test('scrolling reaches the last patient', async ({ app, page }) => {
+  await page.mouse.move(200, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, 1500);
+    await expect(app.locate('patient-row', CASELOAD[0].mrn)).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [50], timeout: 30_000 });
+});
+
 test('a double tap on Delete does not also confirm it', async ({ app, page }) => {
   const { mrn } = CASELOAD[99];
   await app.swipe('patient-row', mrn, 'Delete');
