@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { BackHandler, Keyboard, Platform } from 'react-native';
+import { BackHandler, Keyboard } from 'react-native';
 
+import useBackButton from '../components/ui/useBackButton';
 import { confirmOwner } from '../services/deviceLock';
 import { isAppAway, watchPresence } from '../services/presence';
 import { useStored } from '../store/hooks';
@@ -33,16 +34,11 @@ export default function useLock() {
   }, [isLocked, isAway, unlock]);
 
   useEffect(() => {
-    if (!isLocked) return undefined;
-    Keyboard.dismiss();
-    if (Platform.OS !== 'android') return undefined;
-    // Back leaves the app, instead of closing the work under the lock.
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      BackHandler.exitApp();
-      return true;
-    });
-    return () => subscription.remove();
+    if (isLocked) Keyboard.dismiss();
   }, [isLocked]);
+
+  // Back leaves the app, instead of closing the work under the lock.
+  useBackButton(() => BackHandler.exitApp(), isLocked);
 
   return { isLocked, isAway, unlock };
 }

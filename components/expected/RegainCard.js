@@ -4,8 +4,8 @@ import { regainOf } from '../../clinical/regain';
 import { flagTexts } from '../../format/readings';
 import { describeRegain } from '../../format/regain';
 import { tones } from '../../theme';
-import Badge from '../ui/Badge';
 import Card from '../ui/Card';
+import Flags from '../ui/Flags';
 import Line from '../ui/Line';
 import Text from '../ui/Text';
 
@@ -27,9 +27,7 @@ export default function RegainCard({ patient, readings }) {
       </Text>
       {flags.length > 0 && (
         <Line>
-          {flags.map((flag) => (
-            <Badge key={flag} tone="amber" label={flag} />
-          ))}
+          <Flags texts={flags} />
         </Line>
       )}
     </Card>

@@ -6,6 +6,7 @@ import { gramsText } from '../../format/quantities';
 import { describeChange, flagTexts } from '../../format/readings';
 import { space } from '../../theme';
 import Badge from '../ui/Badge';
+import Flags from '../ui/Flags';
 import IconTile from '../ui/IconTile';
 import Line from '../ui/Line';
 import Text from '../ui/Text';
@@ -30,9 +31,7 @@ export default function PatientFacts({ patient, weights, chartRef, now }) {
         </Text>
         <Line>
           <Badge tone={tone} label={label} />
-          {flagTexts(readings, patient).map((flag) => (
-            <Badge key={flag} tone="amber" label={flag} />
-          ))}
+          <Flags texts={flagTexts(readings, patient)} />
         </Line>
       </View>
     </>

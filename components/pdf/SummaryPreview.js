@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { factLine } from '../../format/quantities';
 import { colors, space, tones } from '../../theme';
-import Badge from '../ui/Badge';
 import Card from '../ui/Card';
+import Flags from '../ui/Flags';
 import Line from '../ui/Line';
 import Text from '../ui/Text';
 
@@ -49,9 +49,7 @@ export default memo(function SummaryPreview({ summary, children }) {
       </View>
       {summary.flags.length > 0 && (
         <Line>
-          {summary.flags.map((flag) => (
-            <Badge key={flag} tone="amber" label={flag} />
-          ))}
+          <Flags texts={summary.flags} />
         </Line>
       )}
       <Text variant="tag">{summary.chart.title}</Text>

@@ -1,20 +1,13 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  BackHandler,
-  Keyboard,
-  Platform,
-  Pressable,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { Keyboard, Platform, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import IconButton from './IconButton';
 import TapGuard from './TapGuard';
 import Text from './Text';
+import useBackButton from './useBackButton';
 import { colors, radii, sizes, space } from '../../theme';
 
 const HANDLE_HEIGHT = 20;
@@ -57,16 +50,7 @@ export default function Sheet({
     if (!takesKeyboard) Keyboard.dismiss();
   }, [takesKeyboard]);
 
-  // Added once, so that the lock's handler, added later, comes first.
-  const close = useEffectEvent(onClose);
-  useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      close();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
+  useBackButton(onClose);
 
   return (
     <View

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import Badge from '../ui/Badge';
+import Flags from '../ui/Flags';
 import Line from '../ui/Line';
 import Text from '../ui/Text';
 
@@ -9,9 +10,7 @@ export default function Cautions({ words: { change, percentile }, flags = [], re
   return (
     <Line style={styles.centred}>
       {change.word && <Badge tone={change.tone} label={change.word} />}
-      {[...flags, percentile.check].filter(Boolean).map((flag) => (
-        <Badge key={flag} tone="amber" label={flag} />
-      ))}
+      <Flags texts={[...flags, percentile.check].filter(Boolean)} />
       {[remark, percentile.caveat].filter(Boolean).map((text) => (
         <Text key={text} variant="caption" muted figures centered>
           {text}
