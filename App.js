@@ -10,9 +10,9 @@ import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import Toasts from './components/ui/Toasts';
+import Toasts from './components/ui/Toast';
+import ErrorScreen from './navigation/ErrorScreen';
 import PrivacyGate from './navigation/PrivacyGate';
-import Recovery from './navigation/Recovery';
 import Routes from './navigation/Routes';
 import { watchPdfs } from './services/temporaryPdfs';
 import { createStore } from './store/createStore';
@@ -44,7 +44,7 @@ export default function App() {
               {/* Measured again in here, so that the keyboard replaces the bottom inset. */}
               <SafeAreaProvider>
                 <Toasts>
-                  <ErrorBoundary FallbackComponent={Recovery}>
+                  <ErrorBoundary FallbackComponent={ErrorScreen}>
                     <Routes />
                   </ErrorBoundary>
                 </Toasts>

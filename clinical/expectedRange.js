@@ -1,4 +1,4 @@
-import { REGAIN_TARGET_DAY } from './readings';
+import { REGAIN_TARGET_DAY } from './assessment';
 import { roundedRatio } from './rounding';
 import { DAY, dayOf, MINUTE } from './time';
 
@@ -28,23 +28,23 @@ function limitsAt(birthWeightG, age) {
   };
 }
 
-function judge(birthWeightG, reading) {
-  const limits = limitsAt(birthWeightG, reading.age);
+function judge(birthWeightG, assessment) {
+  const limits = limitsAt(birthWeightG, assessment.age);
   let position = 'within';
-  if (reading.weightG < limits.lowerG) position = 'below';
-  if (reading.weightG > limits.upperG) position = 'above';
-  const isWarning = position === 'below' && reading.age >= LOW_IS_A_WARNING_FROM;
-  return { reading, limits, position, isWarning };
+  if (assessment.weightG < limits.lowerG) position = 'below';
+  if (assessment.weightG > limits.upperG) position = 'above';
+  const isWarning = position === 'below' && assessment.age >= LOW_IS_A_WARNING_FROM;
+  return { assessment, limits, position, isWarning };
 }
 
 /** Days 0 to 14, each with its limits and its weights judged at their exact ages. */
-export function expectedDays(readings) {
-  const birthWeightG = readings[0].weightG;
+export function expectedDays(assessments) {
+  const birthWeightG = assessments[0].weightG;
   return Array.from({ length: REGAIN_TARGET_DAY + 1 }, (_, day) => ({
     day,
     limits: limitsAt(birthWeightG, day * DAY),
-    weights: readings
+    weights: assessments
       .filter(({ age }) => dayOf(age) === day)
-      .map((reading) => judge(birthWeightG, reading)),
+      .map((assessment) => judge(birthWeightG, assessment)),
   }));
 }

@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 
-import { describeReading, flagTexts, surpriseText } from '../format/readings';
-import { readingsWith, SEEDED } from '../tests/support/examples';
+import { describeWeight, flagTexts, surpriseText } from '../format/weights';
+import { assessmentsWith, SEEDED } from '../tests/support/examples';
 
-const latest = (pairs, fields) => describeReading(readingsWith(pairs, fields).at(-1));
+const latest = (pairs, fields) => describeWeight(assessmentsWith(pairs, fields).at(-1));
 
 test.each([
   [3164, '6.9% loss · Under 7%', 'green'],
@@ -122,11 +122,11 @@ test.each([
     [],
   ],
 ])('%j is flagged %j', (pairs, flags) => {
-  expect(flagTexts(readingsWith(pairs), {})).toEqual(flags);
+  expect(flagTexts(assessmentsWith(pairs), {})).toEqual(flags);
 });
 
 test('an implausible birth weight is flagged beside the gain it produces', () => {
-  const flagsFor = (fields) => flagTexts(readingsWith([[3, 3100]], fields), {});
+  const flagsFor = (fields) => flagTexts(assessmentsWith([[3, 3100]], fields), {});
   expect(flagsFor({ birthWeightG: 340 })).toEqual(['Check birth weight']);
   expect(flagsFor({ birthWeightG: 900, note: '27+0' })).toEqual([]);
 });
@@ -134,7 +134,7 @@ test('an implausible birth weight is flagged beside the gain it produces', () =>
 test('the 15% warning compares with the entry before it in time', () => {
   const warningOn = (grams) =>
     surpriseText(
-      readingsWith([
+      assessmentsWith([
         [60, 6000],
         [10, 4000],
         [20, grams],

@@ -14,7 +14,7 @@ export function gramsAtZ(z, { L, M, S }) {
 }
 
 /** Where a weight stands on a reference, unrounded, or null outside the first 12 months. */
-export function standingOf(chartRef, sex, ageDays, grams) {
+export function percentileOf(chartRef, sex, ageDays, grams) {
   const lms = lmsAt(chartRef, sex, ageDays);
   if (!lms) return null;
   const z = zScore(grams, lms);

@@ -3,11 +3,11 @@ import * as fc from 'fast-check';
 import { curvesBetween } from './curves';
 import { CHART_REFS, lmsAt, SEXES } from './lms';
 import { gramsAtZ, zScore } from './percentile';
-import { describeReading, percentileFigure } from '../format/readings';
-import { readingsWith, SEEDED } from '../tests/support/examples';
+import { describeWeight, percentileFigure } from '../format/weights';
+import { assessmentsWith, SEEDED } from '../tests/support/examples';
 
 const percentileOf = (chartRef, sex, days, grams) =>
-  describeReading(readingsWith([[days, grams]], { chartRef, sex })[1]).percentile;
+  describeWeight(assessmentsWith([[days, grams]], { chartRef, sex })[1]).percentile;
 
 test.each([
   ['WHO', 'male', 0, 3346, '50.0', undefined],
@@ -33,7 +33,7 @@ test('the extremes are decided on the unrounded value', () => {
 });
 
 test('only a baby born under 37 weeks is marked as not corrected', () => {
-  const caveatOf = (note) => describeReading(readingsWith([], { note })[0]).percentile.caveat;
+  const caveatOf = (note) => describeWeight(assessmentsWith([], { note })[0]).percentile.caveat;
   expect(['36+6', '37+0', undefined].map(caveatOf)).toEqual([
     'Not corrected for prematurity',
     undefined,
@@ -43,7 +43,7 @@ test('only a baby born under 37 weeks is marked as not corrected', () => {
 
 test('loss leads under 14 days, and the percentile from then on', () => {
   expect(
-    readingsWith([
+    assessmentsWith([
       [13.99, 3400],
       [14, 3400],
     ]).map(({ lossLeads }) => lossLeads),

@@ -1,7 +1,7 @@
 /** Replaces by id, so saving one form twice stores one record. */
-export const withRecord = (records, record) =>
+export const upsertById = (records, record) =>
   records.some(({ id }) => id === record.id)
     ? records.map((old) => (old.id === record.id ? record : old))
     : [...records, record];
 
-export const without = (records, id) => records.filter((record) => record.id !== id);
+export const removeById = (records, id) => records.filter((record) => record.id !== id);

@@ -2,7 +2,7 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { standingOf } from './percentile';
+import { percentileOf } from './percentile';
 import uk90 from '../data/uk90-lms.json';
 import who from '../data/who-lms.json';
 
@@ -40,7 +40,7 @@ withReference('published figures', () => {
       })),
     );
     const isWrong = ({ sex, ageDays, grams, wanted }) =>
-      standingOf('WHO', sex, ageDays, grams).percentile.toFixed(1) !== wanted;
+      percentileOf('WHO', sex, ageDays, grams).percentile.toFixed(1) !== wanted;
     expect(cases).toHaveLength(10_980);
     expect(cases.filter(isWrong)).toEqual([]);
   });
@@ -48,7 +48,7 @@ withReference('published figures', () => {
   test('all 536 RCPCH cases are within 0.01 z', () => {
     const cases = rowsOf('rcpch-uk-who-cases.csv');
     const isClose = ({ sex, ageDays, weightG, z }) =>
-      Math.abs(standingOf('UKWHO', sex, ageDays, weightG).z - z) <= 0.01;
+      Math.abs(percentileOf('UKWHO', sex, ageDays, weightG).z - z) <= 0.01;
     expect(cases).toHaveLength(536);
     expect(cases.filter((row) => !isClose(row))).toEqual([]);
   });

@@ -1,8 +1,8 @@
 import { regainOf } from './regain';
 import { describeRegain } from '../format/regain';
-import { readingsWith } from '../tests/support/examples';
+import { assessmentsWith } from '../tests/support/examples';
 
-const regain = (pairs) => describeRegain(regainOf(readingsWith(pairs)));
+const regain = (pairs) => describeRegain(regainOf(assessmentsWith(pairs)));
 
 test('3,100 g on day 3 and 3,200 g on day 5 project day 9, beside the target', () => {
   expect(

@@ -1,30 +1,30 @@
-// A stamp is a time cut to the minute, with the UTC offset it was taken in: 2026-03-07T09:00-05:00.
+// A timestamp is a time cut to the minute, with the UTC offset it was taken in: 2026-03-07T09:00-05:00.
 // An age is elapsed milliseconds, so clock changes and travel cannot alter it.
 
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
-const STAMP =
+const TIMESTAMP =
   /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])T([01]\d|2[0-3]):[0-5]\d[+-][01]\d:[0-5]\d$/;
 const WALL_CLOCK_LENGTH = 16;
 
-export const isStamp = (value) => typeof value === 'string' && STAMP.test(value);
+export const isTimestamp = (value) => typeof value === 'string' && TIMESTAMP.test(value);
 
-export const wallClockOf = (stamp) => stamp.slice(0, WALL_CLOCK_LENGTH);
+export const wallClockOf = (timestamp) => timestamp.slice(0, WALL_CLOCK_LENGTH);
 
 export const elapsed = (from, to) => Date.parse(to) - Date.parse(from);
 
 export const dayOf = (age) => Math.floor(age / DAY);
 
-/** The stamp of a later moment, in the offset of the one it is derived from. */
-export function stampAfter(stamp, duration) {
-  const wallClock = new Date(Date.parse(`${wallClockOf(stamp)}Z`) + duration).toISOString();
-  return wallClockOf(wallClock) + stamp.slice(WALL_CLOCK_LENGTH);
+/** The timestamp of a later moment, in the offset of the one it is derived from. */
+export function timestampAfter(timestamp, duration) {
+  const wallClock = new Date(Date.parse(`${wallClockOf(timestamp)}Z`) + duration).toISOString();
+  return wallClockOf(wallClock) + timestamp.slice(WALL_CLOCK_LENGTH);
 }
 
 /** Oldest first, each with its age. Entries of one minute keep the order they were typed in. */
-export function inTimeOrder(entries, birthAt) {
+export function sortByTime(entries, birthAt) {
   const birth = Date.parse(birthAt);
   return entries
     .map((entry, position) => ({ entry, position, age: Date.parse(entry.measuredAt) - birth }))

@@ -1,20 +1,20 @@
 import * as fc from 'fast-check';
 
-import { elapsed, isStamp, MINUTE, stampAfter } from './time';
+import { elapsed, isTimestamp, MINUTE, timestampAfter } from './time';
 import { ageText, dateText, dateTimeText } from '../format/dates';
-import { localStamp } from '../services/clock';
-import { readingsWith, SEEDED } from '../tests/support/examples';
+import { localTimestamp } from '../services/clock';
+import { assessmentsWith, SEEDED } from '../tests/support/examples';
 
 test('age is elapsed time across a clock change, not calendar days', () => {
   const [born, weighed] = ['2026-03-07T09:00', '2026-03-09T09:00'].map((time) =>
-    localStamp(new Date(time)),
+    localTimestamp(new Date(time)),
   );
   expect([born, weighed]).toEqual(['2026-03-07T09:00-05:00', '2026-03-09T09:00-04:00']);
   expect(ageText(elapsed(born, weighed))).toBe('1 d 23 h');
 });
 
 test('times are cut to the minute', () => {
-  expect(localStamp(new Date('2026-06-01T01:30:59.999'))).toBe('2026-06-01T01:30-04:00');
+  expect(localTimestamp(new Date('2026-06-01T01:30:59.999'))).toBe('2026-06-01T01:30-04:00');
 });
 
 test.each([
@@ -22,32 +22,34 @@ test.each([
   ['2026-06-01T23:30-07:00', '1 Jun 2026, 11:30 PM'],
   // This time does not exist in New York, where the test runs.
   ['2026-03-08T02:30+00:00', '8 Mar 2026, 2:30 AM'],
-])('%s is shown in its own offset, with the month spelled', (stamp, shown) => {
-  expect(dateTimeText(stamp)).toBe(shown);
+])('%s is shown in its own offset, with the month spelled', (timestamp, shown) => {
+  expect(dateTimeText(timestamp)).toBe(shown);
 });
 
 test('a derived date uses the offset of the birth', () => {
-  expect(dateText(stampAfter('2026-06-01T01:30+09:00', 14 * 24 * 60 * MINUTE))).toBe('15 Jun 2026');
+  expect(dateText(timestampAfter('2026-06-01T01:30+09:00', 14 * 24 * 60 * MINUTE))).toBe(
+    '15 Jun 2026',
+  );
 });
 
-test('a derived stamp is valid and as far on as asked', () => {
+test('a derived timestamp is valid and as far on as asked', () => {
   const offsets = fc.constantFrom('+00:00', '-05:00', '+05:45', '+14:00', '-03:30');
   fc.assert(
     fc.property(offsets, fc.nat(600_000), (offset, minutes) => {
       const from = `2027-12-31T23:59${offset}`;
-      const later = stampAfter(from, minutes * MINUTE);
-      expect([isStamp(later), elapsed(from, later)]).toEqual([true, minutes * MINUTE]);
+      const later = timestampAfter(from, minutes * MINUTE);
+      expect([isTimestamp(later), elapsed(from, later)]).toEqual([true, minutes * MINUTE]);
     }),
     SEEDED,
   );
 });
 
 test('entries are in time order with birth first, and two in one minute are both kept', () => {
-  const readings = readingsWith([
+  const assessments = assessmentsWith([
     [3, 3100],
     [0, 3390],
     [1, 3300],
     [1, 3310],
   ]);
-  expect(readings.map(({ weightG }) => weightG)).toEqual([3400, 3390, 3300, 3310, 3100]);
+  expect(assessments.map(({ weightG }) => weightG)).toEqual([3400, 3390, 3300, 3310, 3100]);
 });

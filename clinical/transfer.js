@@ -1,4 +1,4 @@
-import { dayOf, elapsed, HOUR, inTimeOrder } from './time';
+import { dayOf, elapsed, HOUR, sortByTime } from './time';
 
 export const SIDES = ['left', 'right', 'both', 'bottle'];
 
@@ -40,7 +40,7 @@ const isSecondSide = (first, second) =>
 /** Feeds in time order with their results. The second side of a pair carries the pair's total. */
 export function feedResultsOf(patient, feeds, bands) {
   const results = [];
-  for (const feed of inTimeOrder(feeds, patient.birthAt)) {
+  for (const feed of sortByTime(feeds, patient.birthAt)) {
     const first = results.at(-1);
     const completesPair = first && !first.pair && isSecondSide(first, feed);
     results.push({

@@ -1,6 +1,6 @@
 import { t } from '../i18n';
 import { ageText, dateTimeText } from './dates';
-import { factLine, gramsText, ouncesText, signed, wholeNumber } from './quantities';
+import { joinParts, gramsText, ouncesText, signed, wholeNumber } from './quantities';
 
 const BAND_TONES = { low: 'amber', typical: 'neutral', good: 'green' };
 
@@ -10,7 +10,7 @@ export function describeTransfer({ grams, isMeasurable, band, needsReweigh }) {
     : [t('transfer.none')];
   return {
     amounts,
-    label: factLine(...amounts),
+    label: joinParts(...amounts),
     band: { tone: BAND_TONES[band], label: t(`transfer.${band}`) },
     reweigh: needsReweigh ? t('transfer.reweigh', { difference: signed(grams) }) : undefined,
   };

@@ -1,7 +1,7 @@
 import { elapsed } from '../clinical/time';
 import { t } from '../i18n';
 import { ageText } from './dates';
-import { factLine } from './quantities';
+import { joinParts } from './quantities';
 
 export const mrnText = ({ mrn }) => t('patient.mrnIs', { mrn });
 
@@ -10,4 +10,4 @@ export const sexText = ({ sex }) => t(`sex.${sex}`);
 export const gestationText = ({ note }) => note && t('patient.gestationIs', { note });
 
 export const sexAndAgeText = (patient, now) =>
-  factLine(sexText(patient), ageText(elapsed(patient.birthAt, now)));
+  joinParts(sexText(patient), ageText(elapsed(patient.birthAt, now)));

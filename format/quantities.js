@@ -24,4 +24,4 @@ export function poundsText(grams) {
 }
 
 /** Joins the facts that are present into one line. */
-export const factLine = (...facts) => facts.filter(Boolean).join(' · ');
+export const joinParts = (...facts) => facts.filter(Boolean).join(' · ');

@@ -1,6 +1,4 @@
-import { isPreterm } from '../clinical/gestation';
-import { CREDITS } from '../clinical/lms';
-import { readingsOf } from '../clinical/readings';
+import { assessWeights } from '../clinical/assessment';
 import { regainOf } from '../clinical/regain';
 import { feedResultsOf } from '../clinical/transfer';
 import { t } from '../i18n';
@@ -8,16 +6,18 @@ import { chartTitle } from './chart';
 import { dateTimeText } from './dates';
 import { bandLimitsText, describeFeed } from './feeds';
 import { gestationText, mrnText, sexText } from './patients';
-import { factLine, gramsText, poundsText } from './quantities';
-import { describeReading, flagTexts, referenceCaption } from './readings';
+import { joinParts, gramsText, poundsText } from './quantities';
 import { describeRegain } from './regain';
+import { describeWeight, flagTexts, referenceCaption } from './weights';
+import { isPreterm } from '../clinical/gestation';
+import { CREDITS } from '../clinical/lms';
 
 const MOST_ROWS = 20;
 
 // A row is two lines of the same columns. Notes are left out: they could hold a name.
 function weightRow(reading) {
-  const { when, age, grams, pounds, change, step, percentile } = describeReading(reading);
-  const loss = reading.isBirth ? factLine(change.figure, change.label) : change.label;
+  const { when, age, grams, pounds, change, step, percentile } = describeWeight(reading);
+  const loss = reading.isBirth ? joinParts(change.figure, change.label) : change.label;
   return [
     { main: when, sub: age },
     { main: grams, sub: pounds },
@@ -38,10 +38,10 @@ function feedRow(feed) {
   const reweigh = transfer.reweigh && t('transfer.reweighShort');
   const intake = usual && t('pdf.usual', feed.usualIntake);
   return [
-    { main: when, sub: factLine(side, weighings) },
+    { main: when, sub: joinParts(side, weighings) },
     {
-      main: factLine(transfer.label, transfer.band.label),
-      sub: factLine(intake, total, reweigh),
+      main: joinParts(transfer.label, transfer.band.label),
+      sub: joinParts(intake, total, reweigh),
       tone: transfer.band.tone,
     },
   ];
@@ -60,16 +60,16 @@ function table(name, entries, toRow, notes) {
 /** All that the preview and the PDF say of a patient, from the same results as the screens. */
 export function summaryOf({ patient, weights, feeds, settings, now }) {
   const { chartRef } = settings;
-  const readings = readingsOf(patient, weights, chartRef);
+  const assessments = assessWeights(patient, weights, chartRef);
   const feedResults = feedResultsOf(patient, feeds, settings);
-  const latest = describeReading(readings.at(-1));
-  const regain = describeRegain(regainOf(readings));
+  const latest = describeWeight(assessments.at(-1));
+  const regain = describeRegain(regainOf(assessments));
   const birthWeight = `${gramsText(patient.birthWeightG)} (${poundsText(patient.birthWeightG)})`;
   const facts = {
-    sex: factLine(sexText(patient), gestationText(patient)),
+    sex: joinParts(sexText(patient), gestationText(patient)),
     born: dateTimeText(patient.birthAt),
     birthWeight,
-    latest: factLine(latest.grams, latest.change.label),
+    latest: joinParts(latest.grams, latest.change.label),
     regain: [regain.target, regain.outlook, regain.slope, regain.late].filter(Boolean).join('\n'),
     reference: `${t(`reference.${chartRef}.name`)}: ${CREDITS[chartRef].join('; ')}`,
   };
@@ -77,10 +77,10 @@ export function summaryOf({ patient, weights, feeds, settings, now }) {
     title: t('pdf.heading'),
     mrn: mrnText(patient),
     facts: Object.entries(facts).map(([name, value]) => ({ label: t(`pdf.fact.${name}`), value })),
-    flags: flagTexts(readings, patient),
-    chart: { readings, sex: patient.sex, chartRef, title: chartTitle(chartRef, patient.sex) },
+    flags: flagTexts(assessments, patient),
+    chart: { assessments, sex: patient.sex, chartRef, title: chartTitle(chartRef, patient.sex) },
     tables: [
-      table('weights', readings, weightRow, [
+      table('weights', assessments, weightRow, [
         isPreterm(patient) && t('pdf.uncorrected'),
         referenceCaption(chartRef),
       ]),

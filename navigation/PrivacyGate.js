@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import useLock from './useLock';
-import Interstitial from '../components/ui/Interstitial';
-import Shielded from '../components/ui/Shielded';
-import { guardScreen } from '../services/screenGuard';
+import InertView from '../components/ui/InertView';
+import MessageScreen from '../components/ui/MessageScreen';
+import { preventScreenCapture } from '../services/screenCapture';
 
 /** Draws the lock, or the app switcher's cover, over the app. What is under it stays as it was. */
 export default function PrivacyGate({ children }) {
@@ -15,7 +15,7 @@ export default function PrivacyGate({ children }) {
 
   // Asked again on each return: Android refuses while the app has no window.
   useEffect(() => {
-    if (!isAway) guardScreen().catch(() => {});
+    if (!isAway) preventScreenCapture().catch(() => {});
   }, [isAway]);
 
   const words = isLocked
@@ -28,10 +28,10 @@ export default function PrivacyGate({ children }) {
 
   return (
     <>
-      <Shielded isShielded={isCovered}>{children}</Shielded>
+      <InertView isInert={isCovered}>{children}</InertView>
       {isCovered && (
         <View testID={isLocked ? 'lock' : 'cover'} aria-modal style={StyleSheet.absoluteFill}>
-          <Interstitial icon="lock-closed-outline" {...words} />
+          <MessageScreen icon="lock-closed-outline" {...words} />
         </View>
       )}
     </>

@@ -3,14 +3,14 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import CalculatorScreen from '../screens/feeds/CalculatorScreen';
-import PatientScreen from '../screens/patient/PatientScreen';
-import PatientFormScreen from '../screens/patients/PatientFormScreen';
-import PatientListScreen from '../screens/patients/PatientListScreen';
+import PatientDetailScreen from '../screens/patientDetail/PatientDetailScreen';
+import PatientFormScreen from '../screens/patientForm/PatientFormScreen';
+import PatientListScreen from '../screens/patientList/PatientListScreen';
 import PdfPreviewScreen from '../screens/pdf/PdfPreviewScreen';
 import FamilyQrScreen from '../screens/qr/FamilyQrScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
 import SetupScreen from '../screens/setup/SetupScreen';
-import { useStored } from '../store/hooks';
+import { useStoreSelector } from '../store/hooks';
 import { colors } from '../theme';
 
 const Stack = createNativeStackNavigator();
@@ -21,7 +21,9 @@ const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: c
 // presented as a native modal, which would rise above the lock.
 export default function Routes() {
   // Setup cannot be stored while saving is off, so the list and its notice come first.
-  const needsSetup = useStored(({ settings, health }) => !settings.setupDone && !health.fault);
+  const needsSetup = useStoreSelector(
+    ({ settings, health }) => !settings.setupDone && !health.fault,
+  );
   const screenOptions = {
     headerShown: false,
     animation: useReducedMotion() ? 'none' : 'slide_from_right',
@@ -37,7 +39,7 @@ export default function Routes() {
           <>
             <Stack.Screen name="PatientList" component={PatientListScreen} />
             <Stack.Screen name="PatientForm" component={PatientFormScreen} />
-            <Stack.Screen name="Patient" component={PatientScreen} />
+            <Stack.Screen name="Patient" component={PatientDetailScreen} />
             <Stack.Screen name="Calculator" component={CalculatorScreen} />
             <Stack.Screen name="PdfPreview" component={PdfPreviewScreen} />
             <Stack.Screen name="FamilyQr" component={FamilyQrScreen} />

@@ -2,20 +2,20 @@ import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react'
 import { BackHandler, Keyboard } from 'react-native';
 
 import useBackButton from '../components/ui/useBackButton';
-import { confirmOwner } from '../services/deviceLock';
+import { authenticate } from '../services/deviceLock';
 import { isAppAway, watchPresence } from '../services/presence';
-import { useStored } from '../store/hooks';
-import { holdsData } from '../store/selectors';
+import { useStoreSelector } from '../store/hooks';
+import { hasStoredData } from '../store/selectors';
 
 /** Locked at launch and after a long absence; away whenever the app is not in front. */
 export default function useLock() {
-  const isGuarded = useStored((state) => state.settings.lockEnabled && holdsData(state));
+  const isGuarded = useStoreSelector((state) => state.settings.lockEnabled && hasStoredData(state));
   const [isLocked, setLocked] = useState(isGuarded);
   const [isAway, setAway] = useState(isAppAway);
   const hasPrompted = useRef(false);
 
   const unlock = useCallback(async () => {
-    if (await confirmOwner()) setLocked(false);
+    if (await authenticate()) setLocked(false);
   }, []);
 
   const onPresence = useEffectEvent((presence) => {

@@ -6,12 +6,12 @@ import { MINUTE } from '../clinical/time';
 
 export const nowMs = () => Date.now();
 
-/** A moment as a stamp in the phone's own zone. */
-export const localStamp = (date) => format(date, "yyyy-MM-dd'T'HH:mmxxx");
+/** A moment as a timestamp in the phone's own zone. */
+export const localTimestamp = (date) => format(date, "yyyy-MM-dd'T'HH:mmxxx");
 
-export const now = () => localStamp(nowMs());
+export const now = () => localTimestamp(nowMs());
 
-/** Calls back with the stamp as each minute turns, and when the app returns. */
+/** Calls back with the timestamp as each minute turns, and when the app returns. */
 export function watchClock(listener) {
   let timer;
   const schedule = () => (timer = setTimeout(tick, MINUTE - (nowMs() % MINUTE)));
@@ -29,7 +29,7 @@ export function watchClock(listener) {
 }
 
 export function useNow() {
-  const [stamp, setStamp] = useState(now);
+  const [timestamp, setStamp] = useState(now);
   useEffect(() => watchClock(setStamp), []);
-  return stamp;
+  return timestamp;
 }

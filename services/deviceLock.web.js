@@ -1,4 +1,4 @@
 // A browser cannot ask for the device's passcode.
 export const hasPasscode = async () => false;
 
-export const confirmOwner = async () => true;
+export const authenticate = async () => true;

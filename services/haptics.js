@@ -7,6 +7,7 @@ const play = (onAndroid, elsewhere) =>
     Platform.OS === 'android' ? Haptics.performAndroidHapticsAsync(onAndroid) : elsewhere()
   ).catch(() => {});
 
-export const tickSelection = () => play(Haptics.AndroidHaptics.Clock_Tick, Haptics.selectionAsync);
+export const selectionHaptic = () =>
+  play(Haptics.AndroidHaptics.Clock_Tick, Haptics.selectionAsync);
 
-export const tickSuccess = () => play(Haptics.AndroidHaptics.Confirm, Haptics.notificationAsync);
+export const successHaptic = () => play(Haptics.AndroidHaptics.Confirm, Haptics.notificationAsync);

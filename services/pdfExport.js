@@ -4,7 +4,7 @@ import { Directory } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 
-import { runErrand } from './errands';
+import { withSystemDialog } from './systemDialog';
 import { createPdf, discardPdf, discardPdfAfterGrace } from './temporaryPdfs';
 
 const MIME_TYPE = 'application/pdf';
@@ -24,7 +24,7 @@ async function shareOnIos(file) {
 
 async function shareOnAndroid(file) {
   try {
-    await runErrand(() => shareAsync(file.uri, { mimeType: MIME_TYPE }));
+    await withSystemDialog(() => shareAsync(file.uri, { mimeType: MIME_TYPE }));
   } catch (error) {
     discardPdf(file);
     throw error;
@@ -42,7 +42,7 @@ export async function sharePdf({ html, name, onReady }) {
 }
 
 export async function savePdf({ html, name }) {
-  const folder = await runErrand(() => Directory.pickDirectoryAsync());
+  const folder = await withSystemDialog(() => Directory.pickDirectoryAsync());
   const file = await createPdf(html, name);
   let copy;
   try {

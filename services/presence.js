@@ -1,7 +1,7 @@
 import { AppState, Platform } from 'react-native';
 
 import { nowMs } from './clock';
-import { isOnErrand } from './errands';
+import { isSystemDialogOpen } from './systemDialog';
 import { MINUTE } from '../clinical/time';
 
 const LONG_ABSENCE = 5 * MINUTE;
@@ -16,7 +16,7 @@ export function watchPresence(listener) {
   let absence = null;
   const subscription = AppState.addEventListener('change', (state) => {
     if (state === 'background' && !absence) {
-      const isExcused = Platform.OS === 'android' && isOnErrand();
+      const isExcused = Platform.OS === 'android' && isSystemDialogOpen();
       absence = { since: nowMs(), limit: isExcused ? LONG_ERRAND : LONG_ABSENCE };
     }
     if (state !== 'active') return listener({ isAway: true, wasAwayLong: false });

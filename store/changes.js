@@ -1,8 +1,8 @@
 // Each change maps the stored data to the collections it replaces. The first one commits it.
 import { setAsideNamesIn } from './collections';
 import { StoreError } from './StoreError';
-import { readMrn } from '../clinical/input/text';
-import { without, withRecord } from '../clinical/records';
+import { parseMrn } from '../clinical/input/text';
+import { removeById, upsertById } from '../clinical/records';
 import { elapsed } from '../clinical/time';
 import { hasLapsed } from '../clinical/transfer';
 
@@ -32,49 +32,49 @@ export const changes = {
   saveSettings: (data, fields) => ({ settings: { ...data.settings, ...fields } }),
 
   savePatient(data, fields, now) {
-    const { problem } = readMrn(fields.mrn, without(data.patients, fields.id));
+    const { problem } = parseMrn(fields.mrn, removeById(data.patients, fields.id));
     if (problem) throw new StoreError(problem);
     const old = data.patients.find(({ id }) => id === fields.id);
     const patient = { createdAt: now, ...old, ...fields, updatedAt: now };
     for (const entry of [...data.weights, ...data.feeds]) {
       if (entry.patientId === patient.id) assertAfterBirth(patient, entry);
     }
-    return { patients: withRecord(data.patients, patient) };
+    return { patients: upsertById(data.patients, patient) };
   },
 
   deletePatient: (data, id) => ({
-    patients: without(data.patients, id),
+    patients: removeById(data.patients, id),
     deleting: [...data.deleting, id],
     ...sweepPatients(data, [id]),
   }),
 
   saveWeight(data, weight) {
     assertAfterBirth(ownerOf(data, weight), weight);
-    return { weights: withRecord(data.weights, weight) };
+    return { weights: upsertById(data.weights, weight) };
   },
 
-  deleteWeight: (data, id) => ({ weights: without(data.weights, id) }),
+  deleteWeight: (data, id) => ({ weights: removeById(data.weights, id) }),
 
   // A feed takes its draft's id, so a load can tell that a draft left behind was already saved.
   saveFeed(data, feed) {
     assertAfterBirth(ownerOf(data, feed), feed);
-    const drafts = without(data.drafts, feed.id);
+    const drafts = removeById(data.drafts, feed.id);
     return {
-      feeds: withRecord(data.feeds, { ...feed, transferG: feed.postG - feed.preG }),
+      feeds: upsertById(data.feeds, { ...feed, transferG: feed.postG - feed.preG }),
       ...(drafts.length < data.drafts.length && { drafts }),
     };
   },
 
-  deleteFeed: (data, id) => ({ feeds: without(data.feeds, id) }),
+  deleteFeed: (data, id) => ({ feeds: removeById(data.feeds, id) }),
 
   saveDraft(data, draft, now) {
     if (data.feeds.some(({ id }) => id === draft.id)) return {};
     if (draft.patientId) ownerOf(data, draft);
-    const others = without(data.drafts, draft.id).filter(
+    const others = removeById(data.drafts, draft.id).filter(
       (other) => other.patientId !== draft.patientId && !hasLapsed(other, now),
     );
     return { drafts: [...others, draft] };
   },
 
-  discardDraft: (data, id) => ({ drafts: without(data.drafts, id) }),
+  discardDraft: (data, id) => ({ drafts: removeById(data.drafts, id) }),
 };

@@ -1,6 +1,6 @@
 import { isGestationNote } from '../clinical/gestation';
 import { CHART_REFS, SEXES } from '../clinical/lms';
-import { isStamp } from '../clinical/time';
+import { isTimestamp } from '../clinical/time';
 import { SIDES } from '../clinical/transfer';
 
 export const RECORD_COLLECTIONS = ['patients', 'weights', 'feeds'];
@@ -44,16 +44,16 @@ const optional = (value, check) => value === undefined || check(value);
 const isEntry = (entry) =>
   isText(entry?.id) &&
   isText(entry.patientId) &&
-  isStamp(entry.measuredAt) &&
+  isTimestamp(entry.measuredAt) &&
   optional(entry.note, isText);
 
 /** Shape only, never the clock: a phone set to the wrong date must not lose records. */
-export const hasShape = {
+export const isValid = {
   patients: (patient) =>
     isText(patient?.id) &&
     isText(patient.mrn) &&
     SEXES.includes(patient.sex) &&
-    isStamp(patient.birthAt) &&
+    isTimestamp(patient.birthAt) &&
     isGrams(patient.birthWeightG) &&
     optional(patient.note, isGestationNote),
   weights: (weight) => isEntry(weight) && isGrams(weight.weightG),
@@ -61,10 +61,10 @@ export const hasShape = {
     isEntry(feed) && isGrams(feed.preG) && isGrams(feed.postG) && optional(feed.side, isSide),
   drafts: (draft) =>
     isText(draft?.id) &&
-    isStamp(draft.takenAt) &&
+    isTimestamp(draft.takenAt) &&
     isGrams(draft.preG) &&
     optional(draft.patientId, isText) &&
-    optional(draft.measuredAt, isStamp) &&
+    optional(draft.measuredAt, isTimestamp) &&
     optional(draft.postG, isGrams) &&
     optional(draft.side, isSide) &&
     optional(draft.note, isText),

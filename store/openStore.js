@@ -1,13 +1,13 @@
 import { UNREADABLE } from './collections';
 import { readStorage } from './readStorage';
 import { countCopies, setAside } from './setAside';
-import { sortOut } from './sortOut';
+import { validateLoadedData } from './validateLoadedData';
 import { createWriter } from './writer';
 
 /** Loads the records, makes safe what cannot be used, and finishes any interrupted deletion. */
 export async function openStore() {
   const found = await readStorage();
-  const sorted = sortOut(found.values);
+  const sorted = validateLoadedData(found.values);
   let { fault, names } = found;
   let { data } = sorted;
 

@@ -55,5 +55,5 @@ export function findPatients(patients, query) {
 }
 
 /** Whether anything is stored that a lock should guard. */
-export const holdsData = ({ settings, patients, health }) =>
+export const hasStoredData = ({ settings, patients, health }) =>
   settings.setupDone || patients.length > 0 || health.copies > 0 || health.fault !== null;

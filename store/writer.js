@@ -49,7 +49,7 @@ export function createWriter({ key, data, outdated, sizes, isErasing }) {
   }
 
   /** Retries what earlier failures left undone. No new change is written on top of those. */
-  async function catchUp() {
+  async function retryPendingWrites() {
     if (isErasing && !(await finishErasing())) throw new StoreError('writeFailed');
     if (hasStrayMarker) await storage.remove([ERASE_MARKER]);
     hasStrayMarker = false;
@@ -60,11 +60,11 @@ export function createWriter({ key, data, outdated, sizes, isErasing }) {
   /** Ends any deletion under way. What fails here is retried by the next change or launch. */
   async function tidy() {
     try {
-      await catchUp();
+      await retryPendingWrites();
       if (data.deleting.length === 0) return;
       data = { ...data, deleting: [] };
       outdated = ['patients'];
-      await catchUp();
+      await retryPendingWrites();
     } catch {
       // The change itself is already committed.
     }
@@ -74,7 +74,7 @@ export function createWriter({ key, data, outdated, sizes, isErasing }) {
   async function commit(changed) {
     const names = Object.keys(changed).filter((name) => name !== 'deleting');
     if (names.length === 0) return;
-    await catchUp();
+    await retryPendingWrites();
     const next = { ...data, ...changed };
     const entries = await sealAll(names, next);
     const isTooBig = ([name, text]) => text.length > Math.max(MAX_VALUE_LENGTH, sizes[name] ?? 0);

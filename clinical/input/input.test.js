@@ -2,13 +2,13 @@ import * as fc from 'fast-check';
 
 import {
   mayBeUnfinished,
-  readBandLimit,
-  readGestationDays,
-  readGestationWeeks,
-  readWeight,
+  parseBandLimit,
+  parseGestationDays,
+  parseGestationWeeks,
+  parseWeight,
 } from './numbers';
-import { readMrn, readNote, searchKeyOf } from './text';
-import { readBirthTime, readEntryTime } from './times';
+import { parseMrn, parseNote, searchKeyOf } from './text';
+import { validateBirthTime, validateEntryTime } from './times';
 import { problemText } from '../../format/problems';
 import { poundsText } from '../../format/quantities';
 import { atAge, BIRTH_AT, feedsAt, SEEDED, weightsAt } from '../../tests/support/examples';
@@ -30,7 +30,7 @@ describe('grams', () => {
     '3400.0',
     '3400\n',
   ])('%j is 3,400 g', (typed) => {
-    expect(readWeight(typed)).toEqual({ value: 3400 });
+    expect(parseWeight(typed)).toEqual({ value: 3400 });
   });
 
   test.each([
@@ -47,7 +47,7 @@ describe('grams', () => {
     ['9'.repeat(400), 'Too high'],
     ['', 'Enter the weight'],
   ])('%j is refused: %s', (typed, cause) => {
-    expect(problemText(readWeight(typed))).toContain(cause);
+    expect(problemText(parseWeight(typed))).toContain(cause);
   });
 
   test('any weight in range reads the same however its thousands are grouped', () => {
@@ -58,9 +58,11 @@ describe('grams', () => {
         separators,
         fc.constantFrom('', 'g', ' g '),
         (grams, separator, unit) => {
-          expect(readWeight(grams.toLocaleString('en-US').replace(',', separator) + unit)).toEqual({
-            value: grams,
-          });
+          expect(parseWeight(grams.toLocaleString('en-US').replace(',', separator) + unit)).toEqual(
+            {
+              value: grams,
+            },
+          );
         },
       ),
       SEEDED,
@@ -70,7 +72,7 @@ describe('grams', () => {
   test('any text gives a weight in range or a worded problem', () => {
     fc.assert(
       fc.property(fc.string({ unit: fc.constantFrom(...'0123456789.,- gke') }), (typed) => {
-        const read = readWeight(typed);
+        const read = parseWeight(typed);
         expect(
           read.problem
             ? /^[A-Z].* .*\.$/.test(problemText(read))
@@ -87,8 +89,8 @@ describe('grams', () => {
   });
 
   test('the 300 g floor is not for band limits', () => {
-    expect(readBandLimit(' 15 g')).toEqual({ value: 15 });
-    expect(problemText(readBandLimit('0'))).toBe('Enter 1 to 500 g.');
+    expect(parseBandLimit(' 15 g')).toEqual({ value: 15 });
+    expect(problemText(parseBandLimit('0'))).toBe('Enter 1 to 500 g.');
   });
 
   test('pounds and ounces carry at 16', () => {
@@ -98,11 +100,11 @@ describe('grams', () => {
 
 describe('MRN', () => {
   test.each(['A-100', ' a-100 ', 'A–100', '\u200bA-100\n'])('%j already exists', (typed) => {
-    expect(problemText(readMrn(typed, [{ mrn: 'A-100' }]))).toBe('MRN already exists');
+    expect(problemText(parseMrn(typed, [{ mrn: 'A-100' }]))).toBe('MRN already exists');
   });
 
   test('leading zeros are kept and count', () => {
-    expect(readMrn('00123', [{ mrn: '123' }]).value).toBe('00123');
+    expect(parseMrn('00123', [{ mrn: '123' }]).value).toBe('00123');
   });
 
   test.each([
@@ -112,12 +114,12 @@ describe('MRN', () => {
     ['é1', 'hyphens only'],
     ['1'.repeat(31), 'at most 30'],
   ])('%j is refused: %s', (typed, cause) => {
-    expect(problemText(readMrn(typed))).toContain(cause);
+    expect(problemText(parseMrn(typed))).toContain(cause);
   });
 
   test('one with no digit is warned about but accepted', () => {
-    expect(readMrn('Jane-Doe')).toEqual({ value: 'Jane-Doe', looksLikeName: true });
-    expect(readMrn('1'.repeat(30)).looksLikeName).toBe(false);
+    expect(parseMrn('Jane-Doe')).toEqual({ value: 'Jane-Doe', looksLikeName: true });
+    expect(parseMrn('1'.repeat(30)).looksLikeName).toBe(false);
   });
 
   test('a search ignores case, spaces and hyphens', () => {
@@ -127,9 +129,9 @@ describe('MRN', () => {
 
 test('gestation is 22 to 44 weeks and 0 to 6 days', () => {
   expect(
-    ['21', '22', '44', '45', '35.5'].map((typed) => readGestationWeeks(typed, '').value),
+    ['21', '22', '44', '45', '35.5'].map((typed) => parseGestationWeeks(typed, '').value),
   ).toEqual([undefined, 22, 44, undefined, undefined]);
-  expect(['0', '6', '7', ''].map((typed) => readGestationDays(typed).value)).toEqual([
+  expect(['0', '6', '7', ''].map((typed) => parseGestationDays(typed).value)).toEqual([
     0,
     6,
     undefined,
@@ -138,7 +140,7 @@ test('gestation is 22 to 44 weeks and 0 to 6 days', () => {
 });
 
 test('a note holds 120 characters', () => {
-  expect([readNote('🍼'.repeat(120)).problem, readNote('x'.repeat(121)).problem]).toEqual([
+  expect([parseNote('🍼'.repeat(120)).problem, parseNote('x'.repeat(121)).problem]).toEqual([
     undefined,
     'noteTooLong',
   ]);
@@ -148,20 +150,22 @@ describe('times', () => {
   const now = atAge(10);
 
   test('an entry may be in the birth minute or this one, and no further', () => {
-    const problemAt = (days) => readEntryTime(atAge(days), { birthAt: BIRTH_AT, now }).problem;
+    const problemAt = (days) => validateEntryTime(atAge(days), { birthAt: BIRTH_AT, now }).problem;
     expect([-1 / 1440, 0, 10, 10 + 1 / 1440].map(problemAt)).toEqual([
       'timeBeforeBirth',
       undefined,
       undefined,
       'timeFuture',
     ]);
-    expect(readEntryTime('', { now }).problem).toBe('timeIncomplete');
+    expect(validateEntryTime('', { now }).problem).toBe('timeIncomplete');
   });
 
   test('a birth moved past an entry names the first one in the way', () => {
     const entries = { weights: weightsAt([[3, 3100]]), feeds: feedsAt([[2, 3200, 3220]]), now };
-    expect(problemText(readBirthTime(atAge(4), entries))).toContain('feed of 3 Jun 2026, 9:00 AM');
-    expect(readBirthTime(atAge(2), entries)).toEqual({ value: atAge(2) });
-    expect(readBirthTime('0026-06-01T09:00-04:00', entries).problem).toBe('birthYear');
+    expect(problemText(validateBirthTime(atAge(4), entries))).toContain(
+      'feed of 3 Jun 2026, 9:00 AM',
+    );
+    expect(validateBirthTime(atAge(2), entries)).toEqual({ value: atAge(2) });
+    expect(validateBirthTime('0026-06-01T09:00-04:00', entries).problem).toBe('birthYear');
   });
 });

@@ -10,7 +10,7 @@ const GROUPED_THOUSANDS = /^([1-9]\d{0,2})[,.'’ ](\d{3})(?!\d)/;
 
 const tidy = (text) => text.normalize('NFKC').trim().toLowerCase();
 
-function readWholeGrams(text, { isBodyWeight }) {
+function parseWholeGrams(text, { isBodyWeight }) {
   const typed = tidy(text);
   if (typed === '') return { problem: 'gramsEmpty' };
   if (/^[-−–]\s*\d/.test(typed)) return { problem: 'gramsNegative' };
@@ -24,8 +24,8 @@ function readWholeGrams(text, { isBodyWeight }) {
   return Number(fraction) > 0 ? { problem: 'gramsFraction' } : { value: Number(whole) };
 }
 
-export function readWeight(text) {
-  const read = readWholeGrams(text, { isBodyWeight: true });
+export function parseWeight(text) {
+  const read = parseWholeGrams(text, { isBodyWeight: true });
   if (read.value < WEIGHT_G.min) return { problem: 'weightTooLow' };
   return read.value > WEIGHT_G.max ? { problem: 'weightTooHigh' } : read;
 }
@@ -41,8 +41,8 @@ export function mayBeUnfinished(grams, expectedG = 0) {
 
 const within = (value, { min, max }) => value >= min && value <= max;
 
-export function readBandLimit(text) {
-  const read = readWholeGrams(text, { isBodyWeight: false });
+export function parseBandLimit(text) {
+  const read = parseWholeGrams(text, { isBodyWeight: false });
   return read.problem || within(read.value, BAND_LIMIT_G)
     ? read
     : { problem: 'bandRange', ...BAND_LIMIT_G };
@@ -58,9 +58,10 @@ function readOptionalCount(text, limits, problem) {
     : { problem, ...limits };
 }
 
-export const readGestationDays = (text) => readOptionalCount(text, GESTATION_DAYS, 'gestationDays');
+export const parseGestationDays = (text) =>
+  readOptionalCount(text, GESTATION_DAYS, 'gestationDays');
 
-export function readGestationWeeks(text, daysText) {
+export function parseGestationWeeks(text, daysText) {
   const read = readOptionalCount(text, GESTATION_WEEKS, 'gestationWeeks');
   return read.value === null && tidy(daysText) !== '' ? { problem: 'gestationNoWeeks' } : read;
 }

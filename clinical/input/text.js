@@ -10,7 +10,7 @@ const tidyMrn = (text) =>
     .trim();
 
 /** Reads an MRN, which none of the other patients may hold in any letter case. */
-export function readMrn(text, otherPatients = []) {
+export function parseMrn(text, otherPatients = []) {
   const value = tidyMrn(text);
   if (value === '') return { problem: 'mrnEmpty' };
   if (/\s/.test(value)) return { problem: 'mrnSpace' };
@@ -24,7 +24,7 @@ export function readMrn(text, otherPatients = []) {
 /** What a search compares: an MRN or a query without case, spaces or hyphens. */
 export const searchKeyOf = (text) => tidyMrn(text).replace(/[\s-]/g, '').toUpperCase();
 
-export function readNote(text) {
+export function parseNote(text) {
   const value = text.trim();
   const { length } = [...value];
   return length > NOTE_MAX_LENGTH

@@ -1,21 +1,21 @@
-import { elapsed, inTimeOrder, isStamp } from '../time';
+import { elapsed, sortByTime, isTimestamp } from '../time';
 
 // A year such as 0027 or 1927 is a slip of the finger.
 export const EARLIEST_BIRTH = '2000-01-01T00:00+00:00';
 
-export function readEntryTime(at, { birthAt, now }) {
-  if (!isStamp(at)) return { problem: 'timeIncomplete' };
+export function validateEntryTime(at, { birthAt, now }) {
+  if (!isTimestamp(at)) return { problem: 'timeIncomplete' };
   if (elapsed(at, now) < 0) return { problem: 'timeFuture' };
   if (birthAt && elapsed(birthAt, at) < 0) return { problem: 'timeBeforeBirth', at: birthAt };
   return { value: at };
 }
 
 /** A birth cannot move past a weight or feed; the problem names the earliest one in the way. */
-export function readBirthTime(at, { weights, feeds, now }) {
-  const read = readEntryTime(at, { now });
+export function validateBirthTime(at, { weights, feeds, now }) {
+  const read = validateEntryTime(at, { now });
   if (read.problem) return read;
   if (elapsed(EARLIEST_BIRTH, at) < 0) return { problem: 'birthYear' };
-  const [first] = inTimeOrder([...weights, ...feeds], at);
+  const [first] = sortByTime([...weights, ...feeds], at);
   if (!first || first.age >= 0) return read;
   return first.weightG
     ? { problem: 'birthAfterWeight', at: first.measuredAt, grams: first.weightG }

@@ -2,8 +2,8 @@ import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { clamp } from './ageWindow';
-import { factLine } from '../../format/quantities';
-import { describeReading } from '../../format/readings';
+import { joinParts } from '../../format/quantities';
+import { describeWeight } from '../../format/weights';
 import { colors, radii, shadows, space } from '../../theme';
 import Text from '../ui/Text';
 import useAnnouncement from '../ui/useAnnouncement';
@@ -13,10 +13,10 @@ const WIDTH = 210;
 const CLEARANCE = 18;
 
 /** Opens on the roomier side of its mark, and never past the chart's edges. */
-export default function Callout({ mark: { reading, x, y }, size }) {
-  const words = describeReading(reading);
-  const headline = factLine(words.grams, words.age);
-  const live = useAnnouncement(factLine(headline, words.change.label, words.percentile.label));
+export default function Callout({ mark: { assessment, x, y }, size }) {
+  const words = describeWeight(assessment);
+  const headline = joinParts(words.grams, words.age);
+  const live = useAnnouncement(joinParts(headline, words.change.label, words.percentile.label));
   const place = {
     left: clamp(x - WIDTH / 2, 0, size.width - WIDTH),
     ...(y > size.height / 2 ? { bottom: size.height - y + CLEARANCE } : { top: y + CLEARANCE }),
@@ -32,7 +32,7 @@ export default function Callout({ mark: { reading, x, y }, size }) {
       <Text variant="label" figures>
         {headline}
       </Text>
-      <Verdict words={words} lossLeads={reading.lossLeads} />
+      <Verdict words={words} lossLeads={assessment.lossLeads} />
     </Animated.View>
   );
 }

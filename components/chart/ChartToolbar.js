@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { colors } from '../../theme';
 import Button from '../ui/Button';
 import IconButton from '../ui/IconButton';
-import Line from '../ui/Line';
+import Inline from '../ui/Inline';
 
 const ZOOM_STEP = 2;
 
@@ -17,7 +17,7 @@ export default function ChartToolbar({ view }) {
     ['zoomIn', 'add', () => view.zoom(ZOOM_STEP)],
   ];
   return (
-    <Line spread style={{ columnGap: 0 }}>
+    <Inline spread style={{ columnGap: 0 }}>
       {tools.map(([name, icon, onPress]) => (
         <IconButton
           key={name}
@@ -29,6 +29,6 @@ export default function ChartToolbar({ view }) {
         />
       ))}
       <Button testID="chart-reset" kind="text" label={t('chart.reset')} onPress={view.reset} />
-    </Line>
+    </Inline>
   );
 }

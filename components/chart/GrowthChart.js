@@ -4,13 +4,13 @@ import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import Callout from './Callout';
+import { createChartController } from './chartController';
 import ChartDrawing from './ChartDrawing';
 import ChartKey from './ChartKey';
 import ChartToolbar from './ChartToolbar';
-import { createChartView } from './chartView';
 import useChartSize from './useChartSize';
 import { chartTitle, windowText } from '../../format/chart';
-import { referenceCaption } from '../../format/readings';
+import { referenceCaption } from '../../format/weights';
 import Card from '../ui/Card';
 import Text from '../ui/Text';
 
@@ -51,18 +51,18 @@ function Plot({ view, size }) {
   );
 }
 
-export default memo(function GrowthChart({ readings, sex, chartRef }) {
+export default memo(function GrowthChart({ assessments, sex, chartRef }) {
   const { t } = useTranslation();
   const size = useChartSize(0.9);
   const view = useMemo(
-    () => createChartView({ readings, sex, chartRef, size }),
-    [readings, sex, chartRef, size],
+    () => createChartController({ assessments, sex, chartRef, size }),
+    [assessments, sex, chartRef, size],
   );
   const left = (useWindowDimensions().width - size.width) / 2;
   const gesture = useMemo(() => gestureOf(view, left), [view, left]);
   const notes = [
     referenceCaption(chartRef),
-    !readings.at(-1).standing && t('chart.notCharted'),
+    !assessments.at(-1).standing && t('chart.notCharted'),
     t('chart.hint'),
   ];
   return (

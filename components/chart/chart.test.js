@@ -5,7 +5,7 @@ import { fitWindow, panWindow, spanOf, zoomWindow } from './ageWindow';
 import { chartLayout, markNear, pointsOf } from './chartLayout';
 import { CHART_REFS } from '../../clinical/lms';
 import { windowText } from '../../format/chart';
-import { readingsWith, SEEDED } from '../../tests/support/examples';
+import { assessmentsWith, SEEDED } from '../../tests/support/examples';
 
 const SIZE = { width: 342, height: 308 };
 const between = (min, max) => fc.double({ min, max, noNaN: true });
@@ -15,7 +15,7 @@ const windows = fc
 
 const layoutOf = (pairs, window, chartRef = 'WHO', size = SIZE) =>
   chartLayout({
-    points: pointsOf(readingsWith(pairs, { chartRef })),
+    points: pointsOf(assessmentsWith(pairs, { chartRef })),
     sex: 'female',
     chartRef,
     window,

@@ -14,11 +14,11 @@ const LABEL_HEIGHT = 14;
 const LEADER = 8;
 const HEADROOM = 0.04;
 
-/** The readings that are plotted: those of the first 12 months, birth first. */
-export const pointsOf = (readings) =>
-  readings
+/** The assessments that are plotted: those of the first 12 months, birth first. */
+export const pointsOf = (assessments) =>
+  assessments
     .filter(({ standing }) => standing)
-    .map((reading) => ({ reading, day: reading.age / DAY, grams: reading.weightG }));
+    .map((assessment) => ({ assessment, day: assessment.age / DAY, grams: assessment.weightG }));
 
 export const plotAreaOf = ({ width, height }) => ({
   left: MARGIN.left,
@@ -90,7 +90,7 @@ export function chartLayout({ points, sex, chartRef, window, size }) {
     dashedCurves: curvePath(0),
     solidCurves: curvePath(1),
     trend: pathOf(trend) ?? '',
-    marks: inView.map(({ reading, day, grams }) => ({ reading, x: x(day), y: y(grams) })),
+    marks: inView.map(({ assessment, day, grams }) => ({ assessment, x: x(day), y: y(grams) })),
   };
 }
 

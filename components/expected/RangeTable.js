@@ -4,33 +4,36 @@ import { StyleSheet, View } from 'react-native';
 import { expectedDays } from '../../clinical/expectedRange';
 import { ageText } from '../../format/dates';
 import { gramsRangeText, gramsText } from '../../format/quantities';
-import { describeChange } from '../../format/readings';
+import { describeChange } from '../../format/weights';
 import { colors, radii, shadows, space, tones } from '../../theme';
 import Badge from '../ui/Badge';
-import Line from '../ui/Line';
+import Inline from '../ui/Inline';
 import Text from '../ui/Text';
 
-function JudgedWeight({ reading, limits, position, isWarning }) {
+function JudgedWeight({ assessment, limits, position, isWarning }) {
   const { t } = useTranslation();
-  const change = describeChange(reading);
+  const change = describeChange(assessment);
   const word = t(`range.${position}`);
   return (
     <View style={styles.weight}>
-      <Line spread>
+      <Inline spread>
         <Text variant="tag" figures>
-          {t('range.weightAt', { weight: gramsText(reading.weightG), age: ageText(reading.age) })}
+          {t('range.weightAt', {
+            weight: gramsText(assessment.weightG),
+            age: ageText(assessment.age),
+          })}
         </Text>
         <Text variant="caption" muted figures>
-          {reading.isBirth
+          {assessment.isBirth
             ? change.label
             : t('range.limitsThen', { range: gramsRangeText(limits) })}
         </Text>
-      </Line>
-      {!reading.isBirth && (
-        <Line>
+      </Inline>
+      {!assessment.isBirth && (
+        <Inline>
           <Badge tone={isWarning ? 'amber' : 'neutral'} label={word} />
           <Badge tone={change.tone} label={change.label} />
-        </Line>
+        </Inline>
       )}
     </View>
   );
@@ -41,23 +44,23 @@ function highlightOf(weights) {
   return weights.some(({ position }) => position !== 'within') && styles.outside;
 }
 
-export default function RangeTable({ readings }) {
+export default function RangeTable({ assessments }) {
   const { t } = useTranslation();
   return (
     <View style={styles.table}>
-      {expectedDays(readings).map(({ day, limits, weights }) => (
+      {expectedDays(assessments).map(({ day, limits, weights }) => (
         <View
           key={day}
           testID="range-row"
           accessible
           style={[styles.row, day > 0 && styles.divided, highlightOf(weights)]}
         >
-          <Line spread>
+          <Inline spread>
             <Text variant="strong">{t('range.day', { day })}</Text>
             <Text figures>{gramsRangeText(limits)}</Text>
-          </Line>
+          </Inline>
           {weights.map((judged) => (
-            <JudgedWeight key={judged.reading.id} {...judged} />
+            <JudgedWeight key={judged.assessment.id} {...judged} />
           ))}
         </View>
       ))}

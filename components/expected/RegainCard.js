@@ -1,18 +1,18 @@
 import { useTranslation } from 'react-i18next';
 
 import { regainOf } from '../../clinical/regain';
-import { flagTexts } from '../../format/readings';
 import { describeRegain } from '../../format/regain';
+import { flagTexts } from '../../format/weights';
 import { tones } from '../../theme';
 import Card from '../ui/Card';
 import Flags from '../ui/Flags';
-import Line from '../ui/Line';
+import Inline from '../ui/Inline';
 import Text from '../ui/Text';
 
-export default function RegainCard({ patient, readings }) {
+export default function RegainCard({ patient, assessments }) {
   const { t } = useTranslation();
-  const { target, outlook, slope, late, tone } = describeRegain(regainOf(readings));
-  const flags = [late, ...flagTexts(readings, patient)].filter(Boolean);
+  const { target, outlook, slope, late, tone } = describeRegain(regainOf(assessments));
+  const flags = [late, ...flagTexts(assessments, patient)].filter(Boolean);
   return (
     <Card testID="regain" compact>
       <Text variant="tag" muted heading={2}>
@@ -26,9 +26,9 @@ export default function RegainCard({ patient, readings }) {
         {target}
       </Text>
       {flags.length > 0 && (
-        <Line>
+        <Inline>
           <Flags texts={flags} />
-        </Line>
+        </Inline>
       )}
     </Card>
   );

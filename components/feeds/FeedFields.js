@@ -1,21 +1,21 @@
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { readEntryTime } from '../../clinical/input/times';
+import { validateEntryTime } from '../../clinical/input/times';
 import { SIDES } from '../../clinical/transfer';
 import { now } from '../../services/clock';
 import GramsField from '../forms/GramsField';
 import NoteField from '../forms/NoteField';
 import TimeField from '../forms/TimeField';
-import Choices from '../ui/Choices';
-import Pair from '../ui/Pair';
+import FieldRow from '../ui/FieldRow';
+import RadioGroup from '../ui/RadioGroup';
 
 /** Children go under the two weights. */
 export default function FeedFields({ control, birthAt, takenAt, original, children }) {
   const { t } = useTranslation();
   return (
     <>
-      <Pair>
+      <FieldRow>
         {['pre', 'post'].map((name) => (
           <GramsField
             key={name}
@@ -27,13 +27,13 @@ export default function FeedFields({ control, birthAt, takenAt, original, childr
             echoBelow
           />
         ))}
-      </Pair>
+      </FieldRow>
       {children}
       <Controller
         control={control}
         name="side"
         render={({ field }) => (
-          <Choices
+          <RadioGroup
             layout="chips"
             optional
             label={t('feed.side')}
@@ -54,7 +54,7 @@ export default function FeedFields({ control, birthAt, takenAt, original, childr
         earliest={birthAt}
         fallback={takenAt}
         original={original}
-        read={(at) => readEntryTime(at, { birthAt, now: now() })}
+        read={(at) => validateEntryTime(at, { birthAt, now: now() })}
       />
       <NoteField testID="feed-note" control={control} />
     </>

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import PairTotal from './PairTotal';
 import { describeFeed } from '../../format/feeds';
-import { factLine } from '../../format/quantities';
+import { joinParts } from '../../format/quantities';
 import Badge from '../ui/Badge';
-import Line from '../ui/Line';
+import Inline from '../ui/Inline';
 import SwipeRow from '../ui/SwipeRow';
 import Text from '../ui/Text';
 
@@ -21,15 +21,15 @@ function FeedRow({ feed, onEdit, onDelete }) {
       actions={{ edit, delete: () => onDelete(feed) }}
       onPress={edit}
     >
-      <Line spread>
+      <Inline spread>
         <Text variant="label" figures>
           {transfer.label}
         </Text>
         <Badge {...transfer.band} />
         {transfer.reweigh && <Badge tone="amber" label={t('transfer.reweighShort')} />}
-      </Line>
+      </Inline>
       {pair && <PairTotal pair={pair} />}
-      {[factLine(side, weighings), factLine(when, age), usual].filter(Boolean).map((line) => (
+      {[joinParts(side, weighings), joinParts(when, age), usual].filter(Boolean).map((line) => (
         <Text key={line} variant="caption" muted>
           {line}
         </Text>

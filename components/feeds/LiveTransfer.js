@@ -5,17 +5,17 @@ import { StyleSheet } from 'react-native';
 import { feedOfValues } from './feedValues';
 import PairTotal from './PairTotal';
 import { mayBeUnfinished } from '../../clinical/input/numbers';
-import { withRecord } from '../../clinical/records';
+import { upsertById } from '../../clinical/records';
 import { feedResultsOf, transferOf } from '../../clinical/transfer';
 import { describePair, describeTransfer, usualIntakeText } from '../../format/feeds';
-import { factLine } from '../../format/quantities';
+import { joinParts } from '../../format/quantities';
 import { now } from '../../services/clock';
 import { useTyping } from '../forms/Typing';
 import Badge from '../ui/Badge';
-import Figures from '../ui/Figures';
-import Line from '../ui/Line';
+import Inline from '../ui/Inline';
 import Message from '../ui/Message';
 import ResultPanel from '../ui/ResultPanel';
+import StatRow from '../ui/StatRow';
 import Text from '../ui/Text';
 
 function resultOf(values, { id, takenAt, typingIn, patient, feeds, bands }) {
@@ -27,7 +27,7 @@ function resultOf(values, { id, takenAt, typingIn, patient, feeds, bands }) {
   if (!patient) return { transfer: transferOf(feed, bands) };
 
   const typed = { ...feed, id, measuredAt: feed.measuredAt ?? takenAt ?? now() };
-  return feedResultsOf(patient, withRecord(feeds, typed), bands).find((result) => result.id === id);
+  return feedResultsOf(patient, upsertById(feeds, typed), bands).find((result) => result.id === id);
 }
 
 /** The result of the feed being typed, among the patient's other feeds if there is a patient. */
@@ -41,19 +41,19 @@ export default function LiveTransfer({ control, ...context }) {
     <ResultPanel
       testID="feed-result"
       waiting={t('transfer.waiting')}
-      spoken={words && factLine(words.label, words.band.label)}
+      spoken={words && joinParts(words.label, words.band.label)}
     >
       {words && (
         <>
-          <Figures items={words.amounts.map((value) => ({ value }))} />
-          <Line style={styles.centred}>
+          <StatRow items={words.amounts.map((value) => ({ value }))} />
+          <Inline style={styles.centred}>
             <Badge {...words.band} />
             {result.usualIntake && (
               <Text variant="caption" muted centered>
                 {usualIntakeText(result.usualIntake)}
               </Text>
             )}
-          </Line>
+          </Inline>
           {pair && <PairTotal pair={pair} style={styles.centred} />}
           <Message tone="amber" text={words.reweigh} />
         </>

@@ -1,14 +1,14 @@
 import Badge from '../ui/Badge';
-import Line from '../ui/Line';
+import Inline from '../ui/Inline';
 import Text from '../ui/Text';
 
 export default function PairTotal({ pair, style }) {
   return (
-    <Line style={style}>
+    <Inline style={style}>
       <Text variant="tag" figures>
         {pair.sum}
       </Text>
       <Badge {...pair.band} />
-    </Line>
+    </Inline>
   );
 }

@@ -1,5 +1,5 @@
-import { readWeight } from '../../clinical/input/numbers';
-import { readNote } from '../../clinical/input/text';
+import { parseWeight } from '../../clinical/input/numbers';
+import { parseNote } from '../../clinical/input/text';
 
 /** A feed or a draft as the feed form's values. */
 export const valuesOfFeed = (feed) => ({
@@ -13,8 +13,8 @@ export const valuesOfFeed = (feed) => ({
 /** The form's values as a feed's fields. Whatever is empty or invalid is left undefined. */
 export const feedOfValues = ({ pre, post, side, at, note }) => ({
   measuredAt: at || undefined,
-  preG: readWeight(pre).value,
-  postG: readWeight(post).value,
+  preG: parseWeight(pre).value,
+  postG: parseWeight(post).value,
   side: side ?? undefined,
-  note: readNote(note).value,
+  note: parseNote(note).value,
 });

@@ -31,9 +31,9 @@ export default function EntrySheet({ form, result, save, remove, onClose, childr
     <Typing>
       <Sheet
         {...frame}
-        takesKeyboard
+        keepKeyboard
         footer={footer}
-        isHeld={isDirty}
+        preventDrag={isDirty}
         onClose={isDirty ? askToDiscard : onClose}
       >
         <ScrollBody>

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import FormText from './FormText';
 import { useTyping } from './Typing';
-import { mayBeUnfinished, readWeight } from '../../clinical/input/numbers';
+import { mayBeUnfinished, parseWeight } from '../../clinical/input/numbers';
 import { problemText } from '../../format/problems';
 import { poundsText } from '../../format/quantities';
 
 // No further key can mend these, so they show at once. Other problems wait until the field is left.
-const BEYOND_MENDING = ['weightTooHigh', 'gramsImperial', 'gramsNegative'];
+const IMMEDIATE_ERRORS = ['weightTooHigh', 'gramsImperial', 'gramsNegative'];
 
 /** A weight in grams, echoed in pounds and ounces. It stands inside a `Typing`. */
 export default function GramsField({ echoBelow, warning, ...rest }) {
@@ -16,9 +16,9 @@ export default function GramsField({ echoBelow, warning, ...rest }) {
   const isTyping = typingIn === rest.name;
 
   function describe(text) {
-    const read = readWeight(text);
+    const read = parseWeight(text);
     if (read.problem) {
-      const isDue = isTyping ? BEYOND_MENDING.includes(read.problem) : text.trim() !== '';
+      const isDue = isTyping ? IMMEDIATE_ERRORS.includes(read.problem) : text.trim() !== '';
       return { error: isDue ? problemText(read) : undefined };
     }
     const looksShort = !isTyping && mayBeUnfinished(read.value);
@@ -32,7 +32,7 @@ export default function GramsField({ echoBelow, warning, ...rest }) {
     <FormText
       numeric
       unit={t('unit.g')}
-      read={readWeight}
+      read={parseWeight}
       describe={describe}
       onFocus={() => setTypingIn(rest.name)}
       // Android can report the next field's focus before this one's blur.

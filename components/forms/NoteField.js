@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import FormText from './FormText';
-import { readNote } from '../../clinical/input/text';
+import { parseNote } from '../../clinical/input/text';
 
 export default function NoteField(props) {
   const { t } = useTranslation();
@@ -11,7 +11,7 @@ export default function NoteField(props) {
       optional
       label={t('entry.note')}
       hint={t('entry.noteHint')}
-      read={readNote}
+      read={parseNote}
       {...props}
     />
   );

@@ -1,9 +1,9 @@
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { readGestationDays, readGestationWeeks } from '../../clinical/input/numbers';
-import { readMrn } from '../../clinical/input/text';
-import { readBirthTime } from '../../clinical/input/times';
+import { parseGestationDays, parseGestationWeeks } from '../../clinical/input/numbers';
+import { parseMrn } from '../../clinical/input/text';
+import { validateBirthTime } from '../../clinical/input/times';
 import { CHARTED_DAYS, SEXES } from '../../clinical/lms';
 import { dayOf, elapsed } from '../../clinical/time';
 import { ageText } from '../../format/dates';
@@ -12,9 +12,9 @@ import FormText from '../forms/FormText';
 import GramsField from '../forms/GramsField';
 import TimeField from '../forms/TimeField';
 import Typing from '../forms/Typing';
-import Choices from '../ui/Choices';
 import Field from '../ui/Field';
-import Pair from '../ui/Pair';
+import FieldRow from '../ui/FieldRow';
+import RadioGroup from '../ui/RadioGroup';
 
 export default function PatientFields({ control, patient, otherPatients, weights, feeds }) {
   const { t } = useTranslation();
@@ -40,9 +40,9 @@ export default function PatientFields({ control, patient, otherPatients, weights
         icon="id-card-outline"
         autoCapitalize="characters"
         hint={t('patient.mrnHint')}
-        read={(text) => readMrn(text, otherPatients)}
+        read={(text) => parseMrn(text, otherPatients)}
         describe={(text) => {
-          const read = readMrn(text);
+          const read = parseMrn(text);
           if (read.problem === 'mrnSpace') return { error: t('problem.mrnSpace') };
           return { warning: read.looksLikeName ? t('patient.mrnLikeName') : undefined };
         }}
@@ -52,7 +52,7 @@ export default function PatientFields({ control, patient, otherPatients, weights
         name="sex"
         rules={{ required: t('problem.sexMissing') }}
         render={({ field, fieldState }) => (
-          <Choices
+          <RadioGroup
             layout="cards"
             label={t('patient.sex')}
             options={SEXES.map((sex) => ({
@@ -72,7 +72,7 @@ export default function PatientFields({ control, patient, otherPatients, weights
         control={control}
         label={t('patient.birthAt')}
         original={patient?.birthAt}
-        read={(at) => readBirthTime(at, { weights, feeds, now: now() })}
+        read={(at) => validateBirthTime(at, { weights, feeds, now: now() })}
         describe={describeBirth}
       />
       <GramsField
@@ -83,7 +83,7 @@ export default function PatientFields({ control, patient, otherPatients, weights
         size="medium"
       />
       <Field label={t('patient.gestation')} optional>
-        <Pair>
+        <FieldRow>
           <FormText
             testID="gestation-weeks"
             control={control}
@@ -91,7 +91,7 @@ export default function PatientFields({ control, patient, otherPatients, weights
             numeric
             unit={t('patient.weeks')}
             aria-label={t('patient.gestationWeeks')}
-            read={(text, { days }) => readGestationWeeks(text, days)}
+            read={(text, { days }) => parseGestationWeeks(text, days)}
           />
           <FormText
             testID="gestation-days"
@@ -101,9 +101,9 @@ export default function PatientFields({ control, patient, otherPatients, weights
             unit={t('patient.days')}
             aria-label={t('patient.gestationDays')}
             deps={['weeks']}
-            read={readGestationDays}
+            read={parseGestationDays}
           />
-        </Pair>
+        </FieldRow>
       </Field>
     </Typing>
   );

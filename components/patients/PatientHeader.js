@@ -4,17 +4,17 @@ import { View } from 'react-native';
 
 import { dateTimeText } from '../../format/dates';
 import { gestationText, mrnText, sexAndAgeText } from '../../format/patients';
-import { factLine } from '../../format/quantities';
-import { describeReading, flagTexts } from '../../format/readings';
+import { joinParts } from '../../format/quantities';
+import { describeWeight, flagTexts } from '../../format/weights';
 import Card from '../ui/Card';
 import Text from '../ui/Text';
 import Cautions from '../weights/Cautions';
 import ReadingFigures from '../weights/ReadingFigures';
 
-export default memo(function PatientHeader({ patient, readings, now }) {
+export default memo(function PatientHeader({ patient, assessments, now }) {
   const { t } = useTranslation();
-  const latest = readings.at(-1);
-  const words = describeReading(latest);
+  const latest = assessments.at(-1);
+  const words = describeWeight(latest);
   const remark = latest.isBirth ? words.change.label : t('patient.weighedAt', { age: words.age });
   return (
     <Card testID="patient-header">
@@ -23,14 +23,14 @@ export default memo(function PatientHeader({ patient, readings, now }) {
           {mrnText(patient)}
         </Text>
         <Text variant="strong">
-          {factLine(sexAndAgeText(patient, now), gestationText(patient))}
+          {joinParts(sexAndAgeText(patient, now), gestationText(patient))}
         </Text>
         <Text variant="caption" muted>
           {t('patient.born', { time: dateTimeText(patient.birthAt) })}
         </Text>
       </View>
       <ReadingFigures reading={latest} words={words} withWeight />
-      <Cautions words={words} flags={flagTexts(readings, patient)} remark={remark} />
+      <Cautions words={words} flags={flagTexts(assessments, patient)} remark={remark} />
     </Card>
   );
 });

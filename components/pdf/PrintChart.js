@@ -3,14 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { CHART_SHAPE } from '../../format/summaryHtml';
 import { colors, fonts } from '../../theme';
+import { createChartController } from '../chart/chartController';
 import ChartDrawing from '../chart/ChartDrawing';
-import { createChartView } from '../chart/chartView';
 import useChartSize from '../chart/useChartSize';
 
 /** The chart fitted to all data. `ref` is the view to capture for the PDF. */
 export default memo(function PrintChart({ chart, ref }) {
   const size = useChartSize(CHART_SHAPE);
-  const { layout } = createChartView({ ...chart, size }).current();
+  const { layout } = createChartController({ ...chart, size }).current();
   return (
     <View
       ref={ref}

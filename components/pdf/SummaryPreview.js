@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { factLine } from '../../format/quantities';
+import { joinParts } from '../../format/quantities';
 import { colors, space, tones } from '../../theme';
 import Card from '../ui/Card';
 import Flags from '../ui/Flags';
-import Line from '../ui/Line';
+import Inline from '../ui/Inline';
 import Text from '../ui/Text';
 
 const Small = (props) => <Text variant="caption" muted {...props} />;
@@ -25,7 +25,7 @@ function Table({ title, columns, rows, notes }) {
               color={tones[tone]?.text}
               figures
             >
-              {factLine(isBare ? `${columns[column]} ${main}` : main, sub)}
+              {joinParts(isBare ? `${columns[column]} ${main}` : main, sub)}
             </Text>
           ))}
         </View>
@@ -48,9 +48,9 @@ export default memo(function SummaryPreview({ summary, children }) {
         </Text>
       </View>
       {summary.flags.length > 0 && (
-        <Line>
+        <Inline>
           <Flags texts={summary.flags} />
-        </Line>
+        </Inline>
       )}
       <Text variant="tag">{summary.chart.title}</Text>
       {children}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { CHART_REFS } from '../../clinical/lms';
-import Choices from '../ui/Choices';
+import RadioGroup from '../ui/RadioGroup';
 
 export default function ReferenceChoice({ testID, ...rest }) {
   const { t } = useTranslation();
@@ -11,5 +11,5 @@ export default function ReferenceChoice({ testID, ...rest }) {
     about: t(`reference.${chartRef}.about`),
     testID: `${testID}-${chartRef}`,
   }));
-  return <Choices layout="stacked" label={t('reference.label')} options={options} {...rest} />;
+  return <RadioGroup layout="stacked" label={t('reference.label')} options={options} {...rest} />;
 }

@@ -5,7 +5,7 @@ import Message from './Message';
 import ScrollBody from './ScrollBody';
 import Sheet from './Sheet';
 import Text from './Text';
-import useAttempt from './useAttempt';
+import useAsyncAction from './useAsyncAction';
 
 /** Asks before something is lost. It stays open, with the reason, if `onConfirm` rejects. */
 export default function ConfirmSheet({
@@ -19,7 +19,7 @@ export default function ConfirmSheet({
   children,
 }) {
   const { t } = useTranslation();
-  const { attempt, busy, failure } = useAttempt();
+  const { run, busy, failure } = useAsyncAction();
   const close = () => !busy && onClose();
   const footer = (
     <>
@@ -30,7 +30,7 @@ export default function ConfirmSheet({
         label={confirmLabel}
         busy={busy}
         disabled={disabled}
-        onPress={() => attempt(onConfirm)}
+        onPress={() => run(onConfirm)}
       />
       <Button
         testID="confirm-cancel"
@@ -41,7 +41,7 @@ export default function ConfirmSheet({
     </>
   );
   return (
-    <Sheet title={title} footer={footer} isHeld={busy} onClose={close}>
+    <Sheet title={title} footer={footer} preventDrag={busy} onClose={close}>
       <ScrollBody>
         <Text muted>{body}</Text>
         {children}

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import Button from './Button';
-import Line from './Line';
+import Inline from './Inline';
 import PickerField from './PickerField';
 import { pickerBounds, pickerDateOf, stampOfPick } from './wallClock';
 import { dateTimeText } from '../../format/dates';
 import { colors } from '../../theme';
 
-/** `value` is a stamp, or null for "Now". `original` is the stored stamp when editing. */
+/** `value` is a timestamp, or null for "Now". `original` is the stored timestamp when editing. */
 export default function DateTimeField({ value, original, earliest, onChange, ...field }) {
   const { t } = useTranslation();
   // Each turn of the wheel applies at once, so Save with the wheel open takes what it shows.
@@ -43,10 +43,10 @@ export default function DateTimeField({ value, original, earliest, onChange, ...
             {...pickerBounds(earliest)}
             onValueChange={(_event, date) => onChange(stampOfPick(date, original))}
           />
-          <Line spread>
+          <Inline spread>
             <Button kind="text" label={t('action.cancel')} onPress={cancel} />
             <Button kind="text" label={t('action.done')} onPress={close} />
-          </Line>
+          </Inline>
         </>
       )}
     </PickerField>

@@ -2,9 +2,9 @@ import { use, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import Line from './Line';
+import Inline from './Inline';
 import Message from './Message';
-import { SightContext } from './ScrollBody';
+import { ScrollIntoViewContext } from './ScrollBody';
 import Text from './Text';
 import { colors, radii, sizes, space, tones } from '../../theme';
 
@@ -22,7 +22,7 @@ export default function Field({
 }) {
   const { t } = useTranslation();
   const view = useRef(null);
-  const sight = use(SightContext);
+  const sight = use(ScrollIntoViewContext);
   const note = optional ? t('action.optional') : aside;
 
   useEffect(() => (isActive ? sight.hold(view.current) : undefined), [isActive, sight]);
@@ -34,14 +34,14 @@ export default function Field({
   return (
     <View ref={view} collapsable={false} style={[styles.field, style]}>
       {label && (
-        <Line spread>
+        <Inline spread>
           <Text variant="label">{label}</Text>
           {note && (
             <Text variant="caption" muted figures>
               {note}
             </Text>
           )}
-        </Line>
+        </Inline>
       )}
       {children}
       <Message text={error ?? warning} tone={error ? 'red' : 'amber'} />

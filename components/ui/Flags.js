@@ -1,6 +1,6 @@
 import Badge from './Badge';
 
-/** An amber badge for each text, to stand inside a Line. */
+/** An amber badge for each text, to stand inside a Inline. */
 export default function Flags({ texts }) {
   return texts.map((text) => <Badge key={text} tone="amber" label={text} />);
 }

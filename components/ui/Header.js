@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import IconButton from './IconButton';
-import Line from './Line';
+import Inline from './Inline';
 import Text from './Text';
 import { sizes, space } from '../../theme';
 
@@ -20,7 +20,7 @@ export default function Header({ title, subtitle, children }) {
         onPress={() => navigation.goBack()}
       />
       {children ? (
-        <Line style={styles.toolbar}>{children}</Line>
+        <Inline style={styles.toolbar}>{children}</Inline>
       ) : (
         <View style={styles.titles}>
           <Text variant="heading" heading={1} centered>

@@ -10,7 +10,7 @@ export default function Notice({ tone = 'neutral', icon, title, lines, children,
   return (
     <View style={[styles.notice, { backgroundColor: tint }]} {...rest}>
       <Icon name={icon ?? toneIcon} color={text} />
-      <View style={styles.words}>
+      <View style={styles.text}>
         {title && <Text variant="strong">{title}</Text>}
         {lines.filter(Boolean).map((line) => (
           <Text key={line} variant="caption" color={colors.text}>
@@ -25,5 +25,5 @@ export default function Notice({ tone = 'neutral', icon, title, lines, children,
 
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: space.row, padding: space.md, borderRadius: radii.row },
-  words: { flex: 1, gap: space.sm, justifyContent: 'center' },
+  text: { flex: 1, gap: space.sm, justifyContent: 'center' },
 });

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import Shielded from './Shielded';
+import InertView from './InertView';
 import { colors, sizes, space } from '../../theme';
 
 /** The frame of every screen: header, body, pinned footer, and the sheet open over them, if any. */
@@ -9,14 +9,14 @@ export default function Screen({ header, footer, sheet, children }) {
   const { top, bottom } = useSafeAreaInsets();
   return (
     <View role="main" style={styles.page}>
-      <Shielded
-        isShielded={Boolean(sheet)}
+      <InertView
+        isInert={Boolean(sheet)}
         style={[styles.column, { paddingTop: top, paddingBottom: bottom }]}
       >
         {header}
         <View style={styles.body}>{children}</View>
         {footer && <View style={styles.footer}>{footer}</View>}
-      </Shielded>
+      </InertView>
       {sheet}
     </View>
   );

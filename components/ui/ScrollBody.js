@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
 
 /** `show(view)` scrolls to a view once; `hold(view)` keeps it in sight until its result is called. */
-export const SightContext = createContext(null);
+export const ScrollIntoViewContext = createContext(null);
 
 /** A scrolling body that keeps the field in use in sight as the keyboard takes its room. */
 export default function ScrollBody({ ref, children, contentStyle }) {
@@ -52,7 +52,7 @@ export default function ScrollBody({ ref, children, contentStyle }) {
         onLayout={() => sight.show(held.current)}
         style={[styles.content, contentStyle]}
       >
-        <SightContext value={sight}>{children}</SightContext>
+        <ScrollIntoViewContext value={sight}>{children}</ScrollIntoViewContext>
       </View>
     </ScrollView>
   );

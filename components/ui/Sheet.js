@@ -26,7 +26,7 @@ function Background({ style }) {
 
 /**
  * The frame of every sheet, open while it is mounted. It sizes to its content unless given a `height`,
- * and never outgrows the screen. While `isHeld` it cannot be dragged away, but `onClose` still hears
+ * and never outgrows the screen. While `preventDrag` it cannot be dragged away, but `onClose` still hears
  * the other ways out.
  */
 export default function Sheet({
@@ -34,8 +34,8 @@ export default function Sheet({
   subtitle,
   footer,
   height,
-  isHeld,
-  takesKeyboard,
+  preventDrag,
+  keepKeyboard,
   onClose,
   children,
 }) {
@@ -47,8 +47,8 @@ export default function Sheet({
 
   // A field of the screen behind must not keep taking keys.
   useLayoutEffect(() => {
-    if (!takesKeyboard) Keyboard.dismiss();
-  }, [takesKeyboard]);
+    if (!keepKeyboard) Keyboard.dismiss();
+  }, [keepKeyboard]);
 
   useBackButton(onClose);
 
@@ -68,7 +68,7 @@ export default function Sheet({
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
-        enablePanDownToClose={!isHeld}
+        enablePanDownToClose={!preventDrag}
         enableContentPanningGesture={false}
         // A browser scrolls to a focused field while it is still sliding in.
         animateOnMount={Platform.OS !== 'web'}

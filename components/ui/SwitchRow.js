@@ -15,7 +15,7 @@ export default function SwitchRow({ testID, label, about, value, onChange }) {
       across
       onPress={() => onChange(!value)}
     >
-      <View style={styles.words}>
+      <View style={styles.text}>
         <Text variant="strong">{label}</Text>
         <Text variant="caption" muted>
           {about}
@@ -34,6 +34,6 @@ export default function SwitchRow({ testID, label, about, value, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  words: { flex: 1 },
+  text: { flex: 1 },
   picture: { pointerEvents: 'none' },
 });

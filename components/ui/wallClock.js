@@ -1,13 +1,16 @@
 import { wallClockOf } from '../../clinical/time';
-import { localStamp, now } from '../../services/clock';
+import { localTimestamp, now } from '../../services/clock';
 
-/** Pickers work in the phone's zone, so they are handed the stamp's own clock reading. */
-export const pickerDateOf = (stamp) => new Date(wallClockOf(stamp ?? now()));
+/** Pickers work in the phone's zone, so they are handed the timestamp's own clock reading. */
+export const pickerDateOf = (timestamp) => new Date(wallClockOf(timestamp ?? now()));
 
-/** A time that reads as it did before keeps its stamp, and so its offset. */
+/** A time that reads as it did before keeps its timestamp, and so its offset. */
 export function stampOfPick(date, ...unchanged) {
-  const picked = localStamp(date);
-  return unchanged.find((stamp) => stamp && wallClockOf(stamp) === wallClockOf(picked)) ?? picked;
+  const picked = localTimestamp(date);
+  return (
+    unchanged.find((timestamp) => timestamp && wallClockOf(timestamp) === wallClockOf(picked)) ??
+    picked
+  );
 }
 
 /** The picker throws if its minimum passes its maximum, as a change of zone or clock can make it. */

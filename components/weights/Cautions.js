@@ -2,13 +2,13 @@ import { StyleSheet } from 'react-native';
 
 import Badge from '../ui/Badge';
 import Flags from '../ui/Flags';
-import Line from '../ui/Line';
+import Inline from '../ui/Inline';
 import Text from '../ui/Text';
 
 /** What goes under a reading's figures: the word for its colour, then every flag and caveat. */
 export default function Cautions({ words: { change, percentile }, flags = [], remark }) {
   return (
-    <Line style={styles.centred}>
+    <Inline style={styles.centred}>
       {change.word && <Badge tone={change.tone} label={change.word} />}
       <Flags texts={[...flags, percentile.check].filter(Boolean)} />
       {[remark, percentile.caveat].filter(Boolean).map((text) => (
@@ -16,7 +16,7 @@ export default function Cautions({ words: { change, percentile }, flags = [], re
           {text}
         </Text>
       ))}
-    </Line>
+    </Inline>
   );
 }
 

@@ -2,18 +2,18 @@ import { useTranslation } from 'react-i18next';
 
 import Cautions from './Cautions';
 import ReadingFigures from './ReadingFigures';
-import { factLine } from '../../format/quantities';
-import { describeReading } from '../../format/readings';
+import { joinParts } from '../../format/quantities';
+import { describeWeight } from '../../format/weights';
 import ResultPanel from '../ui/ResultPanel';
 
 export default function LiveReading({ reading, flags }) {
   const { t } = useTranslation();
-  const words = reading && describeReading(reading);
+  const words = reading && describeWeight(reading);
   return (
     <ResultPanel
       testID="weight-result"
       waiting={t('weight.waiting')}
-      spoken={words && factLine(words.change.label, words.percentile.label)}
+      spoken={words && joinParts(words.change.label, words.percentile.label)}
     >
       {words && (
         <>

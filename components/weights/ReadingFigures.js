@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { tones } from '../../theme';
-import Figures from '../ui/Figures';
+import StatRow from '../ui/StatRow';
 
 /** Change from birth and percentile as large figures, after the weight itself if `withWeight`. */
 export default function ReadingFigures({ reading, words, withWeight }) {
@@ -17,7 +17,7 @@ export default function ReadingFigures({ reading, words, withWeight }) {
     : { value: '–', caption: percentile.figure };
   const items = reading.lossLeads ? [changeItem, percentileItem] : [percentileItem, changeItem];
   return (
-    <Figures
+    <StatRow
       items={withWeight ? [{ value: words.grams, caption: words.pounds }, ...items] : items}
     />
   );

@@ -1,12 +1,12 @@
 import Badge from '../ui/Badge';
-import Line from '../ui/Line';
+import Inline from '../ui/Inline';
 import Text from '../ui/Text';
 
 /** Change from birth and percentile, in the order that suits the age, then any caveats. */
 export default function Verdict({ words: { change, percentile }, lossLeads, percentileTestID }) {
   const badge = <Badge tone={change.tone} label={change.label} />;
   return (
-    <Line>
+    <Inline>
       {lossLeads && badge}
       <Text testID={percentileTestID} variant="tag" figures>
         {percentile.label}
@@ -18,6 +18,6 @@ export default function Verdict({ words: { change, percentile }, lossLeads, perc
           {percentile.caveat}
         </Text>
       )}
-    </Line>
+    </Inline>
   );
 }

@@ -2,19 +2,19 @@ import isEqual from 'fast-deep-equal';
 import { memo } from 'react';
 
 import Verdict from './Verdict';
-import { factLine } from '../../format/quantities';
-import { describeReading } from '../../format/readings';
-import Line from '../ui/Line';
+import { joinParts } from '../../format/quantities';
+import { describeWeight } from '../../format/weights';
+import Inline from '../ui/Inline';
 import SwipeRow from '../ui/SwipeRow';
 import Text from '../ui/Text';
 
 function WeightRow({ reading, onEdit, onDelete }) {
-  const words = describeReading(reading);
+  const words = describeWeight(reading);
   const edit = () => onEdit(reading);
   const actions = reading.isBirth ? { edit } : { edit, delete: () => onDelete(reading) };
   return (
     <SwipeRow testID="weight-row" recordId={reading.id} actions={actions} onPress={edit}>
-      <Line spread>
+      <Inline spread>
         <Text variant="heading" figures>
           {words.grams}
           <Text variant="caption" muted>{`  ${words.pounds}`}</Text>
@@ -24,10 +24,10 @@ function WeightRow({ reading, onEdit, onDelete }) {
             {words.step}
           </Text>
         )}
-      </Line>
+      </Inline>
       <Verdict words={words} lossLeads={reading.lossLeads} percentileTestID="weight-percentile" />
       <Text variant="caption" muted>
-        {factLine(words.when, words.age)}
+        {joinParts(words.when, words.age)}
       </Text>
       {reading.note && <Text variant="caption">{reading.note}</Text>}
     </SwipeRow>

@@ -13,7 +13,7 @@ import Header from '../../components/ui/Header';
 import PickerField from '../../components/ui/PickerField';
 import Screen from '../../components/ui/Screen';
 import ScrollBody from '../../components/ui/ScrollBody';
-import { useNotify } from '../../components/ui/Toasts';
+import { useShowToast } from '../../components/ui/Toast';
 import { mrnText } from '../../format/patients';
 import { useActions, useFeeds, usePatient, useSettings } from '../../store/hooks';
 
@@ -21,7 +21,7 @@ import { useActions, useFeeds, usePatient, useSettings } from '../../store/hooks
 export default function CalculatorScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { saveFeed } = useActions();
-  const notify = useNotify();
+  const showToast = useShowToast();
   const linkedId = route.params?.patientId;
   const [patientId, setPatientId] = useState(linkedId);
   const [isPicking, setPicking] = useState(false);
@@ -36,7 +36,7 @@ export default function CalculatorScreen({ navigation, route }) {
     if (!patient) return setPicking(true);
     const fields = feedOfValues(values);
     await saveFeed({ id, patientId, ...fields, measuredAt: fields.measuredAt ?? takenAt });
-    notify(t('feed.saved'));
+    showToast(t('feed.saved'));
     if (linkedId && !route.params.wasPicked) navigation.goBack();
     else navigation.replace('Patient', { patientId, tab: 'feeds' });
   }

@@ -5,7 +5,7 @@ import FeedFields from '../../components/feeds/FeedFields';
 import { feedOfValues, valuesOfFeed } from '../../components/feeds/feedValues';
 import LiveTransfer from '../../components/feeds/LiveTransfer';
 import EntrySheet from '../../components/forms/EntrySheet';
-import { useNotify } from '../../components/ui/Toasts';
+import { useShowToast } from '../../components/ui/Toast';
 import { mrnText } from '../../format/patients';
 import { useActions, useFeeds, useSettings } from '../../store/hooks';
 
@@ -13,13 +13,13 @@ import { useActions, useFeeds, useSettings } from '../../store/hooks';
 export default function FeedSheet({ patient, entry, deleteQuestion, onClose }) {
   const { t } = useTranslation();
   const { saveFeed } = useActions();
-  const notify = useNotify();
+  const showToast = useShowToast();
   const form = useForm({ defaultValues: valuesOfFeed(entry) });
   const context = { id: entry.id, patient, feeds: useFeeds(patient.id), bands: useSettings() };
 
   async function save(values) {
     await saveFeed({ id: entry.id, patientId: patient.id, ...feedOfValues(values) });
-    notify(t('feed.saved'));
+    showToast(t('feed.saved'));
     onClose();
   }
 

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import RowCard from '../../components/ui/RowCard';
 import Sheet from '../../components/ui/Sheet';
 import { colors } from '../../theme';
-import PatientFinder from '../patients/PatientFinder';
+import PatientSearch from '../patientList/PatientSearch';
 
 export default function PatientPickerSheet({ onPick, onClose }) {
   const { t } = useTranslation();
@@ -15,7 +15,7 @@ export default function PatientPickerSheet({ onPick, onClose }) {
   );
   return (
     <Sheet height={Infinity} title={t('feed.choosePatient')} onClose={onClose}>
-      <PatientFinder searchTestID="picker-search" renderRow={renderRow} />
+      <PatientSearch searchTestID="picker-search" renderRow={renderRow} />
     </Sheet>
   );
 }

@@ -5,7 +5,7 @@ import { hasLapsed, isWaiting } from '../../clinical/transfer';
 import { feedOfValues, valuesOfFeed } from '../../components/feeds/feedValues';
 import { now, watchClock } from '../../services/clock';
 import { newId } from '../../services/ids';
-import { useActions, useStateReader } from '../../store/hooks';
+import { useActions, useGetState } from '../../store/hooks';
 import { draftOf } from '../../store/selectors';
 
 /**
@@ -15,7 +15,7 @@ import { draftOf } from '../../store/selectors';
  */
 export default function useDraftedFeed(linkedId, patientId) {
   const { saveDraft, discardDraft } = useActions();
-  const readState = useStateReader();
+  const readState = useGetState();
   function waitingFor(ownerId) {
     const draft = draftOf(readState(), ownerId);
     return isWaiting(draft, now()) ? draft : undefined;
@@ -69,11 +69,11 @@ export default function useDraftedFeed(linkedId, patientId) {
   );
 
   // A feed with both weights on screen is finished, and only waits to be saved.
-  const lapseIfStale = useEffectEvent((stamp) => {
+  const lapseIfStale = useEffectEvent((timestamp) => {
     const isFinished = feedOfValues(form.getValues()).postG;
-    if (takenAt && !isFinished && hasLapsed({ takenAt }, stamp)) clear('lapsed');
+    if (takenAt && !isFinished && hasLapsed({ takenAt }, timestamp)) clear('lapsed');
   });
-  useEffect(() => watchClock((stamp) => lapseIfStale(stamp)), []);
+  useEffect(() => watchClock((timestamp) => lapseIfStale(timestamp)), []);
 
   return { form, id, takenAt, status, waitingFor, storeFor: store, clear: () => clear() };
 }

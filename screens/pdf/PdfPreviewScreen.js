@@ -9,8 +9,8 @@ import Header from '../../components/ui/Header';
 import Screen from '../../components/ui/Screen';
 import ScrollBody from '../../components/ui/ScrollBody';
 import Text from '../../components/ui/Text';
-import { useNotify } from '../../components/ui/Toasts';
-import useAttempt from '../../components/ui/useAttempt';
+import { useShowToast } from '../../components/ui/Toast';
+import useAsyncAction from '../../components/ui/useAsyncAction';
 import { pdfFileName, summaryOf } from '../../format/summary';
 import { summaryHtml } from '../../format/summaryHtml';
 import { captureChart } from '../../services/chartImage';
@@ -23,7 +23,7 @@ const CONFIRMED = ['sent', 'saved'];
 
 export default function PdfPreviewScreen({ route: { params } }) {
   const { t } = useTranslation();
-  const notify = useNotify();
+  const showToast = useShowToast();
   const patient = usePatient(params.patientId);
   const weights = useWeights(patient.id);
   const feeds = useFeeds(patient.id);
@@ -41,20 +41,20 @@ export default function PdfPreviewScreen({ route: { params } }) {
     [summary],
   );
 
-  const { attempt, busy } = useAttempt();
+  const { run, busy } = useAsyncAction();
   async function send(deliver, onReady) {
     try {
       // iOS can capture a view that is off screen as blank.
       scroller.current.scrollToTop();
       const name = pdfFileName(now(), newId().slice(0, 4));
       const outcome = await deliver({ html: await buildHtml(), name, onReady });
-      notify(t(`pdf.outcome.${outcome}`), CONFIRMED.includes(outcome) ? 'green' : 'neutral');
+      showToast(t(`pdf.outcome.${outcome}`), CONFIRMED.includes(outcome) ? 'green' : 'neutral');
     } catch {
-      notify(t('pdf.outcome.notSent'), 'amber');
+      showToast(t('pdf.outcome.notSent'), 'amber');
     }
   }
   // The buttons come back once the share sheet is up, since iOS may never say that it closed.
-  const start = (deliver) => attempt(() => new Promise((free) => send(deliver, free).then(free)));
+  const start = (deliver) => run(() => new Promise((free) => send(deliver, free).then(free)));
 
   const footer = (
     <>

@@ -3,17 +3,17 @@ import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { checkBandOrder, readBandLimit } from '../../clinical/input/numbers';
+import { checkBandOrder, parseBandLimit } from '../../clinical/input/numbers';
 import FormText from '../../components/forms/FormText';
 import Field from '../../components/ui/Field';
-import Pair from '../../components/ui/Pair';
-import { useNotify } from '../../components/ui/Toasts';
+import FieldRow from '../../components/ui/FieldRow';
+import { useShowToast } from '../../components/ui/Toast';
 import { bandLimitsText } from '../../format/feeds';
 import { useSettings } from '../../store/hooks';
 
 function readLowLimit(text, { good }) {
-  const read = readBandLimit(text);
-  return read.problem ? read : checkBandOrder(read.value, readBandLimit(good).value);
+  const read = parseBandLimit(text);
+  return read.problem ? read : checkBandOrder(read.value, parseBandLimit(good).value);
 }
 
 /** Saved as a field is left, like every other setting. The line under them is what is in force. */
@@ -27,15 +27,15 @@ export default function BandLimits({ onSave }) {
 
   function store({ low, good }) {
     const limits = {
-      lowBandMaxG: readBandLimit(low).value,
-      goodBandMinG: readBandLimit(good).value,
+      lowBandMaxG: parseBandLimit(low).value,
+      goodBandMinG: parseBandLimit(good).value,
     };
     if (Object.keys(limits).some((name) => limits[name] !== settings[name])) onSave(limits);
   }
 
-  const notify = useNotify();
+  const showToast = useShowToast();
   const saveOnLeaving = handleSubmit(store, ({ low, good }) =>
-    notify(t('settings.bandsRefused', { cause: (low ?? good).message }), 'red'),
+    showToast(t('settings.bandsRefused', { cause: (low ?? good).message }), 'red'),
   );
 
   // Going back does not leave the field first.
@@ -48,7 +48,7 @@ export default function BandLimits({ onSave }) {
   const shared = { control, numeric: true, unit: t('unit.g'), onBlur: handleSubmit(store) };
   return (
     <Field label={t('settings.bands')} hint={bandLimitsText(settings)}>
-      <Pair>
+      <FieldRow>
         <FormText
           testID="band-low"
           name="low"
@@ -60,11 +60,11 @@ export default function BandLimits({ onSave }) {
           testID="band-good"
           name="good"
           label={t('settings.bandGood')}
-          read={readBandLimit}
+          read={parseBandLimit}
           deps={['low']}
           {...shared}
         />
-      </Pair>
+      </FieldRow>
     </Field>
   );
 }

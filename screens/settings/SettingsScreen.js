@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import BandLimits from './BandLimits';
-import EraseSheet from './EraseSheet';
+import DeleteAllSheet from './DeleteAllSheet';
 import { CREDITS } from '../../clinical/lms';
 import NoLockNotice from '../../components/settings/NoLockNotice';
 import ReferenceChoice from '../../components/settings/ReferenceChoice';
@@ -14,35 +14,35 @@ import Screen from '../../components/ui/Screen';
 import ScrollBody from '../../components/ui/ScrollBody';
 import SwitchRow from '../../components/ui/SwitchRow';
 import Text from '../../components/ui/Text';
-import { useNotify } from '../../components/ui/Toasts';
+import { useShowToast } from '../../components/ui/Toast';
 import { problemText } from '../../format/problems';
 import { appInfo } from '../../services/appInfo';
-import { confirmOwner } from '../../services/deviceLock';
-import { useActions, useSettings, useStored } from '../../store/hooks';
+import { authenticate } from '../../services/deviceLock';
+import { useActions, useSettings, useStoreSelector } from '../../store/hooks';
 
 export default function SettingsScreen() {
   const { t } = useTranslation();
   const { saveSettings } = useActions();
-  const notify = useNotify();
+  const showToast = useShowToast();
   const settings = useSettings();
-  const { hasUnreadableCopies } = useStored((state) => state.health);
+  const { hasUnreadableCopies } = useStoreSelector((state) => state.health);
   const [isErasing, setErasing] = useState(false);
 
   const save = (fields) =>
     saveSettings(fields).then(
-      () => notify(t('settings.saved')),
-      (error) => notify(problemText(error), 'red'),
+      () => showToast(t('settings.saved')),
+      (error) => showToast(problemText(error), 'red'),
     );
 
   async function switchLock(lockEnabled) {
-    if (lockEnabled || (await confirmOwner())) save({ lockEnabled });
-    else notify(t('lock.staysOn'), 'neutral');
+    if (lockEnabled || (await authenticate())) save({ lockEnabled });
+    else showToast(t('lock.staysOn'), 'neutral');
   }
 
   return (
     <Screen
       header={<Header title={t('settings.title')} />}
-      sheet={isErasing && <EraseSheet onClose={() => setErasing(false)} />}
+      sheet={isErasing && <DeleteAllSheet onClose={() => setErasing(false)} />}
     >
       <ScrollBody>
         <Notice lines={[t('disclaimer')]} />

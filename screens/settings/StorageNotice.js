@@ -1,20 +1,20 @@
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../components/ui/Button';
-import Line from '../../components/ui/Line';
+import Inline from '../../components/ui/Inline';
 import Message from '../../components/ui/Message';
 import Notice from '../../components/ui/Notice';
 import useAnnouncement from '../../components/ui/useAnnouncement';
-import useAttempt from '../../components/ui/useAttempt';
-import { useActions, useSettings, useStored } from '../../store/hooks';
+import useAsyncAction from '../../components/ui/useAsyncAction';
+import { useActions, useSettings, useStoreSelector } from '../../store/hooks';
 
 /** What the launch could not read, and the ways forward. It cannot be dismissed while saving is off. */
 export default function StorageNotice({ onErase }) {
   const { t } = useTranslation();
   const { dismissNotice } = useActions();
-  const { fault, reset, copies } = useStored((state) => state.health);
+  const { fault, reset, copies } = useStoreSelector((state) => state.health);
   const { setAsideSeen } = useSettings();
-  const { attempt, failure } = useAttempt();
+  const { run, failure } = useAsyncAction();
   const causes = fault ? [fault] : [...(copies > setAsideSeen ? ['setAside'] : []), ...reset];
   const live = useAnnouncement(causes.length > 0 && t('storage.title'));
   if (causes.length === 0) return null;
@@ -28,13 +28,13 @@ export default function StorageNotice({ onErase }) {
       lines={causes.map((cause) => t(`storage.${cause}`))}
     >
       <Message text={failure} />
-      <Line>
+      <Inline>
         {!fault && (
           <Button
             testID="notice-dismiss"
             kind="tile"
             label={t('storage.dismiss')}
-            onPress={() => attempt(dismissNotice)}
+            onPress={() => run(dismissNotice)}
           />
         )}
         <Button
@@ -44,7 +44,7 @@ export default function StorageNotice({ onErase }) {
           label={t('erase.action')}
           onPress={onErase}
         />
-      </Line>
+      </Inline>
     </Notice>
   );
 }

@@ -12,7 +12,7 @@ import ScrollBody from '../../components/ui/ScrollBody';
 import Text from '../../components/ui/Text';
 import { useActions, useSettings } from '../../store/hooks';
 import { space } from '../../theme';
-import EraseSheet from '../settings/EraseSheet';
+import DeleteAllSheet from '../settings/DeleteAllSheet';
 import StorageNotice from '../settings/StorageNotice';
 
 export default function SetupScreen() {
@@ -29,7 +29,7 @@ export default function SetupScreen() {
           onSave={() => finishSetup(chartRef)}
         />
       }
-      sheet={isErasing && <EraseSheet onClose={() => setErasing(false)} />}
+      sheet={isErasing && <DeleteAllSheet onClose={() => setErasing(false)} />}
     >
       <ScrollBody contentStyle={styles.content}>
         <StorageNotice onErase={() => setErasing(true)} />

@@ -2,21 +2,21 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { mayBeUnfinished, readWeight } from '../../clinical/input/numbers';
-import { readNote } from '../../clinical/input/text';
-import { readEntryTime } from '../../clinical/input/times';
-import { expectedGrams, readingsOf } from '../../clinical/readings';
-import { withRecord } from '../../clinical/records';
+import { expectedGrams, assessWeights } from '../../clinical/assessment';
+import { mayBeUnfinished, parseWeight } from '../../clinical/input/numbers';
+import { parseNote } from '../../clinical/input/text';
+import { validateEntryTime } from '../../clinical/input/times';
+import { upsertById } from '../../clinical/records';
 import EntrySheet from '../../components/forms/EntrySheet';
 import GramsField from '../../components/forms/GramsField';
 import NoteField from '../../components/forms/NoteField';
 import TimeField from '../../components/forms/TimeField';
 import { useTyping } from '../../components/forms/Typing';
-import { useNotify } from '../../components/ui/Toasts';
+import { useShowToast } from '../../components/ui/Toast';
 import LiveReading from '../../components/weights/LiveReading';
 import { mrnText, sexAndAgeText } from '../../format/patients';
-import { factLine } from '../../format/quantities';
-import { flagTexts, surpriseText } from '../../format/readings';
+import { joinParts } from '../../format/quantities';
+import { flagTexts, surpriseText } from '../../format/weights';
 import { now, useNow } from '../../services/clock';
 import { newId } from '../../services/ids';
 import { useActions, useSettings, useWeights } from '../../store/hooks';
@@ -29,14 +29,18 @@ function usePreview({ control, id, patient }) {
   const { chartRef } = useSettings();
   // Draws again as each minute turns, since "Now" moves on.
   useNow();
-  const weightG = readWeight(grams).value;
-  const measuredAt = readEntryTime(at ?? now(), { birthAt: patient.birthAt, now: now() }).value;
+  const weightG = parseWeight(grams).value;
+  const measuredAt = validateEntryTime(at ?? now(), { birthAt: patient.birthAt, now: now() }).value;
   if (!weightG || !measuredAt) return {};
 
-  const readings = readingsOf(patient, withRecord(weights, { id, measuredAt, weightG }), chartRef);
-  const reading = readings.find((candidate) => candidate.id === id);
+  const assessments = assessWeights(
+    patient,
+    upsertById(weights, { id, measuredAt, weightG }),
+    chartRef,
+  );
+  const reading = assessments.find((candidate) => candidate.id === id);
   if (typingIn && mayBeUnfinished(weightG, expectedGrams(reading, patient))) return {};
-  return { reading, flags: reading === readings.at(-1) ? flagTexts(readings, patient) : [] };
+  return { reading, flags: reading === assessments.at(-1) ? flagTexts(assessments, patient) : [] };
 }
 
 function LiveResult(typed) {
@@ -60,7 +64,7 @@ function WeightField({ typed, ...rest }) {
 export default function WeightSheet({ patient, entry, deleteQuestion, onClose }) {
   const { t } = useTranslation();
   const { saveWeight } = useActions();
-  const notify = useNotify();
+  const showToast = useShowToast();
   const [id] = useState(() => entry?.id ?? newId());
   const form = useForm({
     defaultValues: {
@@ -78,10 +82,10 @@ export default function WeightSheet({ patient, entry, deleteQuestion, onClose })
       id,
       patientId: patient.id,
       measuredAt: at ?? now(),
-      weightG: readWeight(grams).value,
-      note: readNote(note).value,
+      weightG: parseWeight(grams).value,
+      note: parseNote(note).value,
     });
-    notify(t('weight.saved'));
+    showToast(t('weight.saved'));
     onClose();
   }
 
@@ -90,7 +94,7 @@ export default function WeightSheet({ patient, entry, deleteQuestion, onClose })
       form={form}
       height={entry ? 700 : 630}
       title={t(entry ? 'weight.edit' : 'weight.add')}
-      subtitle={factLine(mrnText(patient), sexAndAgeText(patient, now()))}
+      subtitle={joinParts(mrnText(patient), sexAndAgeText(patient, now()))}
       result={<LiveResult {...typed} />}
       save={{ testID: 'weight-save', label: t('weight.save'), onSave: save }}
       remove={entry && { label: t('weight.delete'), question: deleteQuestion }}
@@ -108,7 +112,7 @@ export default function WeightSheet({ patient, entry, deleteQuestion, onClose })
         label={t('entry.time')}
         earliest={birthAt}
         original={entry?.measuredAt}
-        read={(at) => readEntryTime(at, { birthAt, now: now() })}
+        read={(at) => validateEntryTime(at, { birthAt, now: now() })}
       />
       <NoteField testID="weight-note" control={control} />
     </EntrySheet>

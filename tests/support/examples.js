@@ -1,12 +1,12 @@
-import { readingsOf } from '../../clinical/readings';
-import { DAY, stampAfter } from '../../clinical/time';
+import { assessWeights } from '../../clinical/assessment';
+import { DAY, timestampAfter } from '../../clinical/time';
 
 export const SEEDED = { seed: 20270106, numRuns: 300 };
 
 export const BIRTH_AT = '2026-06-01T09:00-04:00';
 export const BANDS = { lowBandMaxG: 20, goodBandMinG: 60 };
 
-export const atAge = (days) => stampAfter(BIRTH_AT, Math.round(days * DAY));
+export const atAge = (days) => timestampAfter(BIRTH_AT, Math.round(days * DAY));
 
 export const babyWith = (fields) => ({
   id: 'baby',
@@ -35,6 +35,6 @@ export const feedsAt = (rows) =>
     side,
   }));
 
-/** The readings of a 3,400 g girl with these [age in days, grams] follow-ups. */
-export const readingsWith = (pairs, { chartRef = 'WHO', ...fields } = {}) =>
-  readingsOf(babyWith(fields), weightsAt(pairs), chartRef);
+/** The assessments of a 3,400 g girl with these [age in days, grams] follow-ups. */
+export const assessmentsWith = (pairs, { chartRef = 'WHO', ...fields } = {}) =>
+  assessWeights(babyWith(fields), weightsAt(pairs), chartRef);

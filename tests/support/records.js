@@ -1,7 +1,7 @@
 const DAY_MS = 86_400_000;
 const NEW_YORK_SUMMER = '-04:00';
 
-const stampOf = (wallClock, days = 0) =>
+const timestampOf = (wallClock, days = 0) =>
   new Date(Date.parse(`${wallClock}Z`) + Math.round(days * DAY_MS)).toISOString().slice(0, 16) +
   NEW_YORK_SUMMER;
 
@@ -14,7 +14,7 @@ exports.recordsOf = (babies) => {
   let count = 0;
   const nextId = () => String((count += 1)).padStart(10, '0');
   for (const { born, weights = [], feeds = [], ...fields } of babies) {
-    const birthAt = stampOf(born);
+    const birthAt = timestampOf(born);
     const patient = {
       id: nextId(),
       sex: 'female',
@@ -27,7 +27,7 @@ exports.recordsOf = (babies) => {
     const entry = (days) => ({
       id: nextId(),
       patientId: patient.id,
-      measuredAt: stampOf(born, days),
+      measuredAt: timestampOf(born, days),
     });
     records.patients.push(patient);
     records.weights.push(...weights.map(([days, weightG]) => ({ ...entry(days), weightG })));
@@ -55,7 +55,7 @@ exports.caseloadOf = (size, today, seed = 1) => {
     return {
       mrn: `${100 + random(900)}-${String(index).padStart(4, '0')}`,
       sex: random(2) ? 'male' : 'female',
-      born: stampOf(today, -22 - random(300)).slice(0, 16),
+      born: timestampOf(today, -22 - random(300)).slice(0, 16),
       birthWeightG,
       weights: [
         [1, weightAt(94)],

@@ -17,8 +17,8 @@ const HOLDS_BIRTH_UP_TO_SHARE = 0.2;
  * What a chart shows and every way to change it, kept outside React so that a gesture's many events
  * redraw it at most once a frame.
  */
-export function createChartView({ readings, sex, chartRef, size }) {
-  const points = pointsOf(readings);
+export function createChartController({ assessments, sex, chartRef, size }) {
+  const points = pointsOf(assessments);
   const area = plotAreaOf(size);
   const width = area.right - area.left;
   const shareAt = (x) => clamp((x - area.left) / width, 0, 1);
@@ -35,7 +35,7 @@ export function createChartView({ readings, sex, chartRef, size }) {
     return {
       window,
       layout,
-      selected: layout.marks.find((mark) => mark.reading === selected?.reading),
+      selected: layout.marks.find((mark) => mark.assessment === selected?.assessment),
     };
   }
   let drawn = draw();
@@ -70,7 +70,7 @@ export function createChartView({ readings, sex, chartRef, size }) {
     pan: ({ changeX }) => show(panWindow(window, changeX / width)),
     tap(position) {
       const mark = markNear(drawn.layout.marks, position, FINGER_REACH);
-      show(window, points.find(({ reading }) => reading === mark?.reading) ?? null);
+      show(window, points.find(({ assessment }) => assessment === mark?.assessment) ?? null);
     },
 
     /** Zooms about the selected weight, else about birth while it is in view, else the middle. */

@@ -5,7 +5,7 @@ import { isWaiting, otherSideOf } from '../../clinical/transfer';
 import Button from '../../components/ui/Button';
 import Message from '../../components/ui/Message';
 import Text from '../../components/ui/Text';
-import useAttempt from '../../components/ui/useAttempt';
+import useAsyncAction from '../../components/ui/useAsyncAction';
 import { timeText } from '../../format/dates';
 import { gramsText } from '../../format/quantities';
 import { now, useNow } from '../../services/clock';
@@ -16,7 +16,7 @@ export default function FeedButtons({ patientId, feedResults }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { saveDraft } = useActions();
-  const { attempt, failure } = useAttempt();
+  const { run, failure } = useAsyncAction();
   const draft = useDraft(patientId);
   const thisMinute = useNow();
   const hasDraft = isWaiting(draft, thisMinute);
@@ -45,7 +45,7 @@ export default function FeedButtons({ patientId, feedResults }) {
           kind="tile"
           icon="swap-horizontal"
           label={t('feeds.otherSide')}
-          onPress={() => attempt(weighOtherSide)}
+          onPress={() => run(weighOtherSide)}
         />
       )}
       <Button

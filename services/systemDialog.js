@@ -1,7 +1,7 @@
 let underWay = 0;
 
 /** Runs a trip to the system's own screens: its passcode prompt, share sheet or folder picker. */
-export async function runErrand(task) {
+export async function withSystemDialog(task) {
   underWay += 1;
   try {
     return await task();
@@ -10,4 +10,4 @@ export async function runErrand(task) {
   }
 }
 
-export const isOnErrand = () => underWay > 0;
+export const isSystemDialogOpen = () => underWay > 0;

@@ -2,18 +2,18 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import DeletePatientSheet from './DeletePatientSheet';
-import PatientFinder from './PatientFinder';
+import PatientSearch from './PatientSearch';
 import NoLockNotice from '../../components/settings/NoLockNotice';
 import Button from '../../components/ui/Button';
 import IconButton from '../../components/ui/IconButton';
-import Line from '../../components/ui/Line';
+import Inline from '../../components/ui/Inline';
 import Screen from '../../components/ui/Screen';
 import SwipeRow from '../../components/ui/SwipeRow';
 import Text from '../../components/ui/Text';
-import { useSettings, useStored } from '../../store/hooks';
+import { useSettings, useStoreSelector } from '../../store/hooks';
 import { space } from '../../theme';
-import EraseSheet from '../settings/EraseSheet';
+import DeletePatientSheet from '../patientDetail/DeletePatientSheet';
+import DeleteAllSheet from '../settings/DeleteAllSheet';
 import StorageNotice from '../settings/StorageNotice';
 
 const TOOLS = [
@@ -31,7 +31,7 @@ export default function PatientListScreen({ navigation }) {
   const { t } = useTranslation();
   const { lockEnabled } = useSettings();
   // Adding a patient starts the search afresh, or an old query would hide them.
-  const lastAdded = useStored((state) => state.patients.at(-1)?.id);
+  const lastAdded = useStoreSelector((state) => state.patients.at(-1)?.id);
   const [sheet, setSheet] = useState(null);
   const close = () => setSheet(null);
 
@@ -41,21 +41,21 @@ export default function PatientListScreen({ navigation }) {
   }
 
   const header = (
-    <Line spread style={styles.header}>
+    <Inline spread style={styles.header}>
       <Text variant="headline" heading={1}>
         {t('patients.title')}
       </Text>
-      <Line>
+      <Inline>
         {TOOLS.map(({ route, label, ...tool }) => (
           <IconButton key={route} label={t(label)} onPress={() => open(route)} {...tool} />
         ))}
-      </Line>
-    </Line>
+      </Inline>
+    </Inline>
   );
 
   const notices = (
     <View style={styles.notices}>
-      <StorageNotice onErase={() => setSheet(<EraseSheet onClose={close} />)} />
+      <StorageNotice onErase={() => setSheet(<DeleteAllSheet onClose={close} />)} />
       {lockEnabled && <NoLockNotice phoneOnly />}
     </View>
   );
@@ -88,7 +88,7 @@ export default function PatientListScreen({ navigation }) {
         />
       }
     >
-      <PatientFinder
+      <PatientSearch
         key={lastAdded}
         searchTestID="patient-search"
         header={notices}

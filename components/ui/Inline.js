@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
 
 /** Side by side while there is room, wrapping when text is large. `spread` pushes the ends apart. */
-export default function Line({ spread, style, ...rest }) {
+export default function Inline({ spread, style, ...rest }) {
   return <View style={[styles.line, spread && styles.spread, style]} {...rest} />;
 }
 

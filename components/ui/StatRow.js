@@ -8,7 +8,7 @@ const ROOMY_SCREEN = 375;
 const NARROWEST_COLUMN = 80;
 
 /** Equal columns of a bold value over its caption, split by hairlines. */
-export default function Figures({ items }) {
+export default function StatRow({ items }) {
   const { width, fontScale } = useWindowDimensions();
   const variant = width < ROOMY_SCREEN ? 'heading' : 'title';
   const column = {

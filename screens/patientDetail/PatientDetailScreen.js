@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import FeedButtons from './FeedButtons';
 import { tabContents } from './tabContents';
 import usePatientSheets from './usePatientSheets';
-import { readingsOf } from '../../clinical/readings';
+import { assessWeights } from '../../clinical/assessment';
 import { feedResultsOf } from '../../clinical/transfer';
 import PatientHeader from '../../components/patients/PatientHeader';
 import Button from '../../components/ui/Button';
@@ -13,7 +13,7 @@ import Header from '../../components/ui/Header';
 import IconButton from '../../components/ui/IconButton';
 import RowList from '../../components/ui/RowList';
 import Screen from '../../components/ui/Screen';
-import Segments from '../../components/ui/Segments';
+import SegmentedControl from '../../components/ui/SegmentedControl';
 import { useNow } from '../../services/clock';
 import { useFeeds, usePatient, useSettings, useWeights } from '../../store/hooks';
 import { space } from '../../theme';
@@ -48,7 +48,9 @@ const PatientTabs = memo(function PatientTabs({ tab, onChange }) {
     label: t(`tab.${name}`),
     testID: `tab-${name}`,
   }));
-  return <Segments label={t('tab.label')} options={options} value={tab} onChange={onChange} />;
+  return (
+    <SegmentedControl label={t('tab.label')} options={options} value={tab} onChange={onChange} />
+  );
 });
 
 function PatientRecord({ patient, firstTab = 'weights' }) {
@@ -60,8 +62,8 @@ function PatientRecord({ patient, firstTab = 'weights' }) {
   const feeds = useFeeds(patient.id);
   const now = useNow();
 
-  const readings = useMemo(
-    () => readingsOf(patient, weights, settings.chartRef),
+  const assessments = useMemo(
+    () => assessWeights(patient, weights, settings.chartRef),
     [patient, weights, settings.chartRef],
   );
   const feedResults = useMemo(
@@ -69,15 +71,16 @@ function PatientRecord({ patient, firstTab = 'weights' }) {
     [patient, feeds, settings],
   );
   const blocks = useMemo(
-    () => tabContents[tab]({ patient, readings, feedResults, settings, ...open }).filter(Boolean),
-    [tab, patient, readings, feedResults, settings, open],
+    () =>
+      tabContents[tab]({ patient, assessments, feedResults, settings, ...open }).filter(Boolean),
+    [tab, patient, assessments, feedResults, settings, open],
   );
 
   const lastAdded = [weights, feeds].map((entries) => entries.at(-1)?.id).join();
 
   const summary = (
     <View style={styles.summary}>
-      <PatientHeader patient={patient} readings={readings} now={now} />
+      <PatientHeader patient={patient} assessments={assessments} now={now} />
       <PatientTabs tab={tab} onChange={setTab} />
     </View>
   );
@@ -101,7 +104,7 @@ function PatientRecord({ patient, firstTab = 'weights' }) {
   );
 }
 
-export default function PatientScreen({ route: { params } }) {
+export default function PatientDetailScreen({ route: { params } }) {
   const patient = usePatient(params.patientId);
   // A patient just deleted is gone before the screen has slid away.
   return patient ? <PatientRecord patient={patient} firstTab={params.tab} /> : <Screen />;

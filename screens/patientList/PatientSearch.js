@@ -7,7 +7,7 @@ import EmptyState from '../../components/ui/EmptyState';
 import RowList from '../../components/ui/RowList';
 import SearchBox from '../../components/ui/SearchBox';
 import { useNow } from '../../services/clock';
-import { useSettings, useStored, useWeights } from '../../store/hooks';
+import { useSettings, useStoreSelector, useWeights } from '../../store/hooks';
 import { findPatients } from '../../store/selectors';
 import { space } from '../../theme';
 
@@ -24,10 +24,10 @@ const PatientItem = memo(function PatientItem({ patient, now, renderRow }) {
 });
 
 /** A search box over the list of patients. `renderRow` wraps each patient's facts in a row. */
-export default function PatientFinder({ searchTestID, header, renderRow }) {
+export default function PatientSearch({ searchTestID, header, renderRow }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const patients = useStored((state) => state.patients);
+  const patients = useStoreSelector((state) => state.patients);
   const now = useNow();
 
   const empty =

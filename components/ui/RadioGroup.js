@@ -4,7 +4,7 @@ import Field from './Field';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
-import { tickSelection } from '../../services/haptics';
+import { selectionHaptic } from '../../services/haptics';
 import { colors, radii, sizes, space } from '../../theme';
 
 const NARROWEST_CARD = 136;
@@ -13,7 +13,7 @@ const NARROWEST_CARD = 136;
  * One choice among { value, label, about, icon, testID }, laid out as 'cards', 'stacked' or 'chips'.
  * An optional choice is cleared by tapping it again.
  */
-export default function Choices({ layout, options, value, onChange, ...field }) {
+export default function RadioGroup({ layout, options, value, onChange, ...field }) {
   const isChips = layout === 'chips';
   // Without a basis, a phone measures each card at the row's full width and stacks them.
   const card = { flexBasis: NARROWEST_CARD * useWindowDimensions().fontScale };
@@ -39,12 +39,12 @@ export default function Choices({ layout, options, value, onChange, ...field }) 
                 isChosen && (isChips ? styles.chosenChip : styles.chosen),
               ]}
               onPress={() => {
-                tickSelection();
+                selectionHaptic();
                 onChange(isChosen && field.optional ? null : option.value);
               }}
             >
               {option.icon && <Icon name={option.icon} size={22} />}
-              <View style={!isChips && styles.words}>
+              <View style={!isChips && styles.text}>
                 <Text variant="strong" color={isChips && isChosen ? colors.onFill : undefined}>
                   {option.label}
                 </Text>
@@ -93,5 +93,5 @@ const styles = StyleSheet.create({
   },
   chosen: { borderColor: colors.accent, backgroundColor: colors.selected },
   chosenChip: { borderColor: colors.accent, backgroundColor: colors.accent },
-  words: { flexGrow: 1, flexShrink: 1 },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,17 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
 import ConfirmSheet from '../../components/ui/ConfirmSheet';
-import { useNotify } from '../../components/ui/Toasts';
+import { useShowToast } from '../../components/ui/Toast';
 import { useActions } from '../../store/hooks';
 
 export default function DeletePatientSheet({ patient, onDeleted, onClose }) {
   const { t } = useTranslation();
   const { deletePatient } = useActions();
-  const notify = useNotify();
+  const showToast = useShowToast();
 
   async function confirm() {
     await deletePatient(patient.id);
-    notify(t('patient.deleted'));
+    showToast(t('patient.deleted'));
     onDeleted();
   }
 

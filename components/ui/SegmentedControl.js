@@ -2,11 +2,11 @@ import { StyleSheet, View } from 'react-native';
 
 import Text from './Text';
 import Touchable from './Touchable';
-import { tickSelection } from '../../services/haptics';
+import { selectionHaptic } from '../../services/haptics';
 import { colors, radii, space } from '../../theme';
 
 /** Tabs sized to their labels. Each option is { value, label, testID }. */
-export default function Segments({ label, options, value, onChange }) {
+export default function SegmentedControl({ label, options, value, onChange }) {
   return (
     <View role="tablist" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -19,7 +19,7 @@ export default function Segments({ label, options, value, onChange }) {
             aria-selected={isSelected}
             style={[styles.segment, isSelected && styles.thumb]}
             onPress={() => {
-              tickSelection();
+              selectionHaptic();
               onChange(option.value);
             }}
           >

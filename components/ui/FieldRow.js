@@ -6,7 +6,7 @@ import { space } from '../../theme';
 const NARROWEST = 130;
 
 /** Two fields side by side, stacked when the text is too large for that. */
-export default function Pair({ children }) {
+export default function FieldRow({ children }) {
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.pair}>

@@ -3,20 +3,20 @@ import { useTranslation } from 'react-i18next';
 
 import ConfirmSheet from '../../components/ui/ConfirmSheet';
 import TextField from '../../components/ui/TextField';
-import { useNotify } from '../../components/ui/Toasts';
+import { useShowToast } from '../../components/ui/Toast';
 import { problemText } from '../../format/problems';
 import { useActions } from '../../store/hooks';
 
-export default function EraseSheet({ onClose }) {
+export default function DeleteAllSheet({ onClose }) {
   const { t } = useTranslation();
   const { deleteAllData } = useActions();
-  const notify = useNotify();
+  const showToast = useShowToast();
   const [word, setWord] = useState('');
 
   async function erase() {
     const { isFinished } = await deleteAllData();
-    if (isFinished) notify(t('erase.done'));
-    else notify(problemText({ problem: 'eraseUnfinished' }), 'amber');
+    if (isFinished) showToast(t('erase.done'));
+    else showToast(problemText({ problem: 'eraseUnfinished' }), 'amber');
     onClose();
   }
 

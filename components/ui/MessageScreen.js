@@ -7,7 +7,7 @@ import Text from './Text';
 import { space } from '../../theme';
 
 /** A screen with one message and at most one way on. It is never handed patient data. */
-export default function Interstitial({ icon, title, body, action }) {
+export default function MessageScreen({ icon, title, body, action }) {
   return (
     <Screen footer={action && <Button {...action} />}>
       <ScrollView contentContainerStyle={styles.middle}>

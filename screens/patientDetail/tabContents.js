@@ -6,7 +6,7 @@ import EmptyState from '../../components/ui/EmptyState';
 import Text from '../../components/ui/Text';
 import WeightRow from '../../components/weights/WeightRow';
 import { bandLimitsText } from '../../format/feeds';
-import { referenceCaption } from '../../format/readings';
+import { referenceCaption } from '../../format/weights';
 import { t } from '../../i18n';
 
 const caption = (text) =>
@@ -20,18 +20,23 @@ const newestFirst = (entries) => [...entries].reverse();
 
 /** Each tab as the keyed blocks that the patient's list draws under its header. */
 export const tabContents = {
-  chart: ({ patient, readings, settings }) => [
-    <GrowthChart key="chart" readings={readings} sex={patient.sex} chartRef={settings.chartRef} />,
+  chart: ({ patient, assessments, settings }) => [
+    <GrowthChart
+      key="chart"
+      assessments={assessments}
+      sex={patient.sex}
+      chartRef={settings.chartRef}
+    />,
   ],
-  weights: ({ readings, settings, weightActions }) => [
-    ...newestFirst(readings).map((reading) => (
+  weights: ({ assessments, settings, weightActions }) => [
+    ...newestFirst(assessments).map((reading) => (
       <WeightRow key={reading.id} reading={reading} {...weightActions} />
     )),
     caption(referenceCaption(settings.chartRef)),
   ],
-  expected: ({ patient, readings }) => [
-    <RegainCard key="regain" patient={patient} readings={readings} />,
-    <RangeTable key="table" readings={readings} />,
+  expected: ({ patient, assessments }) => [
+    <RegainCard key="regain" patient={patient} assessments={assessments} />,
+    <RangeTable key="table" assessments={assessments} />,
     caption(t('range.about')),
   ],
   feeds: ({ feedResults, settings, feedActions }) => [

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 
 import DeleteEntrySheet from './DeleteEntrySheet';
+import DeletePatientSheet from './DeletePatientSheet';
 import FeedSheet from '../feeds/FeedSheet';
-import DeletePatientSheet from '../patients/DeletePatientSheet';
 import WeightSheet from '../weights/WeightSheet';
 
 /** The sheet open over a patient, if any, and the ways to open a sheet or screen about them. */

@@ -1,8 +1,8 @@
 import { isPreterm } from './gestation';
 import { CHARTED_DAYS, lmsAt } from './lms';
 import { changeBetween, changeFromBirth, SHORTEST_TREND } from './loss';
-import { standingOf } from './percentile';
-import { DAY, inTimeOrder } from './time';
+import { percentileOf } from './percentile';
+import { DAY, sortByTime } from './time';
 
 export const REGAIN_TARGET_DAY = 14;
 const GAIN_EXPECTED_FROM_DAY = 5;
@@ -20,8 +20,8 @@ const birthEntryOf = (patient) => ({
  * The one place a weight is interpreted: birth first, then the follow-ups in time order.
  * Every screen and the PDF print these results.
  */
-export function readingsOf(patient, weights, chartRef) {
-  const entries = [birthEntryOf(patient), ...inTimeOrder(weights, patient.birthAt)];
+export function assessWeights(patient, weights, chartRef) {
+  const entries = [birthEntryOf(patient), ...sortByTime(weights, patient.birthAt)];
   const isUncorrected = isPreterm(patient);
   return entries.map((entry, index) => ({
     ...entry,
@@ -29,7 +29,7 @@ export function readingsOf(patient, weights, chartRef) {
     isUncorrected,
     // Neither reference models the normal loss of the first two weeks.
     lossLeads: entry.age < REGAIN_TARGET_DAY * DAY,
-    standing: standingOf(chartRef, patient.sex, entry.age / DAY, entry.weightG),
+    standing: percentileOf(chartRef, patient.sex, entry.age / DAY, entry.weightG),
     fromBirth: changeFromBirth(patient.birthWeightG, entry.weightG),
     fromPrevious: index === 0 ? null : changeBetween(entries[index - 1], entry),
   }));
@@ -42,10 +42,10 @@ export function expectedGrams({ age, fromPrevious }, { sex }) {
 }
 
 /** What a green change from birth would hide about the latest weight. */
-export function flagsOf(readings) {
-  const [birth] = readings;
-  const latest = readings.at(-1);
-  const earlier = readings.filter(({ age }) => latest.age - age >= SHORTEST_TREND).at(-1);
+export function flagsOf(assessments) {
+  const [birth] = assessments;
+  const latest = assessments.at(-1);
+  const earlier = assessments.filter(({ age }) => latest.age - age >= SHORTEST_TREND).at(-1);
   const flags = [];
   if (latest.age >= REGAIN_TARGET_DAY * DAY && latest.weightG < birth.weightG) {
     flags.push('belowBirthWeight');

@@ -8,7 +8,7 @@ const FULL_BLUR = 1;
 let requests = 0;
 
 /** Android: blocks screenshots and blanks the app switcher. iOS: blurs it, over the app's own cover. */
-export const guardScreen = () =>
+export const preventScreenCapture = () =>
   Platform.OS === 'android'
     ? preventScreenCaptureAsync(String((requests += 1)))
     : enableAppSwitcherProtectionAsync(FULL_BLUR);

@@ -1,7 +1,7 @@
-import { flagsOf } from '../clinical/readings';
+import { flagsOf } from '../clinical/assessment';
 import { t } from '../i18n';
 import { ageText, dateTimeText } from './dates';
-import { factLine, gramsText, oneDecimal, poundsText, signed } from './quantities';
+import { joinParts, gramsText, oneDecimal, poundsText, signed } from './quantities';
 
 const LOWEST_SHOWN = 0.1;
 const HIGHEST_SHOWN = 99.9;
@@ -23,7 +23,7 @@ export function describeChange(reading) {
   const direction = t(isGain ? 'change.gain' : 'change.loss');
   if (reading.isBirth) return { figure, direction, tone, label: t('change.birth') };
   const word = isGain ? undefined : t(`change.${level}`);
-  return { figure, direction, word, tone, label: factLine(`${figure} ${direction}`, word) };
+  return { figure, direction, word, tone, label: joinParts(`${figure} ${direction}`, word) };
 }
 
 function stepText({ grams, gramsPerDay }) {
@@ -32,7 +32,7 @@ function stepText({ grams, gramsPerDay }) {
 }
 
 /** Every text of one reading, the same wherever it is shown. */
-export function describeReading(reading) {
+export function describeWeight(reading) {
   const { standing, fromPrevious } = reading;
   const figure = percentileFigure(standing);
   const reference = t('percentile.on', { reference: t(`reference.${reading.chartRef}.name`) });
@@ -53,8 +53,8 @@ export function describeReading(reading) {
   };
 }
 
-export const flagTexts = (readings, { hasGaps }) =>
-  [...flagsOf(readings), ...(hasGaps ? ['gaps'] : [])].map((flag) => t(`flag.${flag}`));
+export const flagTexts = (assessments, { hasGaps }) =>
+  [...flagsOf(assessments), ...(hasGaps ? ['gaps'] : [])].map((flag) => t(`flag.${flag}`));
 
 export const surpriseText = ({ fromPrevious }) =>
   fromPrevious?.isSurprising

@@ -4,19 +4,19 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { gestationNote, gestationOf } from '../../clinical/gestation';
-import { readGestationDays, readGestationWeeks, readWeight } from '../../clinical/input/numbers';
-import { readMrn } from '../../clinical/input/text';
-import { without } from '../../clinical/records';
+import { parseGestationDays, parseGestationWeeks, parseWeight } from '../../clinical/input/numbers';
+import { parseMrn } from '../../clinical/input/text';
+import { removeById } from '../../clinical/records';
 import SaveButton from '../../components/forms/SaveButton';
 import PatientFields from '../../components/patients/PatientFields';
 import DiscardSheet from '../../components/ui/DiscardSheet';
 import Header from '../../components/ui/Header';
 import Screen from '../../components/ui/Screen';
 import ScrollBody from '../../components/ui/ScrollBody';
-import { useNotify } from '../../components/ui/Toasts';
+import { useShowToast } from '../../components/ui/Toast';
 import { now } from '../../services/clock';
 import { newId } from '../../services/ids';
-import { useActions, useFeeds, usePatient, useStored, useWeights } from '../../store/hooks';
+import { useActions, useFeeds, usePatient, useStoreSelector, useWeights } from '../../store/hooks';
 
 function valuesOfPatient(patient) {
   const gestation = patient && gestationOf(patient);
@@ -31,14 +31,14 @@ function valuesOfPatient(patient) {
 }
 
 function patientOfValues({ mrn, sex, at, grams, weeks, days }) {
-  const gestationWeeks = readGestationWeeks(weeks, days).value;
+  const gestationWeeks = parseGestationWeeks(weeks, days).value;
   return {
-    mrn: readMrn(mrn).value,
+    mrn: parseMrn(mrn).value,
     sex,
     birthAt: at ?? now(),
-    birthWeightG: readWeight(grams).value,
+    birthWeightG: parseWeight(grams).value,
     note: gestationWeeks
-      ? gestationNote(gestationWeeks, readGestationDays(days).value ?? 0)
+      ? gestationNote(gestationWeeks, parseGestationDays(days).value ?? 0)
       : undefined,
   };
 }
@@ -46,11 +46,11 @@ function patientOfValues({ mrn, sex, at, grams, weeks, days }) {
 export default function PatientFormScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { savePatient } = useActions();
-  const notify = useNotify();
+  const showToast = useShowToast();
   const patient = usePatient(route.params?.patientId);
   const [id] = useState(() => patient?.id ?? newId());
-  const otherPatients = without(
-    useStored((state) => state.patients),
+  const otherPatients = removeById(
+    useStoreSelector((state) => state.patients),
     id,
   );
   const form = useForm({ defaultValues: valuesOfPatient(patient) });
@@ -60,7 +60,7 @@ export default function PatientFormScreen({ navigation, route }) {
   async function save(values) {
     await savePatient({ id, ...patientOfValues(values) });
     isSaved.current = true;
-    notify(t('patient.saved'));
+    showToast(t('patient.saved'));
     if (patient) navigation.goBack();
     else navigation.replace('Patient', { patientId: id });
   }

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import Interstitial from '../components/ui/Interstitial';
+import MessageScreen from '../components/ui/MessageScreen';
 
 /** Shown when a screen throws. The error itself is not, since it could quote a record. */
-export default function Recovery({ resetErrorBoundary }) {
+export default function ErrorScreen({ resetErrorBoundary }) {
   const { t } = useTranslation();
   return (
-    <Interstitial
+    <MessageScreen
       icon="refresh-outline"
       title={t('crash.title')}
       body={t('crash.body')}

@@ -6,12 +6,12 @@ import { problemText } from '../../format/problems';
 const LOOKS_BUSY_AFTER_MS = 150;
 
 /** Runs one save or deletion at a time, so a double tap acts once, and keeps why it failed. */
-export default function useAttempt() {
+export default function useAsyncAction() {
   const isRunning = useRef(false);
   const [busy, setBusy] = useState(false);
   const [failure, setFailure] = useState();
 
-  async function attempt(task) {
+  async function run(task) {
     if (isRunning.current) return;
     isRunning.current = true;
     setFailure(undefined);
@@ -26,5 +26,5 @@ export default function useAttempt() {
     isRunning.current = false;
   }
 
-  return { attempt, busy, failure };
+  return { run, busy, failure };
 }

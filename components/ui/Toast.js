@@ -5,23 +5,23 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon from './Icon';
 import Text from './Text';
 import useAnnouncement from './useAnnouncement';
-import { tickSuccess } from '../../services/haptics';
+import { successHaptic } from '../../services/haptics';
 import { colors, radii, shadows, space, tones } from '../../theme';
 
 const SHOWN_FOR_MS = 3500;
 
 const Notify = createContext(null);
 
-/** Returns notify(text, tone). Green, the default, is for a change that has been stored. */
-export const useNotify = () => use(Notify);
+/** Returns showToast(text, tone). Green, the default, is for a change that has been stored. */
+export const useShowToast = () => use(Notify);
 
 export default function Toasts({ children }) {
   const { top } = useSafeAreaInsets();
   const [toast, setToast] = useState(null);
   const live = useAnnouncement(toast?.text);
 
-  const notify = useCallback((text, tone = 'green') => {
-    if (tone === 'green') tickSuccess();
+  const showToast = useCallback((text, tone = 'green') => {
+    if (tone === 'green') successHaptic();
     setToast({ text, look: tones[tone] });
   }, []);
 
@@ -32,7 +32,7 @@ export default function Toasts({ children }) {
   }, [toast]);
 
   return (
-    <Notify value={notify}>
+    <Notify value={showToast}>
       {children}
       <View role="status" {...live} style={[styles.host, { top: top + space.xs }]}>
         {toast && (

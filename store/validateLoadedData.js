@@ -1,5 +1,5 @@
 import { sweepPatients } from './changes';
-import { EMPTY_DATA, hasShape, RECORD_COLLECTIONS, SET_ASIDE } from './collections';
+import { EMPTY_DATA, isValid, RECORD_COLLECTIONS, SET_ASIDE } from './collections';
 
 function partition(records, isUsable) {
   const parts = [[], []];
@@ -11,7 +11,7 @@ function partition(records, isUsable) {
  * Sorts the values read from storage into the `data` to use, the records `rejected` by collection,
  * the `corrupt` record collections, what was `reset`, and the collections now `outdated` on disk.
  */
-export function sortOut(values) {
+export function validateLoadedData(values) {
   const isReadable = (name) => values[name]?.status === 'readable';
   const readable = Object.keys(values).filter(isReadable);
   const found = {
@@ -23,24 +23,24 @@ export function sortOut(values) {
   const data = { ...found, ...swept };
   const rejected = {};
 
-  [data.patients, rejected.patients] = partition(data.patients, hasShape.patients);
+  [data.patients, rejected.patients] = partition(data.patients, isValid.patients);
   const patientIds = new Set(data.patients.map(({ id }) => id));
   for (const name of ['weights', 'feeds']) {
-    const isUsable = (entry) => hasShape[name](entry) && patientIds.has(entry.patientId);
+    const isUsable = (entry) => isValid[name](entry) && patientIds.has(entry.patientId);
     [data[name], rejected[name]] = partition(data[name], isUsable);
   }
 
   const reset = [];
-  if (values.settings && !(isReadable('settings') && hasShape.settings(data.settings))) {
+  if (values.settings && !(isReadable('settings') && isValid.settings(data.settings))) {
     data.settings = EMPTY_DATA.settings;
     reset.push('settings');
   }
-  if (values.drafts && !(isReadable('drafts') && data.drafts.every(hasShape.drafts))) {
+  if (values.drafts && !(isReadable('drafts') && data.drafts.every(isValid.drafts))) {
     reset.push('drafts');
   }
   data.drafts = data.drafts.filter(
     (draft) =>
-      hasShape.drafts(draft) &&
+      isValid.drafts(draft) &&
       (!draft.patientId || patientIds.has(draft.patientId)) &&
       !data.feeds.some(({ id }) => id === draft.id),
   );

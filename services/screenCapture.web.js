@@ -1,0 +1,2 @@
+// A browser cannot block screenshots.
+export const preventScreenCapture = async () => {};
