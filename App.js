@@ -10,7 +10,8 @@ import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import Toasts from './components/ui/Toast';
+import DoubleTapGuard from './components/ui/DoubleTapGuard';
+import { ToastContextProvider } from './components/ui/Toast';
 import ErrorScreen from './navigation/ErrorScreen';
 import PrivacyGate from './navigation/PrivacyGate';
 import Routes from './navigation/Routes';
@@ -39,18 +40,20 @@ export default function App() {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StoreContext value={store}>
           <StatusBar style="dark" />
-          <PrivacyGate>
-            <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-              {/* Measured again in here, so that the keyboard replaces the bottom inset. */}
-              <SafeAreaProvider>
-                <Toasts>
-                  <ErrorBoundary FallbackComponent={ErrorScreen}>
-                    <Routes />
-                  </ErrorBoundary>
-                </Toasts>
-              </SafeAreaProvider>
-            </KeyboardAvoidingView>
-          </PrivacyGate>
+          <DoubleTapGuard>
+            <PrivacyGate>
+              <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+                {/* Measured again in here, so that the keyboard replaces the bottom inset. */}
+                <SafeAreaProvider>
+                  <ToastContextProvider>
+                    <ErrorBoundary FallbackComponent={ErrorScreen}>
+                      <Routes />
+                    </ErrorBoundary>
+                  </ToastContextProvider>
+                </SafeAreaProvider>
+              </KeyboardAvoidingView>
+            </PrivacyGate>
+          </DoubleTapGuard>
         </StoreContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>
@@ -58,5 +61,5 @@ export default function App() {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1, backgroundColor: colors.page },
+  fill: { flex: 1, overflow: 'hidden', backgroundColor: colors.page },
 });

@@ -1,60 +1,90 @@
-import { isPreterm } from './gestation';
+// The one place a weight is interpreted. Every screen and the PDF print these results.
+import { flagsOf } from './flags';
+import { ageCorrectionOf } from './gestation';
 import { CHARTED_DAYS, lmsAt } from './lms';
-import { changeBetween, changeFromBirth, SHORTEST_TREND } from './loss';
+import { changeBetween, changeFromBirth, REGAIN_TARGET_DAY } from './loss';
 import { percentileOf } from './percentile';
-import { DAY, sortByTime } from './time';
+import { upsertById } from './records';
+import { DAY, sortByTime, WEEK } from './time';
 
-export const REGAIN_TARGET_DAY = 14;
-const GAIN_EXPECTED_FROM_DAY = 5;
+const isCharted = (age) => age < CHARTED_DAYS * DAY;
 
-const birthEntryOf = (patient) => ({
-  id: patient.id,
-  patientId: patient.id,
-  measuredAt: patient.birthAt,
-  weightG: patient.birthWeightG,
-  isBirth: true,
-  age: 0,
-});
-
-/**
- * The one place a weight is interpreted: birth first, then the follow-ups in time order.
- * Every screen and the PDF print these results.
- */
-export function assessWeights(patient, weights, chartRef) {
-  const entries = [birthEntryOf(patient), ...sortByTime(weights, patient.birthAt)];
-  const isUncorrected = isPreterm(patient);
-  return entries.map((entry, index) => ({
-    ...entry,
-    chartRef,
-    isUncorrected,
-    // Neither reference models the normal loss of the first two weeks.
-    lossLeads: entry.age < REGAIN_TARGET_DAY * DAY,
-    standing: percentileOf(chartRef, patient.sex, entry.age / DAY, entry.weightG),
-    fromBirth: changeFromBirth(patient.birthWeightG, entry.weightG),
-    fromPrevious: index === 0 ? null : changeBetween(entries[index - 1], entry),
-  }));
+function scoreOf({ age, weightG }, { chartRef, sex }, correction) {
+  return isCharted(age) ? percentileOf(chartRef, sex, (age - correction) / DAY, weightG) : null;
 }
+
+/** A baby's weights in time order, birth first, with what is needed to judge any of them. */
+export function historyOf(patient, weights, chartRef) {
+  const { id, sex, birthAt, birthWeightG, hasGaps } = patient;
+  const birth = { id, measuredAt: birthAt, weightG: birthWeightG, isBirth: true, age: 0 };
+  const entries = [birth, ...sortByTime(weights, birthAt)];
+  const correction = ageCorrectionOf(patient);
+  const reference = { chartRef, sex };
+  const firstFromDueDate = entries.find(({ age }) => age >= correction);
+  const isFarOverBirth = (entry) =>
+    entry.age < WEEK && entry.weightG > birthWeightG && changeBetween(birth, entry).isSurprising;
+  return {
+    chartRef,
+    sex,
+    birthWeightG,
+    hasGaps,
+    correction,
+    entries,
+    baseline: firstFromDueDate && scoreOf(firstFromDueDate, reference, correction),
+    isBirthWeightDoubtful:
+      Boolean(scoreOf(birth, reference, correction)?.needsCheck) || entries.some(isFarOverBirth),
+  };
+}
+
+/** `tone` is the weight's status as a whole, and `changeTone` that of its change from birth. */
+function tonesOf({ isBirth, isNewborn, fromBirth: { level }, flags, checks }, { hasGaps }) {
+  if (level !== 'green') return { tone: level, changeTone: level };
+  if (flags.length > 0 || checks.length > 0) return { tone: 'amber', changeTone: 'neutral' };
+  // Green says that nothing is wrong, and only about the newborn loss.
+  const tone = isNewborn && !isBirth && !hasGaps ? 'green' : 'neutral';
+  return { tone, changeTone: tone };
+}
+
+/** The assessment of one entry of a history: by default, the latest. */
+export function assessWeight(history, index = history.entries.length - 1) {
+  const { entries, correction } = history;
+  const entry = entries[index];
+  const score = scoreOf(entry, history, correction);
+  const weight = {
+    ...entry,
+    chartRef: history.chartRef,
+    isCharted: isCharted(entry.age),
+    isNewborn: entry.age < REGAIN_TARGET_DAY * DAY,
+    score,
+    uncorrectedScore: correction > 0 ? scoreOf(entry, history, 0) : null,
+    fromBirth: changeFromBirth(history.birthWeightG, entry.weightG),
+    fromPrevious: index === 0 ? null : changeBetween(entries[index - 1], entry),
+    checks: [],
+  };
+  if (score?.needsCheck && !entry.isBirth) weight.checks.push('entry');
+  if (history.isBirthWeightDoubtful) weight.checks.push('birthWeight');
+  weight.flags = flagsOf(weight, history);
+  return Object.assign(weight, tonesOf(weight, history));
+}
+
+export function assessWeights(patient, weights, chartRef) {
+  const history = historyOf(patient, weights, chartRef);
+  return history.entries.map((_, index) => assessWeight(history, index));
+}
+
+/** How a new or edited weight would be assessed if it were saved. */
+export function previewWeight({ patient, weights }, weight, chartRef) {
+  const history = historyOf(patient, upsertById(weights, weight), chartRef);
+  return assessWeight(
+    history,
+    history.entries.findIndex(({ id }) => id === weight.id),
+  );
+}
+
+export const needsAttention = ({ tone }) => tone === 'amber' || tone === 'red';
 
 /** Roughly what a follow-up should weigh: the median for its age, or the previous weight if more. */
 export function expectedGrams({ age, fromPrevious }, { sex }) {
   const { M } = lmsAt('WHO', sex, Math.min(age / DAY, CHARTED_DAYS - 1));
   return Math.max(1000 * M, fromPrevious.fromG);
-}
-
-/** What a green change from birth would hide about the latest weight. */
-export function flagsOf(assessments) {
-  const [birth] = assessments;
-  const latest = assessments.at(-1);
-  const earlier = assessments.filter(({ age }) => latest.age - age >= SHORTEST_TREND).at(-1);
-  const flags = [];
-  if (latest.age >= REGAIN_TARGET_DAY * DAY && latest.weightG < birth.weightG) {
-    flags.push('belowBirthWeight');
-  }
-  if (latest.age >= GAIN_EXPECTED_FROM_DAY * DAY && latest.weightG < earlier.weightG) {
-    flags.push('downSinceLast');
-  }
-  // Every loss figure rests on the birth weight. A preterm baby's is off the chart by nature.
-  if (latest !== birth && birth.standing.needsCheck && !birth.isUncorrected)
-    flags.push('checkBirthWeight');
-  return flags;
 }

@@ -1,5 +1,5 @@
 import { lmsInSection, SECTIONS } from './lms';
-import { gramsAtZ } from './percentile';
+import { CENTILE_SPACE, gramsAtZ } from './percentile';
 
 const Z_85TH = 1.0364333894937898;
 const Z_97TH = 1.8807936081512509;
@@ -16,7 +16,7 @@ const CENTILES = {
   ],
   UKWHO: [0.4, 2, 9, 25, 50, 75, 91, 98, 99.6].map((centile, index) => ({
     centile,
-    z: ((index - 4) * 2) / 3,
+    z: (index - 4) * CENTILE_SPACE,
   })),
 };
 
@@ -28,8 +28,12 @@ function sampleDays(from, to, stepDays) {
   return [...days, to];
 }
 
-/** Each curve, lowest first, as unbroken runs of [day, grams] between two ages. */
-export function curvesBetween(chartRef, sex, fromDay, toDay) {
+/**
+ * Each curve, lowest first, as unbroken runs of [day, grams] between two actual ages. The curves
+ * move right by `correctionDays`, so there are none in a window that ends before they start.
+ */
+export function curvesBetween(chartRef, sex, fromActualDay, toActualDay, correctionDays = 0) {
+  const [fromDay, toDay] = [fromActualDay - correctionDays, toActualDay - correctionDays];
   const sampled = SECTIONS[chartRef]
     .filter((section) => section.fromDay < toDay && section.toDay > fromDay)
     .map((section) =>
@@ -37,8 +41,9 @@ export function curvesBetween(chartRef, sex, fromDay, toDay) {
         Math.max(fromDay, section.fromDay),
         Math.min(toDay, section.toDay),
         section.stepDays,
-      ).map((day) => ({ day, lms: lmsInSection(section, sex, day) })),
+      ).map((day) => ({ day: day + correctionDays, lms: lmsInSection(section, sex, day) })),
     );
+  if (sampled.length === 0) return [];
   return CENTILES[chartRef].map(({ centile, z }) => ({
     centile,
     runs: sampled.map((samples) => samples.map(({ day, lms }) => [day, gramsAtZ(z, lms)])),

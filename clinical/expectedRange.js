@@ -1,8 +1,8 @@
-import { REGAIN_TARGET_DAY } from './assessment';
+import { REGAIN_TARGET_DAY } from './loss';
 import { roundedRatio } from './rounding';
 import { DAY, dayOf, MINUTE } from './time';
 
-const LOW_IS_A_WARNING_FROM = 3 * DAY;
+export const LOW_IS_A_WARNING_FROM = 3 * DAY;
 
 // The corners of each limit, as [day, percent of birth weight], joined by straight lines.
 // prettier-ignore
@@ -20,7 +20,7 @@ function gramsAlong(corners, birthWeightG, age) {
 }
 
 /** Whole-gram limits at an exact age. During day 14 they stay at their day-14 values. */
-function limitsAt(birthWeightG, age) {
+export function limitsAt(birthWeightG, age) {
   const capped = Math.min(age, REGAIN_TARGET_DAY * DAY);
   return {
     lowerG: gramsAlong(LOWER, birthWeightG, capped),

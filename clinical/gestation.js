@@ -1,4 +1,9 @@
+import { DAY } from './time';
+
 const TERM_WEEKS = 37;
+
+/** The postmenstrual age on the due date. */
+export const FULL_TERM = 280 * DAY;
 
 export const isGestationNote = (note) => typeof note === 'string' && /^\d\d\+\d$/.test(note);
 
@@ -10,7 +15,9 @@ export function gestationOf({ note }) {
   return { weeks, days };
 }
 
-export function isPreterm(patient) {
+/** What to take from an age to correct it, which is also the age on the due date. 0 from 37+0. */
+export function ageCorrectionOf(patient) {
   const gestation = gestationOf(patient);
-  return gestation !== null && gestation.weeks < TERM_WEEKS;
+  if (gestation === null || gestation.weeks >= TERM_WEEKS) return 0;
+  return FULL_TERM - (gestation.weeks * 7 + gestation.days) * DAY;
 }

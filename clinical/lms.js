@@ -8,27 +8,32 @@ export const CREDITS = { WHO: [who.credit], UKWHO: [uk90.credit, who.credit] };
 /** "12 months" ends with day 365. */
 export const CHARTED_DAYS = 366;
 const UK90_ENDS_AT_DAY = 14;
+const UK90_STARTS_AT_DAY = uk90.rows[0].ageDays;
 
 function sectionOf({ rows }, fromDay, toDay) {
   const [male, female] = SEXES.map((sex) => rows.filter((row) => row.sex === sex));
-  return { fromDay, toDay, stepDays: male[1].ageDays, male, female };
+  return { fromDay, toDay, stepDays: male[1].ageDays - male[0].ageDays, male, female };
 }
 
-/** The age spans of each reference. UK-WHO has two, which are never blended. */
+/** Each reference's spans, in days of corrected age. UK-WHO has two, which are never blended. */
 export const SECTIONS = {
   WHO: [sectionOf(who, 0, CHARTED_DAYS)],
-  UKWHO: [sectionOf(uk90, 0, UK90_ENDS_AT_DAY), sectionOf(who, UK90_ENDS_AT_DAY, CHARTED_DAYS)],
+  UKWHO: [
+    sectionOf(uk90, UK90_STARTS_AT_DAY, UK90_ENDS_AT_DAY),
+    sectionOf(who, UK90_ENDS_AT_DAY, CHARTED_DAYS),
+  ],
 };
 
 export function lmsInSection(section, sex, ageDays) {
   const { stepDays, [sex]: rows } = section;
-  const index = Math.min(Math.floor(ageDays / stepDays), rows.length - 2);
-  const share = ageDays / stepDays - index;
+  const position = (ageDays - rows[0].ageDays) / stepDays;
+  const index = Math.min(Math.floor(position), rows.length - 2);
+  const share = position - index;
   const between = (name) => rows[index][name] + (rows[index + 1][name] - rows[index][name]) * share;
   return { L: between('L'), M: between('M'), S: between('S') };
 }
 
-/** L, M and S at a fractional age, or null outside the first 12 months. */
+/** L, M and S at a fractional age, or null where the reference has no data. */
 export function lmsAt(chartRef, sex, ageDays) {
   const found = SECTIONS[chartRef].find((s) => ageDays >= s.fromDay && ageDays < s.toDay);
   return found ? lmsInSection(found, sex, ageDays) : null;

@@ -5,6 +5,12 @@ const AMBER_FROM_TENTHS = 70;
 const RED_FROM_TENTHS = 100;
 const SURPRISING_CHANGE_PERCENT = 15;
 
+/** Birth weight should be regained by this day, which ends the newborn loss. */
+export const REGAIN_TARGET_DAY = 14;
+
+/** A fall of up to this many grams is within what a scale can tell. */
+export const SCALE_TOLERANCE_G = 10;
+
 /** Over a shorter gap, a feed or a wet diaper outweighs growth. */
 export const SHORTEST_TREND = 12 * HOUR;
 
@@ -30,6 +36,7 @@ export function changeBetween(earlier, later) {
     grams,
     gramsPerDay: gap >= SHORTEST_TREND ? roundedRatio(grams * DAY, gap) : null,
     fromG: earlier.weightG,
+    gap,
     isSurprising: Math.abs(grams) * 100 > earlier.weightG * SURPRISING_CHANGE_PERCENT,
   };
 }

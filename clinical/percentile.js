@@ -4,6 +4,9 @@ import { lmsAt } from './lms';
 
 const PLAUSIBLE_Z = 3;
 
+/** The distance between two curves of the UK-WHO chart, in SD. */
+export const CENTILE_SPACE = 2 / 3;
+
 export function zScore(grams, { L, M, S }) {
   const ratio = grams / 1000 / M;
   return L === 0 ? Math.log(ratio) / S : (ratio ** L - 1) / (L * S);
@@ -13,7 +16,7 @@ export function gramsAtZ(z, { L, M, S }) {
   return 1000 * M * (L === 0 ? Math.exp(S * z) : (1 + L * S * z) ** (1 / L));
 }
 
-/** Where a weight stands on a reference, unrounded, or null outside the first 12 months. */
+/** A weight's z-score and percentile, unrounded, or null where the reference has no data. */
 export function percentileOf(chartRef, sex, ageDays, grams) {
   const lms = lmsAt(chartRef, sex, ageDays);
   if (!lms) return null;

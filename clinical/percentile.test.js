@@ -3,11 +3,15 @@ import * as fc from 'fast-check';
 import { curvesBetween } from './curves';
 import { CHART_REFS, lmsAt, SEXES } from './lms';
 import { gramsAtZ, zScore } from './percentile';
-import { describeWeight, percentileFigure } from '../format/weights';
-import { assessmentsWith, SEEDED } from '../tests/support/examples';
+import { correctedAgeText } from '../format/patients';
+import { describePercentile, percentileFigure, rowCheckLabels } from '../format/weights';
+import { assessmentsWith, atAge, babyWith, SEEDED } from '../tests/support/examples';
 
-const percentileOf = (chartRef, sex, days, grams) =>
-  describeWeight(assessmentsWith([[days, grams]], { chartRef, sex })[1]).percentile;
+function percentileOf(chartRef, sex, days, grams, note) {
+  const assessment = assessmentsWith([[days, grams]], { chartRef, sex, note })[1];
+  const check = rowCheckLabels(assessment).find((label) => label === 'Check entry');
+  return { ...describePercentile(assessment), check };
+}
 
 test.each([
   ['WHO', 'male', 0, 3346, '50.0', undefined],
@@ -32,11 +36,47 @@ test('the extremes are decided on the unrounded value', () => {
   expect(figures).toEqual(['<0.1', '0.1', '99.9', '>99.9']);
 });
 
-test('only a baby born under 37 weeks is marked as not corrected', () => {
-  const caveatOf = (note) => describeWeight(assessmentsWith([], { note })[0]).percentile.caveat;
-  expect(['36+6', '37+0', undefined].map(caveatOf)).toEqual([
-    'Not corrected for prematurity',
+test.each([
+  ['WHO', 'female', '29+0', 122, 4450, '35.7', '0.1'],
+  ['UKWHO', 'female', '29+0', 122, 4450, '35.7', '0.1'],
+  ['WHO', 'male', '34+0', 42, 3346, '50.0', '0.2'],
+  ['WHO', 'male', '35+2', 21, 2780, 'Before due date', '0.4'],
+  ['UKWHO', 'male', '35+2', 21, 2780, '15.5', '0.4'],
+  ['UKWHO', 'male', '35+2', 0, 2450, '40.2', '0.6'],
+  ['UKWHO', 'male', '34+0', 56, 3753, '50.0', '0.2'],
+  ['UKWHO', 'female', '37+0', 0, 2900, '10.5', undefined],
+  ['WHO', 'female', '36+6', 0, 3400, 'Before due date', '64.1'],
+  ['UKWHO', 'male', '22+6', 0, 500, 'Before due date', '<0.1'],
+  ['UKWHO', 'male', '22+6', 1, 614, '49.8', '<0.1'],
+  ['WHO', 'male', '29+0', 366, 9000, 'Over 12 months', undefined],
+])(
+  '%s %s born at %s, on day %i at %i g, is %s and uncorrected %s',
+  (chartRef, sex, note, days, grams, figure, uncorrected) => {
+    expect(percentileOf(chartRef, sex, days, grams, note)).toMatchObject({
+      figure,
+      uncorrected,
+      check: undefined,
+    });
+  },
+);
+
+test('"Check entry" is past 3 SD, and the birth row says it too', () => {
+  // WHO prints −3 SD for boys at birth as 2,080 g.
+  expect([2075, 2085].map((grams) => percentileOf('WHO', 'male', 0, grams).check)).toEqual([
+    'Check entry',
     undefined,
+  ]);
+  expect(rowCheckLabels(assessmentsWith([], { sex: 'male', birthWeightG: 5100 })[0])).toEqual([
+    'Check entry',
+  ]);
+});
+
+test('the header gives postmenstrual age before the due date, and corrected age from then on', () => {
+  const textOn = (day, note = '35+2') => correctedAgeText(babyWith({ note }), atAge(day));
+  expect([textOn(21), textOn(33), textOn(78), textOn(21, '37+0')]).toEqual([
+    'Postmenstrual age 38+2 weeks',
+    'Corrected age 0 d 0 h',
+    'Corrected age 6 wk 3 d',
     undefined,
   ]);
 });
@@ -46,7 +86,7 @@ test('loss leads under 14 days, and the percentile from then on', () => {
     assessmentsWith([
       [13.99, 3400],
       [14, 3400],
-    ]).map(({ lossLeads }) => lossLeads),
+    ]).map(({ isNewborn }) => isNewborn),
   ).toEqual([true, true, false]);
 });
 
@@ -79,6 +119,18 @@ describe('curves', () => {
     expect(startsOf(curvesBetween('WHO', 'male', 0, 30), 0)).toEqual([
       2507, 2865, 3346, 3878, 4350,
     ]);
+  });
+
+  test('a correction moves them right, and WHO has none before the due date', () => {
+    expect(curvesBetween('WHO', 'male', 0, 60, 42)[2].runs[0][0]).toEqual([
+      42,
+      expect.closeTo(3346.4),
+    ]);
+    expect(curvesBetween('UKWHO', 'male', 0, 60, 42)[4].runs[0][0]).toEqual([
+      0,
+      expect.closeTo(2247.2),
+    ]);
+    expect(curvesBetween('WHO', 'male', 0, 42, 42)).toEqual([]);
   });
 
   test('UK-WHO boys break at day 14, from UK90 at 42 weeks to WHO', () => {

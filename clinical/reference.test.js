@@ -4,7 +4,9 @@ import { join } from 'node:path';
 
 import { percentileOf } from './percentile';
 import uk90 from '../data/uk90-lms.json';
+import gain from '../data/who-gain.json';
 import who from '../data/who-lms.json';
+import { assessmentsWith } from '../tests/support/examples';
 
 const FOLDER = join(process.cwd(), '../shared/reference');
 
@@ -27,7 +29,12 @@ withReference('published figures', () => {
   test('the bundled tables hold the published L, M and S', () => {
     const figures = (rows) => rows.map(({ sex, ageDays, L, M, S }) => [sex, ageDays, L, M, S]);
     expect(figures(who.rows)).toEqual(figures(rowsOf('who-lms.csv')));
-    expect(figures(uk90.rows)).toEqual(figures(rowsOf('uk90-birth-lms.csv')));
+    const fromDueDate = ({ ageDays }) => ageDays >= 0;
+    expect(figures(uk90.rows.filter(fromDueDate))).toEqual(figures(rowsOf('uk90-birth-lms.csv')));
+    expect(figures(uk90.rows.filter((row) => !fromDueDate(row)))).toEqual(
+      figures(rowsOf('uk90-preterm-lms.csv')),
+    );
+    expect(gain.rows).toEqual(rowsOf('who-monthly-gain.csv'));
   });
 
   test('all 10,980 WHO weights print their column’s percentile', () => {
@@ -43,6 +50,16 @@ withReference('published figures', () => {
       percentileOf('WHO', sex, ageDays, grams).percentile.toFixed(1) !== wanted;
     expect(cases).toHaveLength(10_980);
     expect(cases.filter(isWrong)).toEqual([]);
+  });
+
+  test('all 564 RCPCH preterm cases are within 0.015 z', () => {
+    const cases = rowsOf('rcpch-preterm-cases.csv');
+    function isClose({ sex, gestationWeeks, gestationDays, ageDays, weightG, z }) {
+      const baby = { chartRef: 'UKWHO', sex, note: `${gestationWeeks}+${gestationDays}` };
+      return Math.abs(assessmentsWith([[ageDays, weightG]], baby)[1].score.z - z) <= 0.015;
+    }
+    expect(cases).toHaveLength(564);
+    expect(cases.filter((row) => !isClose(row))).toEqual([]);
   });
 
   test('all 536 RCPCH cases are within 0.01 z', () => {

@@ -1,40 +1,66 @@
-import { REGAIN_TARGET_DAY } from './assessment';
+import { greatest, least } from 'd3-array';
+
 import { CHARTED_DAYS } from './lms';
-import { SHORTEST_TREND } from './loss';
+import { REGAIN_TARGET_DAY, SCALE_TOLERANCE_G, SHORTEST_TREND } from './loss';
 import { roundedRatio } from './rounding';
-import { DAY, dayOf, timestampAfter } from './time';
+import { DAY, dateOf, dayOf, elapsed, timestampAfter } from './time';
 
 const LOSS_EXPECTED_WITHIN = 4 * DAY;
+const LONG_GAP = 2 * DAY;
 const LATE_AFTER_DAY = 21;
 const UNKNOWN = { kind: 'unknown' };
 
-function regained([birth, ...followUps]) {
-  const lastUnder = followUps.map(({ weightG }) => weightG < birth.weightG).lastIndexOf(true);
-  if (lastUnder < 0 && followUps.at(-1).age < LOSS_EXPECTED_WITHIN) return UNKNOWN;
-  const { age } = followUps[lastUnder + 1];
-  return { kind: 'regained', at: timestampAfter(birth.measuredAt, age), day: dayOf(age) };
+/** The lowest weight, birth included; between equals, the earlier. */
+export const lowestOf = (assessments) => least(assessments, ({ weightG }) => weightG);
+
+function regained(assessments) {
+  const [birth] = assessments;
+  const lastUnder = assessments.map(({ weightG }) => weightG < birth.weightG).lastIndexOf(true);
+  // With no loss recorded, an early weight may only mean that the loss had not begun.
+  const index =
+    lastUnder < 0 ? assessments.findIndex(({ age }) => age >= LOSS_EXPECTED_WITHIN) : lastUnder + 1;
+  if (index < 0) return UNKNOWN;
+  const [before, first] = assessments.slice(index - 1);
+  return {
+    kind: 'regained',
+    at: first.measuredAt,
+    weighingBefore: first.age - before.age > LONG_GAP ? before : undefined,
+  };
 }
 
-function projected(assessments) {
+function relapseOf(sinceLowest) {
+  const latest = sinceLowest.at(-1);
+  const highest = greatest(sinceLowest, ({ weightG }) => weightG);
+  const underG = highest.weightG - latest.weightG;
+  if (underG > SCALE_TOLERANCE_G) return { underG, day: dayOf(highest.age) };
+  return latest.flags.find(({ name }) => name === 'downSinceLast');
+}
+
+function projected(assessments, now) {
   const [birth] = assessments;
   const latest = assessments.at(-1);
-  const lowest = assessments.reduce((low, next) => (next.weightG < low.weightG ? next : low));
+  const lowest = lowestOf(assessments);
+  const relapse = relapseOf(assessments.slice(assessments.indexOf(lowest)));
   const gained = latest.weightG - lowest.weightG;
   const gap = latest.age - lowest.age;
-  if (gained <= 0 || gap < SHORTEST_TREND) return UNKNOWN;
+  if (relapse || gained <= 0 || gap < SHORTEST_TREND) return { ...UNKNOWN, relapse };
 
   const age = latest.age + Math.floor(((birth.weightG - latest.weightG) * gap) / gained);
   const day = dayOf(age);
   const trend = { slopeTenths: roundedRatio(gained * DAY * 10, gap), isLate: day > LATE_AFTER_DAY };
   if (day >= CHARTED_DAYS) return { kind: 'beyondChart', ...trend };
-  return { kind: 'projected', at: timestampAfter(birth.measuredAt, age), day, ...trend };
+
+  const at = timestampAfter(birth.measuredAt, age);
+  const today = dateOf(timestampAfter(at, elapsed(at, now)));
+  const projection = { at, day, ...trend };
+  if (today > dateOf(at)) return { kind: 'passed', ...projection };
+  return { kind: day === REGAIN_TARGET_DAY ? 'onTarget' : 'projected', ...projection };
 }
 
 /** The day-14 target, and whether birth weight is regained, projected or not yet known. */
-export function regainOf(assessments) {
+export function regainOf(assessments, now) {
   const [birth] = assessments;
   const targetAt = timestampAfter(birth.measuredAt, REGAIN_TARGET_DAY * DAY);
-  if (assessments.length === 1) return { targetAt, ...UNKNOWN };
   const isBack = assessments.at(-1).weightG >= birth.weightG;
-  return { targetAt, ...(isBack ? regained(assessments) : projected(assessments)) };
+  return { targetAt, ...(isBack ? regained(assessments) : projected(assessments, now)) };
 }

@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
 
 import { elapsed, isTimestamp, MINUTE, timestampAfter } from './time';
-import { ageText, dateText, dateTimeText } from '../format/dates';
+import { timestampOfPick } from '../components/ui/dateTimePicking';
+import { ageText, agoText, dateText, dateTimeText } from '../format/dates';
 import { localTimestamp } from '../services/clock';
 import { assessmentsWith, SEEDED } from '../tests/support/examples';
 
@@ -11,6 +12,57 @@ test('age is elapsed time across a clock change, not calendar days', () => {
   );
   expect([born, weighed]).toEqual(['2026-03-07T09:00-05:00', '2026-03-09T09:00-04:00']);
   expect(ageText(elapsed(born, weighed))).toBe('1 d 23 h');
+});
+
+test('an age reads in weeks and days from day 14', () => {
+  expect([13.99, 14, 122].map((days) => ageText(days * 1440 * MINUTE))).toEqual([
+    '13 d 23 h',
+    '2 wk 0 d',
+    '17 wk 3 d',
+  ]);
+});
+
+test('how long ago reads in minutes, hours up to two days, then days', () => {
+  const then = '2026-06-01T09:00-04:00';
+  expect(
+    [-1, 0, 59, 60, 2879, 2880].map((minutes) =>
+      agoText(then, timestampAfter(then, minutes * MINUTE)),
+    ),
+  ).toEqual(['1 Jun 2026', 'just now', '59 min ago', '1 h ago', '47 h ago', '2 days ago']);
+});
+
+test.each([
+  [
+    'a correction after a flight',
+    '2026-06-01T01:35',
+    { original: '2026-06-01T01:30-07:00' },
+    '-07:00',
+  ],
+  ['a move to another date', '2026-01-31T01:30', { original: '2026-06-01T01:30-07:00' }, '-05:00'],
+  ['the repeated hour', '2026-11-01T01:30', {}, '-04:00'],
+  [
+    'the repeated hour, at the birth',
+    '2026-11-01T01:30',
+    { earliest: '2026-11-01T01:30-04:00' },
+    '-04:00',
+  ],
+  [
+    'the repeated hour, after a birth in it',
+    '2026-11-01T01:30',
+    { earliest: '2026-11-01T01:31-04:00' },
+    '-05:00',
+  ],
+  [
+    'the repeated hour, left as it was',
+    '2026-11-01T01:30',
+    { value: '2026-11-01T01:30-05:00' },
+    '-05:00',
+  ],
+  ['after the repeated hour', '2026-11-01T02:00', {}, '-05:00'],
+])('a time picked for %s', (_name, wallClock, field, offset) => {
+  expect(timestampOfPick(wallClock, { earliest: '2026-01-01T00:00-05:00', ...field })).toBe(
+    wallClock + offset,
+  );
 });
 
 test('times are cut to the minute', () => {

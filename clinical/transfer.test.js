@@ -1,22 +1,32 @@
-import { feedResultsOf, hasLapsed, otherSideOf, transferOf } from './transfer';
-import { describeFeed, describeTransfer } from '../format/feeds';
-import { atAge, babyWith, BANDS, feedsAt } from '../tests/support/examples';
+import {
+  assessFeeds,
+  assessTransfer,
+  bodyWeightNear,
+  continuationsOf,
+  mayBeAnotherBaby,
+  nextInSitting,
+} from './transfer';
+import { describeTotal, describeTransfer } from '../format/feeds';
+import { atAge, babyWith, BANDS, feedsAt, weightsAt } from '../tests/support/examples';
 
-const HOUR_IN_DAYS = 1 / 24;
-const transfer = (grams, bands = BANDS) =>
-  describeTransfer(transferOf({ preG: 4000, postG: 4000 + grams }, bands));
-const resultsOf = (rows) => feedResultsOf(babyWith(), feedsAt(rows), BANDS);
+const hours = (count) => count / 24;
+const transfer = (grams, bands = BANDS) => describeTransfer(assessTransfer(grams, { bands }));
+const resultsOf = (rows, note) => assessFeeds(babyWith({ note }), feedsAt(rows), BANDS);
+const feedOn = (day, grams, side, note) =>
+  describeTransfer(resultsOf([[day, 3000, 3000 + grams, side]], note)[0].transfer);
 
 test.each([
-  [52, '52 g · 52 mL · 1.8 oz', 'Typical'],
-  [19, '19 g · 19 mL · 0.7 oz', 'Low'],
-  [20, '20 g · 20 mL · 0.7 oz', 'Typical'],
-  [59, '59 g · 59 mL · 2.1 oz', 'Typical'],
-  [60, '60 g · 60 mL · 2.1 oz', 'Good'],
-  [0, 'No measurable transfer', 'Low'],
-  [-5, 'No measurable transfer', 'Low'],
-])('%i g reads %s, %s', (grams, label, band) => {
-  expect(transfer(grams)).toMatchObject({ label, band: { label: band } });
+  [52, '52 g · 52 mL · 1.8 oz', 'Typical', 'neutral'],
+  [1, '1 g · 1 mL · 0.0 oz', 'Low', 'amber'],
+  [19, '19 g · 19 mL · 0.7 oz', 'Low', 'amber'],
+  [20, '20 g · 20 mL · 0.7 oz', 'Typical', 'neutral'],
+  [59, '59 g · 59 mL · 2.1 oz', 'Typical', 'neutral'],
+  [60, '60 g · 60 mL · 2.1 oz', 'Good', 'green'],
+  [251, '251 g · 251 mL · 8.9 oz', 'Good', 'neutral'],
+  [0, 'No measurable transfer', 'Low', 'amber'],
+  [-5, 'No measurable transfer', 'Low', 'amber'],
+])('%i g reads %s, %s', (grams, label, band, tone) => {
+  expect(transfer(grams)).toMatchObject({ label, band: { label: band, tone } });
 });
 
 test('bands follow the settings', () => {
@@ -32,47 +42,116 @@ test('a fall of over 20 g or a transfer over 250 g asks for a re-weigh', () => {
   ]);
 });
 
-test('the usual intake is given under 96 hours only', () => {
-  const usual = resultsOf([0, 1, 2, 3.99, 4].map((days) => [days, 3000, 3010])).map(
-    (feed) => describeFeed(feed).usual?.match(/\d+–\d+ mL/)[0],
-  );
-  expect(usual).toEqual(['2–10 mL', '5–15 mL', '15–30 mL', '30–60 mL', undefined]);
-});
-
-describe('both sides', () => {
-  const first = [5, 3210, 3238, 'left'];
-
-  test('a pair shows its total and the total’s band', () => {
-    const [, second] = resultsOf([first, [5 + 2 * HOUR_IN_DAYS, 3238, 3256, 'right']]);
-    expect(describeFeed(second).pair).toMatchObject({
-      sum: 'Both sides: 28 + 18 = 46 g',
-      band: { label: 'Typical' },
+describe('judged for age', () => {
+  test.each([
+    [hours(30), 12, 'Within the usual 5–15 mL', 'green', 'Low'],
+    [hours(90), 20, 'Under the usual 30–60 mL', 'amber', 'Typical'],
+    [0, 1, 'Under the usual 2–10 mL', 'amber', 'Low'],
+    [0, 2, 'Within the usual 2–10 mL', 'green', 'Low'],
+    [2, 30, 'Within the usual 15–30 mL', 'green', 'Typical'],
+    [2, 31, 'Over the usual 15–30 mL', 'green', 'Typical'],
+    [3.999, 61, 'Over the usual 30–60 mL', 'green', 'Good'],
+  ])('on day %d, %i mL is %s', (day, grams, label, tone, band) => {
+    expect(feedOn(day, grams, 'both')).toMatchObject({
+      verdict: { label, tone },
+      band: { label: band, tone: 'neutral' },
+      usual: undefined,
     });
   });
 
   test.each([
-    ['the same side', [5.01, 3238, 3256, 'left']],
-    ['no side', [5.01, 3238, 3256]],
-    ['another pre weight', [5.01, 3239, 3256, 'right']],
-    ['over 2 hours later', [5 + 2.1 * HOUR_IN_DAYS, 3238, 3256, 'right']],
-  ])('%s makes no pair', (_name, second) => {
-    expect(resultsOf([first, second])[1].pair).toBeNull();
+    [1, 0, 'bottle', undefined, undefined, 'amber'],
+    [1, 70, 'bottle', undefined, undefined, 'neutral'],
+    [1, 3, 'left', undefined, '5–15 mL', 'neutral'],
+    [10, 70, 'right', undefined, 'about 45–70 mL', 'neutral'],
+    [4, 10, 'both', undefined, 'about 45–70 mL', 'amber'],
+    [29.999, 70, undefined, undefined, 'about 45–70 mL', 'green'],
+    [30, 30, 'both', undefined, 'about 50–90 mL', 'neutral'],
+    [183.999, 70, 'both', undefined, 'about 50–90 mL', 'green'],
+    [184, 70, 'both', undefined, undefined, 'green'],
+    [41.999, 10, 'both', '34+0', undefined, 'amber'],
+    [42, 10, 'both', '34+0', 'about 45–70 mL', 'amber'],
+    [71, 10, 'both', '34+0', 'about 45–70 mL', 'amber'],
+  ])(
+    'on day %d, %i mL from %s (born at %s) shows %s and a %s band',
+    (day, grams, side, note, usual, tone) => {
+      expect(feedOn(day, grams, side, note)).toMatchObject({
+        verdict: undefined,
+        usual: usual && `Usual at this age: ${usual} a feed`,
+        band: { tone },
+      });
+    },
+  );
+});
+
+describe('a sitting', () => {
+  const left = [5, 3210, 3238, 'left'];
+  const right = [5.01, 3238, 3256, 'right'];
+  const totalsOf = (...rows) => resultsOf(rows).map(({ total }) => total && describeTotal(total));
+
+  test('shows one breast total with its band, then any bottle', () => {
+    const breast = { sum: '28 + 18 = 46 g', band: { label: 'Typical' } };
+    expect(totalsOf(left, right)).toMatchObject([undefined, { breast, withBottle: undefined }]);
+    expect(totalsOf(left, right, [5.02, 3256, 3286, 'bottle'])).toMatchObject([
+      undefined,
+      undefined,
+      { breast, withBottle: '46 breast + 30 bottle = 76 mL' },
+    ]);
   });
 
-  test('a feed is counted in one pair only', () => {
-    const results = resultsOf([first, [5.01, 3238, 3256, 'right'], [5.02, 3256, 3260, 'left']]);
-    expect(results.map(({ pair }) => pair?.total.grams)).toEqual([undefined, 46, undefined]);
+  test('has its total judged for age, and a fall counts against it', () => {
+    expect(totalsOf([3, 3210, 3238, 'left'], [3.01, 3238, 3235, 'right'])[1].breast).toMatchObject({
+      sum: '28 − 3 = 25 g',
+      verdict: { label: 'Under the usual 30–60 mL', tone: 'amber' },
+    });
   });
 
-  test('the other side starts from the last post weight, for 2 hours', () => {
-    expect(otherSideOf(resultsOf([first]), atAge(5.05))).toEqual({ preG: 3238, side: 'right' });
-    expect(otherSideOf(resultsOf([first]), atAge(5.1))).toBeNull();
-    expect(otherSideOf(resultsOf([[5, 3210, 3238, 'bottle']]), atAge(5))).toBeNull();
+  test('of bottles alone has no band', () => {
+    expect(totalsOf([5, 3210, 3230, 'bottle'], [5.01, 3230, 3240, 'bottle'])[1]).toEqual({
+      withBottle: '0 breast + 30 bottle = 30 mL',
+    });
+  });
+
+  test.each([
+    [5 + hours(2), 3238, true],
+    [5.001 + hours(2), 3238, false],
+    [5.01, 3243, true],
+    [5.01, 3233, true],
+    [5.01, 3244, false],
+    [5.01, 3232, false],
+  ])('on day %d from %i g goes on: %s', (day, preG, goesOn) => {
+    expect(totalsOf(left, [day, preG, 3260])[1] !== undefined).toBe(goesOn);
+    expect(nextInSitting(babyWith(), feedsAt([left, [day, preG, 3260]]), 'f0')?.id).toBe(
+      goesOn ? 'f1' : undefined,
+    );
+  });
+
+  test('lasts 2 hours from its first feed, not its latest', () => {
+    expect(totalsOf(left, [5.06, 3238, 3256], [5.1, 3256, 3260]).map(Boolean)).toEqual([
+      false,
+      true,
+      false,
+    ]);
+  });
+
+  test('can go on from the last post weight after a breast feed', () => {
+    const continuations = (day, ...rows) =>
+      continuationsOf({ patient: babyWith(), feeds: feedsAt(rows) }, atAge(day));
+    expect(continuations(5 + hours(2), left)).toEqual({
+      otherSide: { preG: 3238, side: 'right' },
+      topUp: { preG: 3238, side: 'bottle' },
+    });
+    expect(continuations(5.02, left, right).otherSide).toEqual({ preG: 3256, side: 'left' });
+    expect(continuations(5.001 + hours(2), left, right)).toBeNull();
+    expect(continuations(5, [5, 3210, 3238, 'bottle'])).toBeNull();
+    expect(continuations(5)).toBeNull();
   });
 });
 
-test('a draft lapses after 2 hours', () => {
-  expect(
-    [119, 120].map((minutes) => hasLapsed({ takenAt: atAge(0) }, atAge(minutes / 1440))),
-  ).toEqual([false, true]);
+test('a pre weight over 25% from a body weight of the last 7 days may be another baby’s', () => {
+  const near = (day) => bodyWeightNear(babyWith(), weightsAt('10: 4000'), atAge(day))?.weightG;
+  expect([2, 9, 17, 17.001].map(near)).toEqual([3400, 4000, 4000, undefined]);
+  expect([2999, 3000, 5000, 5001].map((preG) => mayBeAnotherBaby(preG, { weightG: 4000 }))).toEqual(
+    [true, false, false, true],
+  );
 });

@@ -1,7 +1,7 @@
 import { CHARTED_DAYS } from '../clinical/lms';
 import { DAY, HOUR } from '../clinical/time';
 import { t } from '../i18n';
-import { ageText } from './dates';
+import { daysAndHoursText } from './dates';
 
 const HOURS_PER_DAY = DAY / HOUR;
 const SHOW_HOURS_UP_TO_SPAN = 21;
@@ -14,7 +14,7 @@ export const centileText = (centile) =>
   t(`chart.centile.${[1, 2, 3].includes(centile % 10) ? centile % 10 : 'other'}`, { centile });
 
 export const tickText = ({ unit, value }) =>
-  unit === 'daysAndHours' ? ageText(value * HOUR) : t(`chart.tick.${unit}`, { value });
+  unit === 'daysAndHours' ? daysAndHoursText(value * HOUR) : t(`chart.tick.${unit}`, { value });
 
 export function windowText({ from, to }) {
   const edgeText = (day) => {
@@ -22,7 +22,9 @@ export function windowText({ from, to }) {
     if (day === CHARTED_DAYS) return t('chart.twelveMonths');
     const hours = Math.round(day * HOURS_PER_DAY);
     const isInDays = to - from > SHOW_HOURS_UP_TO_SPAN || hours % HOURS_PER_DAY === 0;
-    return isInDays ? t('chart.tick.days', { value: Math.round(day) }) : ageText(hours * HOUR);
+    return isInDays
+      ? t('chart.tick.days', { value: Math.round(day) })
+      : daysAndHoursText(hours * HOUR);
   };
   return t('chart.window', { from: edgeText(from), to: edgeText(to) });
 }

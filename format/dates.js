@@ -1,21 +1,43 @@
 import { format } from 'date-fns/format';
 
-import { DAY, dayOf, HOUR } from '../clinical/time';
+import { REGAIN_TARGET_DAY } from '../clinical/loss';
+import { dateOf, DAY, dayOf, elapsed, HOUR, MINUTE } from '../clinical/time';
 import { t } from '../i18n';
 import { uses24HourClock } from '../i18n/region';
 
+const HOURS_SHOWN_UP_TO = 2 * DAY;
+
 // A timestamp is shown in its own offset. date-fns formats in the phone's zone, so it is handed the
-// timestamp's date at noon and its time on a day in January, where no clock change can shift either.
-export const dateText = (timestamp) =>
-  format(new Date(`${timestamp.slice(0, 10)}T12:00`), 'd MMM yyyy');
+// date at noon and the time on a day in January, where no clock change can shift either.
+export const dateText = (timestamp) => format(new Date(`${dateOf(timestamp)}T12:00`), 'd MMM yyyy');
 
 export const timeText = (timestamp) =>
   format(new Date(`2001-01-10T${timestamp.slice(11, 16)}`), uses24HourClock ? 'HH:mm' : 'h:mm a');
 
 export const dateTimeText = (timestamp) => `${dateText(timestamp)}, ${timeText(timestamp)}`;
 
+export const weeksAndDays = (age) => ({ weeks: Math.floor(dayOf(age) / 7), days: dayOf(age) % 7 });
+
+export const daysAndHoursText = (age) =>
+  t('unit.daysAndHours', { days: dayOf(age), hours: Math.floor((age % DAY) / HOUR) });
+
+export const isAgeInWeeks = (age) => dayOf(age) >= REGAIN_TARGET_DAY;
+
 export function ageText(age) {
   // Only a phone whose clock is wrong puts a birth in the future.
   if (age < 0) return t('unit.ageAhead');
-  return t('unit.age', { days: dayOf(age), hours: Math.floor((age % DAY) / HOUR) });
+  return isAgeInWeeks(age) ? t('unit.weeksAndDays', weeksAndDays(age)) : daysAndHoursText(age);
+}
+
+export function durationText(time) {
+  if (time < HOUR) return t('duration.minutes', { value: time / MINUTE });
+  if (time < HOURS_SHOWN_UP_TO) return t('duration.hours', { value: Math.floor(time / HOUR) });
+  return t('duration.days', { value: dayOf(time) });
+}
+
+export function agoText(timestamp, now) {
+  const time = elapsed(timestamp, now);
+  // Only a phone whose clock is wrong puts an entry in the future.
+  if (time < 0) return dateText(timestamp);
+  return time === 0 ? t('duration.now') : t('duration.ago', { duration: durationText(time) });
 }

@@ -1,42 +1,72 @@
+import { dateOf } from '../clinical/time';
 import { t } from '../i18n';
-import { ageText, dateTimeText } from './dates';
-import { joinParts, gramsText, ouncesText, signed, wholeNumber } from './quantities';
+import { dateTimeText, timeText } from './dates';
+import { gramsText, joinParts, ouncesText, signed, wholeNumber } from './quantities';
 
-const BAND_TONES = { low: 'amber', typical: 'neutral', good: 'green' };
-
-export function describeTransfer({ grams, isMeasurable, band, needsReweigh }) {
-  const amounts = isMeasurable
-    ? [gramsText(grams), t('unit.millilitres', { value: wholeNumber(grams) }), ouncesText(grams)]
-    : [t('transfer.none')];
+/** `verdict` and `band` are badges. A verdict for age leads, and takes the colour from the band. */
+export function describeTransfer({ grams, band, tone, usual, verdict, needsReweigh }) {
+  const amounts =
+    grams > 0
+      ? [gramsText(grams), t('unit.millilitres', { value: wholeNumber(grams) }), ouncesText(grams)]
+      : [t('transfer.none')];
   return {
     amounts,
     label: joinParts(...amounts),
-    band: { tone: BAND_TONES[band], label: t(`transfer.${band}`) },
+    verdict: verdict && { tone, label: t(`transfer.${verdict}`, usual) },
+    band: { tone: verdict ? 'neutral' : tone, label: t(`transfer.${band}`) },
+    usual:
+      usual && !verdict
+        ? t(usual.isEarly ? 'transfer.usualEarly' : 'transfer.usual', usual)
+        : undefined,
     reweigh: needsReweigh ? t('transfer.reweigh', { difference: signed(grams) }) : undefined,
   };
 }
 
-export const usualIntakeText = (intake) => (intake ? t('transfer.usual', intake) : undefined);
-
 export const bandLimitsText = ({ lowBandMaxG, goodBandMinG }) =>
   t('transfer.limits', { low: lowBandMaxG, good: goodBandMinG });
 
-export function describePair({ pair, transfer }) {
-  if (!pair) return undefined;
-  const sum = t('transfer.pair', {
-    first: wholeNumber(pair.firstG),
-    second: wholeNumber(transfer.grams),
-    total: gramsText(pair.total.grams),
-  });
-  return { sum, band: describeTransfer(pair.total).band };
+const sumText = (parts) => parts.map(wholeNumber).join(' + ').replaceAll('+ −', '− ');
+
+/** A sitting's breast total with its judgement, then the sum with any bottle. */
+export function describeTotal({ breastParts, breast, bottleG }) {
+  const breastG = breast?.grams ?? 0;
+  const grams = gramsText(breastG);
+  return {
+    breast: breast && {
+      ...describeTransfer(breast),
+      grams,
+      sum: breastParts.length > 1 ? `${sumText(breastParts)} = ${grams}` : grams,
+    },
+    withBottle:
+      bottleG === undefined
+        ? undefined
+        : t('sitting.withBottle', {
+            breast: wholeNumber(breastG),
+            bottle: wholeNumber(bottleG),
+            total: wholeNumber(breastG + bottleG),
+          }),
+  };
 }
 
-export const describeFeed = (feed) => ({
-  when: dateTimeText(feed.measuredAt),
-  age: ageText(feed.age),
-  side: feed.side && t(`side.${feed.side}`),
-  weighings: t('transfer.weighings', { pre: wholeNumber(feed.preG), post: gramsText(feed.postG) }),
-  transfer: describeTransfer(feed.transfer),
-  usual: usualIntakeText(feed.usualIntake),
-  pair: describePair(feed),
-});
+export const weighingsText = ({ side, preG, postG }) =>
+  joinParts(
+    side && t(`side.${side}`),
+    t('transfer.weighings', { pre: wholeNumber(preG), post: gramsText(postG) }),
+  );
+
+/** With its date unless it is from today, since a finished feed can wait for days. */
+export function draftTimeText({ measuredAt, takenAt }, now) {
+  const at = measuredAt ?? takenAt;
+  return dateOf(at) === dateOf(now) ? timeText(at) : dateTimeText(at);
+}
+
+export const draftWeightText = (draft) =>
+  draft.postG ? weighingsText({ ...draft, side: null }) : gramsText(draft.preG);
+
+/** `wording` is 'kept' or 'waiting'. */
+export const draftText = (draft, now, wording) =>
+  t(`draft.${wording}`, {
+    context: draft.postG ? 'finished' : undefined,
+    weight: draftWeightText(draft),
+    time: draftTimeText(draft, now),
+  });

@@ -3,7 +3,7 @@ import { dateTimeText } from './dates';
 import { gramsText } from './quantities';
 
 /** The message for an input rule's or the store's problem, or undefined when there is none. */
-export function problemText({ problem, at, grams, min, max, length }) {
+export function problemText({ problem, at, grams, min, max, length, context }) {
   if (!problem) return undefined;
   return t(`problem.${problem}`, {
     time: at && dateTimeText(at),
@@ -11,5 +11,6 @@ export function problemText({ problem, at, grams, min, max, length }) {
     min,
     max,
     length,
+    context,
   });
 }

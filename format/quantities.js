@@ -2,14 +2,14 @@ import { ounceTenths, poundsAndOunces } from '../clinical/units';
 import { t } from '../i18n';
 
 // Intl differs between phones, and a figure must read the same on each and in the PDF.
-export const wholeNumber = (value) => String(value).replace(/\B(?=(\d{3})+$)/g, ',');
+export const wholeNumber = (value) =>
+  String(value)
+    .replace(/\B(?=(\d{3})+$)/g, ',')
+    .replace('-', '−');
 
 export const oneDecimal = (tenths) => (tenths / 10).toFixed(1);
 
-export function signed(value) {
-  if (value === 0) return '0';
-  return (value > 0 ? '+' : '−') + wholeNumber(Math.abs(value));
-}
+export const signed = (value) => (value > 0 ? '+' : '') + wholeNumber(value);
 
 export const gramsText = (grams) => t('unit.grams', { value: wholeNumber(grams) });
 
@@ -23,5 +23,5 @@ export function poundsText(grams) {
   return t('unit.pounds', { pounds: parts.pounds, ounces: oneDecimal(parts.ounceTenths) });
 }
 
-/** Joins the facts that are present into one line. */
-export const joinParts = (...facts) => facts.filter(Boolean).join(' · ');
+/** Joins the parts that are present into one line. */
+export const joinParts = (...parts) => parts.filter(Boolean).join(' · ');

@@ -1,16 +1,42 @@
+import { needsAttention } from '../clinical/assessment';
+import { regainOf } from '../clinical/regain';
+import { dayOf } from '../clinical/time';
 import { t } from '../i18n';
 import { dateText } from './dates';
-import { oneDecimal } from './quantities';
+import { gramsText, oneDecimal } from './quantities';
 
-const TONES = { regained: 'green', projected: 'neutral', beyondChart: 'amber', unknown: 'neutral' };
+function toneOf({ kind, isLate }, latest, { hasGaps }) {
+  if (isLate || kind === 'passed') return 'amber';
+  return kind === 'regained' && !needsAttention(latest) && !hasGaps ? 'green' : 'neutral';
+}
 
-export function describeRegain({ kind, at, day, targetAt, slopeTenths, isLate }) {
-  const slope = slopeTenths === undefined ? undefined : oneDecimal(slopeTenths).replace(/\.0$/, '');
+function warningOf({ kind, relapse, isLate }) {
+  if (relapse) return t('regain.relapse', { grams: gramsText(relapse.underG), day: relapse.day });
+  if (kind === 'passed') return t('regain.weighAgain');
+  return isLate ? t('regain.late') : undefined;
+}
+
+function detailOf({ slopeTenths, weighingBefore }) {
+  if (weighingBefore) {
+    const { measuredAt, age, weightG } = weighingBefore;
+    const values = { date: dateText(measuredAt), day: dayOf(age), weight: gramsText(weightG) };
+    return t('regain.weighingBefore', values);
+  }
+  if (slopeTenths === undefined) return undefined;
+  return t('regain.slope', { slope: oneDecimal(slopeTenths).replace(/\.0$/, '') });
+}
+
+export function describeRegain(patient, assessments, now) {
+  const regain = regainOf(assessments, now);
+  const { kind, at, day } = regain;
+  const targetDate = dateText(regain.targetAt);
+  // Day 14 can span two dates, and a projection within it is the target.
+  const isOnTarget = kind === 'onTarget';
   return {
-    target: t('regain.target', { date: dateText(targetAt) }),
-    outlook: t(`regain.${kind}`, { date: at && dateText(at), day }),
-    slope: slope && t('regain.slope', { slope }),
-    late: isLate ? t('regain.late') : undefined,
-    tone: isLate ? 'amber' : TONES[kind],
+    outlook: t(`regain.${kind}`, { date: isOnTarget ? targetDate : at && dateText(at), day }),
+    detail: detailOf(regain),
+    warning: warningOf(regain),
+    target: isOnTarget ? undefined : t('regain.target', { date: targetDate }),
+    tone: toneOf(regain, assessments.at(-1), patient),
   };
 }

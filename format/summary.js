@@ -1,59 +1,120 @@
 import { assessWeights } from '../clinical/assessment';
-import { regainOf } from '../clinical/regain';
-import { feedResultsOf } from '../clinical/transfer';
+import { ageCorrectionOf } from '../clinical/gestation';
+import { CREDITS } from '../clinical/lms';
+import { lowestOf } from '../clinical/regain';
+import { dateOf } from '../clinical/time';
+import { assessFeeds } from '../clinical/transfer';
 import { t } from '../i18n';
 import { chartTitle } from './chart';
-import { dateTimeText } from './dates';
-import { bandLimitsText, describeFeed } from './feeds';
-import { gestationText, mrnText, sexText } from './patients';
-import { joinParts, gramsText, poundsText } from './quantities';
+import { ageText, dateTimeText } from './dates';
+import { bandLimitsText, describeTotal, describeTransfer, weighingsText } from './feeds';
+import { correctedAgeText, gestationText, mrnText, sexText } from './patients';
+import { gramsText, joinParts, poundsText } from './quantities';
 import { describeRegain } from './regain';
-import { describeWeight, flagTexts, referenceCaption } from './weights';
-import { isPreterm } from '../clinical/gestation';
-import { CREDITS } from '../clinical/lms';
+import {
+  describeAlerts,
+  describeChange,
+  describePercentile,
+  flagLabel,
+  percentileCaptions,
+  stepText,
+} from './weights';
 
-const MOST_ROWS = 20;
+const MAX_ROWS = 20;
 
-// A row is two lines of the same columns. Notes are left out: they could hold a name.
-function weightRow(reading) {
-  const { when, age, grams, pounds, change, step, percentile } = describeWeight(reading);
-  const loss = reading.isBirth ? joinParts(change.figure, change.label) : change.label;
-  return [
-    { main: when, sub: age },
-    { main: grams, sub: pounds },
-    { main: loss, sub: step, tone: change.tone },
+const lines = (...texts) => texts.filter(Boolean).join('\n');
+
+// A cell is a `main` line over a `sub` line. Notes are left out: they could hold a name.
+function weightRow(assessment) {
+  const { measuredAt, age, weightG, isBirth, score, flags } = assessment;
+  const change = describeChange(assessment);
+  const { figure, uncorrected } = describePercentile(assessment);
+  const check = score?.needsCheck && t('check.entry');
+  const cells = [
+    { main: dateTimeText(measuredAt), sub: ageText(age) },
+    { main: gramsText(weightG), sub: poundsText(weightG) },
     {
-      main: percentile.figure + (percentile.caveat ? '*' : ''),
-      isBare: true,
-      sub: percentile.check,
-      tone: percentile.check && 'amber',
+      main: joinParts(isBirth && change.figure, change.label),
+      tone: change.tone,
+      sub: stepText(assessment),
+    },
+    {
+      main: joinParts(uncorrected ? `${figure} (${uncorrected})` : figure, check),
+      tone: check && 'amber',
+      needsHeading: true,
+      sub: flags.length > 0 ? flagLabel(flags[0]) : undefined,
+      subTone: 'amber',
     },
   ];
+  return { cells };
+}
+
+function totalLine(total) {
+  const { breast, withBottle } = describeTotal(total);
+  // Beside a bottle the range would take a second line, and the feed above already gives it.
+  const verdict =
+    breast?.verdict &&
+    (withBottle ? t(`pdf.verdict.${total.breast.verdict}`) : breast.verdict.label);
+  const judged = breast && joinParts(breast.grams, verdict, breast.band.label);
+  return {
+    text: joinParts(judged && t('pdf.sitting', { judged }), withBottle),
+    tone: total.breast?.tone,
+  };
 }
 
 function feedRow(feed) {
-  const { when, side, weighings, transfer, usual, pair } = describeFeed(feed);
-  const total =
-    pair && t('pdf.pairTotal', { total: gramsText(feed.pair.total.grams), band: pair.band.label });
-  const reweigh = transfer.reweigh && t('transfer.reweighShort');
-  const intake = usual && t('pdf.usual', feed.usualIntake);
-  return [
-    { main: when, sub: joinParts(side, weighings) },
+  const { label, band, verdict, usual, reweigh } = describeTransfer(feed.transfer);
+  const cells = [
+    { main: dateTimeText(feed.measuredAt), sub: weighingsText(feed) },
     {
-      main: joinParts(transfer.label, transfer.band.label),
-      sub: joinParts(intake, total, reweigh),
-      tone: transfer.band.tone,
+      main: joinParts(label, band.label, reweigh && t('transfer.reweighShort')),
+      tone: reweigh ? 'amber' : band.tone,
+      sub: verdict?.label ?? usual,
+      subTone: verdict?.tone,
     },
   ];
+  return { cells, total: feed.total && totalLine(feed.total) };
 }
 
-function table(name, entries, toRow, notes) {
-  const omitted = entries.length - MOST_ROWS;
+function table(title, columns, entries, toRow, notes) {
+  const omitted = entries.length - MAX_ROWS;
   return {
-    title: t(`pdf.${name}.title`),
-    columns: t(`pdf.${name}.columns`, { returnObjects: true }),
-    rows: entries.slice(-MOST_ROWS).map(toRow),
+    title,
+    columns,
+    rows: entries.slice(-MAX_ROWS).map(toRow),
     notes: [omitted > 0 && t('pdf.omitted', { count: omitted }), ...notes].filter(Boolean),
+  };
+}
+
+const weightAtAgeText = (assessment) =>
+  joinParts(
+    t('range.weightAt', { weight: gramsText(assessment.weightG), age: ageText(assessment.age) }),
+    describeChange(assessment).label,
+  );
+
+function factsOf(patient, assessments, now) {
+  const latest = assessments.at(-1);
+  const { chartRef } = latest;
+  const percentile = describePercentile(latest);
+  const regain = describeRegain(patient, assessments, now);
+  const facts = {
+    latest: lines(weightAtAgeText(latest), stepText(latest)),
+    percentile: lines(percentile.label, percentile.second),
+    lowest: weightAtAgeText(lowestOf(assessments)),
+    regain: lines(regain.outlook, regain.detail, regain.warning, regain.target),
+    sex: sexText(patient),
+    born: lines(
+      joinParts(dateTimeText(patient.birthAt), gestationText(patient)),
+      correctedAgeText(patient, now),
+    ),
+    birthWeight: `${gramsText(patient.birthWeightG)} (${poundsText(patient.birthWeightG)})`,
+  };
+  return {
+    facts: Object.entries(facts).map(([name, value]) => ({ label: t(`pdf.fact.${name}`), value })),
+    credits: t('pdf.credits', {
+      reference: t(`reference.${chartRef}.name`),
+      credits: CREDITS[chartRef].join('; '),
+    }),
   };
 }
 
@@ -61,39 +122,37 @@ function table(name, entries, toRow, notes) {
 export function summaryOf({ patient, weights, feeds, settings, now }) {
   const { chartRef } = settings;
   const assessments = assessWeights(patient, weights, chartRef);
-  const feedResults = feedResultsOf(patient, feeds, settings);
-  const latest = describeWeight(assessments.at(-1));
-  const regain = describeRegain(regainOf(assessments));
-  const birthWeight = `${gramsText(patient.birthWeightG)} (${poundsText(patient.birthWeightG)})`;
-  const facts = {
-    sex: joinParts(sexText(patient), gestationText(patient)),
-    born: dateTimeText(patient.birthAt),
-    birthWeight,
-    latest: joinParts(latest.grams, latest.change.label),
-    regain: [regain.target, regain.outlook, regain.slope, regain.late].filter(Boolean).join('\n'),
-    reference: `${t(`reference.${chartRef}.name`)}: ${CREDITS[chartRef].join('; ')}`,
-  };
+  const assessedFeeds = assessFeeds(patient, feeds, settings);
+  const isCorrected = ageCorrectionOf(patient) > 0;
+  const { facts, credits } = factsOf(patient, assessments, now);
+  const weightColumns = [
+    ...t('pdf.weights.columns', { returnObjects: true }),
+    t(isCorrected ? 'pdf.weights.corrected' : 'pdf.weights.percentile'),
+  ];
+  const feedColumns = t('pdf.feeds.columns', { returnObjects: true });
   return {
     title: t('pdf.heading'),
     mrn: mrnText(patient),
-    facts: Object.entries(facts).map(([name, value]) => ({ label: t(`pdf.fact.${name}`), value })),
-    flags: flagTexts(assessments, patient),
-    chart: { assessments, sex: patient.sex, chartRef, title: chartTitle(chartRef, patient.sex) },
+    alerts: describeAlerts(assessments.at(-1), patient),
+    facts,
+    chart: {
+      title: chartTitle(chartRef, patient.sex),
+      notes: [t('pdf.chartKey'), ...percentileCaptions(chartRef, isCorrected)],
+      patient,
+      assessments,
+    },
     tables: [
-      table('weights', assessments, weightRow, [
-        isPreterm(patient) && t('pdf.uncorrected'),
-        referenceCaption(chartRef),
-      ]),
-      table('feeds', feedResults, feedRow, [
+      table(t('pdf.weights.title'), weightColumns, assessments, weightRow, []),
+      table(t('pdf.feeds.title'), feedColumns, assessedFeeds, feedRow, [
         feeds.length === 0 && t('feeds.empty'),
         bandLimitsText(settings),
-        feedResults.slice(-MOST_ROWS).some((feed) => feed.usualIntake) && t('pdf.usualSource'),
+        feeds.length > 0 && t('pdf.usualSource'),
       ]),
     ],
-    footer: [t('disclaimer'), t('pdf.generated', { time: dateTimeText(now) })],
+    footer: [`${t('disclaimer')} ${credits}`, t('pdf.generated', { time: dateTimeText(now) })],
   };
 }
 
 /** The date and time, never the MRN. The tag keeps two exports of one minute apart. */
 export const pdfFileName = (now, tag) =>
-  `growth-summary-${now.slice(0, 10)}-${now.slice(11, 16).replace(':', '')}-${tag}.pdf`;
+  `growth-summary-${dateOf(now)}-${now.slice(11, 16).replace(':', '')}-${tag}.pdf`;

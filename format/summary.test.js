@@ -18,7 +18,7 @@ test('past 20 entries, the latest 20 are shown and the rest counted', () => {
     weights: weightsAt(daily(24, (day) => [day, 3400 + day])),
     feeds: feedsAt(daily(21, (day) => [day, 3400, 3400 + day])),
   }).tables;
-  expect(weights.rows.map((row) => row[1].main)).toEqual(
+  expect(weights.rows.map((row) => row.cells[1].main)).toEqual(
     daily(20, (index) => `3,4${String(index + 4).padStart(2, '0')} g`),
   );
   expect(weights.notes).toEqual(['5 earlier entries omitted']);

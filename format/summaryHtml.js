@@ -1,5 +1,7 @@
 import escapeHtml from 'escape-html';
 
+import { joinParts } from './quantities';
+import { alertText } from './weights';
 import { colors, fonts, tones } from '../theme';
 
 /** In CSS pixels. WebKit fits least: about 744 across an A4 page and 980 down a Letter page. */
@@ -8,31 +10,36 @@ export const PAGE = { width: 740, height: 975 };
 /** Height over width of the chart image. */
 export const CHART_SHAPE = 0.75;
 
-const ROOMY_UP_TO_ROWS = 14;
+const ROOMY_UP_TO_ROWS = 10;
 
 const STYLE = `
 @page { margin: 0 }
 * { box-sizing: border-box; margin: 0; padding: 0 }
 html { -webkit-text-size-adjust: none }
-body { width: 690px; margin: 0 auto; padding-top: 28px; font: 12px/15px ${fonts.print}; color: ${colors.text} }
+body { width: 690px; margin: 0 auto; padding-top: 22px; font: 12px/15px ${fonts.print}; color: ${colors.text} }
 header { display: flex; justify-content: space-between; align-items: baseline; gap: 12px; padding-bottom: 6px; border-bottom: 2px solid }
 h1, header p { font-size: 15px; line-height: 20px; font-weight: bold }
 h1 { white-space: nowrap }
 header p { font-size: 14px; white-space: nowrap }
 h2 { font-size: 12px; line-height: 16px }
-.columns { display: flex; gap: 14px; margin-top: 8px }
+.alerts { margin-top: 6px; padding: 3px 6px; border: 1.5px solid; border-radius: 4px }
+.columns { display: flex; gap: 12px }
 .columns > * { flex: 1; min-width: 0 }
-.columns > :first-child { flex: 0 0 360px }
+.columns > :first-child { flex: 0 0 366px }
+section { margin-top: 8px }
 img { display: block; height: 270px }
-dl { display: grid; grid-template-columns: 78px 1fr; gap: 7px 6px }
+dl { display: grid; grid-template-columns: 76px 1fr; gap: 5px 6px; font-size: 11px; line-height: 14px }
 dt, small, th, .note, footer { color: ${colors.secondary} }
 dd { white-space: pre-line }
-.flag { margin-top: 6px; padding: 2px 6px; border: 1.5px solid; border-radius: 4px; font-weight: bold; color: ${tones.amber.text} }
-table { width: 100%; border-collapse: collapse; font-size: 10px; line-height: 13px }
-th, td { padding: 2px 4px 2px 0; text-align: left; vertical-align: top; white-space: nowrap; border-bottom: 0.5px solid ${colors.outline} }
-small { display: block; font-size: 9px; font-weight: normal }
-.dense table { font-size: 9.5px; line-height: 10.5px }
-.dense td { padding-top: 0.5px; padding-bottom: 0.5px }
+table { width: 100%; border-collapse: collapse; font-size: 9.5px; line-height: 13px }
+th, td { padding: 2px 3px 2px 0; text-align: left; vertical-align: top; white-space: nowrap; border-top: 0.5px solid ${colors.outline} }
+small { display: block; font-size: 9px }
+.total td { border-top: 0; padding-top: 0; font-size: 8.5px; white-space: normal }
+.total span, small.amber, .dense td .amber { font-weight: normal }
+.dense table { font-size: 9px; line-height: 10px }
+.dense td { padding-top: 0; padding-bottom: 0 }
+.dense img { height: 222px }
+.dense dl, .dense .alerts { gap: 1px 6px; font-size: 10px; line-height: 12px }
 .amber { font-weight: bold; color: ${tones.amber.text} }
 .red { font-weight: bold; color: ${tones.red.text} }
 .green { color: ${tones.green.text} }
@@ -51,44 +58,52 @@ const text = (tag, content, className) =>
 const box = (tag, children, className) =>
   `<${tag}${attributesOf({ class: className })}>${children.join('')}</${tag}>`;
 
-const cellHtml = ({ main, sub, tone }) => box('td', [text('span', main), text('small', sub)], tone);
+const cellHtml = ({ main, tone, sub, subTone }) =>
+  box('td', [text('span', main, tone), text('small', sub, subTone)]);
 
-const tableHtml = ({ title, columns, rows, notes }) =>
-  box('section', [
+function rowHtml({ cells, total }) {
+  const row = box('tr', cells.map(cellHtml));
+  if (!total) return row;
+  const cell = `<td colspan="${cells.length}">${text('span', total.text, total.tone)}</td>`;
+  return row + box('tr', [cell], 'total');
+}
+
+function tableHtml({ title, columns, rows, notes }) {
+  const headings = columns.map((column) => text('th', column));
+  const parts = [box('thead', [box('tr', headings)]), box('tbody', rows.map(rowHtml))];
+  return box('section', [
     text('h2', title),
-    rows.length === 0
-      ? ''
-      : box('table', [
-          box('thead', [
-            box(
-              'tr',
-              columns.map((column) => text('th', column)),
-            ),
-          ]),
-          box(
-            'tbody',
-            rows.map((row) => box('tr', row.map(cellHtml))),
-          ),
-        ]),
+    rows.length > 0 ? box('table', parts) : '',
     ...notes.map((note) => text('p', note, 'note')),
   ]);
+}
 
 /** The one-page summary. `chartImage` is a data URI. */
-export function summaryHtml({ title, mrn, facts, flags, chart, tables, footer }, chartImage) {
+export function summaryHtml({ title, mrn, alerts, facts, chart, tables, footer }, chartImage) {
   const isDense = tables.some(({ rows }) => rows.length > ROOMY_UP_TO_ROWS);
+  const [weights, feeds] = tables.map(tableHtml);
   const image = `<img${attributesOf({ src: chartImage, alt: chart.title })}>`;
+  const checks = alerts.filter(({ detail }) => !detail).map(alertText);
+  const alertLines = [
+    ...alerts.filter(({ detail }) => detail).map(alertText),
+    joinParts(...checks),
+  ];
   const factList = facts.map(({ label, value }) => text('dt', label) + text('dd', value));
+  const left = [
+    box('section', [text('h2', chart.title), image, text('p', chart.notes.join(' '), 'note')]),
+    weights,
+  ];
+  const right = [box('section', [box('dl', factList)]), feeds];
   const main = [
     box('header', [text('h1', title), text('p', mrn)]),
-    box(
-      'div',
-      [
-        box('section', [text('h2', chart.title), image]),
-        box('section', [box('dl', factList), ...flags.map((flag) => text('p', flag, 'flag'))]),
-      ],
-      'columns',
-    ),
-    box('div', tables.map(tableHtml), 'columns'),
+    alerts.length > 0
+      ? box(
+          'div',
+          alertLines.map((line) => text('p', line)),
+          'alerts amber',
+        )
+      : '',
+    box('div', [box('div', left), box('div', right)], 'columns'),
     box(
       'footer',
       footer.map((line) => text('p', line)),

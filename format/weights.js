@@ -1,66 +1,103 @@
-import { flagsOf } from '../clinical/assessment';
 import { t } from '../i18n';
-import { ageText, dateTimeText } from './dates';
-import { joinParts, gramsText, oneDecimal, poundsText, signed } from './quantities';
+import { durationText } from './dates';
+import { gramsText, joinParts, oneDecimal, signed } from './quantities';
 
 const LOWEST_SHOWN = 0.1;
 const HIGHEST_SHOWN = 99.9;
 
-export function percentileFigure(standing) {
-  if (!standing) return t('percentile.overTwelveMonths');
-  if (standing.percentile < LOWEST_SHOWN) return `<${LOWEST_SHOWN}`;
-  if (standing.percentile > HIGHEST_SHOWN) return `>${HIGHEST_SHOWN}`;
-  return standing.percentile.toFixed(1);
+export function percentileFigure({ percentile }) {
+  if (percentile < LOWEST_SHOWN) return `<${LOWEST_SHOWN}`;
+  if (percentile > HIGHEST_SHOWN) return `>${HIGHEST_SHOWN}`;
+  return percentile.toFixed(1);
 }
 
-export const toneOf = ({ isBirth, fromBirth }) => (isBirth ? 'neutral' : fromBirth.level);
+/** The leading percentile, or why there is none, then a preterm baby's uncorrected one. */
+export function describePercentile({ score, uncorrectedScore, isCharted, chartRef }) {
+  const reference = t(`reference.${chartRef}.name`);
+  const uncorrected = uncorrectedScore ? percentileFigure(uncorrectedScore) : undefined;
+  if (!score) {
+    const figure = t(isCharted ? 'percentile.beforeDueDate' : 'percentile.overTwelveMonths');
+    const second = uncorrected && t('percentile.uncorrectedOn', { reference, uncorrected });
+    return { figure, label: figure, uncorrected, second };
+  }
+  const figure = percentileFigure(score);
+  const name = t(uncorrected ? 'percentile.corrected' : 'percentile.on', { reference });
+  const second = uncorrected && t('percentile.uncorrected', { uncorrected });
+  return { figure, name, label: `${name} ${figure}`, uncorrected, second };
+}
 
 /** Change from birth as a figure and its direction, and as a badge's tone and label. */
-export function describeChange(reading) {
-  const { tenths, isGain, level } = reading.fromBirth;
-  const tone = toneOf(reading);
+export function describeChange({ isBirth, changeTone: tone, fromBirth: { tenths, isGain } }) {
   const figure = `${oneDecimal(tenths)}%`;
   const direction = t(isGain ? 'change.gain' : 'change.loss');
-  if (reading.isBirth) return { figure, direction, tone, label: t('change.birth') };
-  const word = isGain ? undefined : t(`change.${level}`);
-  return { figure, direction, word, tone, label: joinParts(`${figure} ${direction}`, word) };
+  if (isBirth) return { figure, direction, tone, label: t('change.birth') };
+  const verdict = isGain || tone === 'neutral' ? undefined : t(`change.${tone}`);
+  return { figure, direction, verdict, tone, label: joinParts(`${figure} ${direction}`, verdict) };
 }
 
-function stepText({ grams, gramsPerDay }) {
-  const step = t('unit.grams', { value: signed(grams) });
-  return gramsPerDay === null ? step : t('change.withRate', { step, rate: signed(gramsPerDay) });
+export function rateText({ fromPrevious }) {
+  const rate = fromPrevious?.gramsPerDay ?? null;
+  return rate === null ? undefined : t('unit.gramsPerDay', { value: signed(rate) });
 }
 
-/** Every text of one reading, the same wherever it is shown. */
-export function describeWeight(reading) {
-  const { standing, fromPrevious } = reading;
-  const figure = percentileFigure(standing);
-  const reference = t('percentile.on', { reference: t(`reference.${reading.chartRef}.name`) });
-  return {
-    when: dateTimeText(reading.measuredAt),
-    age: ageText(reading.age),
-    grams: gramsText(reading.weightG),
-    pounds: poundsText(reading.weightG),
-    change: describeChange(reading),
-    step: fromPrevious ? stepText(fromPrevious) : undefined,
-    percentile: {
-      figure,
-      reference,
-      label: standing ? `${reference} ${figure}` : figure,
-      caveat: standing && reading.isUncorrected ? t('percentile.uncorrected') : undefined,
-      check: standing?.needsCheck ? t('percentile.check') : undefined,
-    },
-  };
+/** The change since the previous weight, with its rate if there is one. */
+export function stepText(assessment, { withRate = true } = {}) {
+  if (!assessment.fromPrevious) return undefined;
+  const step = t('unit.grams', { value: signed(assessment.fromPrevious.grams) });
+  const rate = withRate && rateText(assessment);
+  return rate ? `${step}, ${rate}` : step;
 }
 
-export const flagTexts = (assessments, { hasGaps }) =>
-  [...flagsOf(assessments), ...(hasGaps ? ['gaps'] : [])].map((flag) => t(`flag.${flag}`));
+export const flagLabel = ({ name }) => t(`flag.${name}.label`);
 
-export const surpriseText = ({ fromPrevious }) =>
+export const checkLabels = ({ checks }) => checks.map((name) => t(`check.${name}`));
+
+/** An implausible birth weight is "Check entry" on its own row, as any other weight would be. */
+export const rowCheckLabels = (assessment) =>
+  assessment.isBirth && assessment.score?.needsCheck ? [t('check.entry')] : checkLabels(assessment);
+
+// How a flag's figures are printed. Any other is printed as it is.
+const FIGURE_FORMATS = {
+  underG: gramsText,
+  lowerG: gramsText,
+  gainG: signed,
+  gramsPerDay: signed,
+  medianPerDay: signed,
+  from: percentileFigure,
+  to: percentileFigure,
+  tenths: oneDecimal,
+  // Rounded down, so that the figure never claims a space that was not crossed.
+  spaces: (spaces) => oneDecimal(Math.floor(spaces * 10)),
+};
+
+function describeFlag(flag) {
+  const values = { context: flag.isSinceBirth ? 'sinceBirth' : undefined };
+  for (const [key, value] of Object.entries(flag))
+    values[key] = FIGURE_FORMATS[key]?.(value) ?? value;
+  return { label: flagLabel(flag), detail: t(`flag.${flag.name}.detail`, values) };
+}
+
+/** All that is wrong with a patient's latest weight, as { label, detail? }, in the order shown. */
+export const describeAlerts = (latest, { hasGaps }) => [
+  ...latest.flags.map(describeFlag),
+  ...checkLabels(latest).map((label) => ({ label })),
+  ...(hasGaps ? [{ label: t('gaps.label'), detail: t('gaps.detail') }] : []),
+];
+
+export const alertText = ({ label, detail }) => (detail ? `${label}: ${detail}` : label);
+
+export const largeChangeWarning = ({ fromPrevious }) =>
   fromPrevious?.isSurprising
-    ? t('weight.surprising', { weight: gramsText(fromPrevious.fromG) })
+    ? t('weight.largeChange', {
+        weight: gramsText(fromPrevious.fromG),
+        gap: durationText(fromPrevious.gap),
+      })
     : undefined;
 
-/** Why UK-WHO curves break, and percentiles step, at day 14. */
-export const referenceCaption = (chartRef) =>
-  chartRef === 'UKWHO' ? t('reference.UKWHO.step') : undefined;
+/** What a reader must know of any run of percentiles that starts at birth. */
+export const percentileCaptions = (chartRef, isCorrected) => [
+  t('percentile.earlyLoss'),
+  ...(chartRef === 'UKWHO'
+    ? [t('reference.UKWHO.step', { context: isCorrected ? 'corrected' : undefined })]
+    : []),
+];

@@ -3,7 +3,7 @@ import { appSource } from '../tests/support/sources';
 
 const pathsOf = (node, prefix = '') =>
   typeof node === 'string' || Array.isArray(node)
-    ? [prefix.replace(/_(one|other)$/, '')]
+    ? [prefix.replace(/_\w+$/, '')]
     : Object.entries(node).flatMap(([name, child]) =>
         pathsOf(child, prefix ? `${prefix}.${name}` : name),
       );

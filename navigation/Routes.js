@@ -2,7 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import CalculatorScreen from '../screens/feeds/CalculatorScreen';
+import CalculatorScreen from '../screens/calculator/CalculatorScreen';
 import PatientDetailScreen from '../screens/patientDetail/PatientDetailScreen';
 import PatientFormScreen from '../screens/patientForm/PatientFormScreen';
 import PatientListScreen from '../screens/patientList/PatientListScreen';

@@ -1,24 +1,40 @@
 import { format } from 'date-fns/format';
-import { useEffect, useState } from 'react';
+import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-import { MINUTE } from '../clinical/time';
+import { DAY, MINUTE, offsetOf } from '../clinical/time';
 
 export const nowMs = () => Date.now();
 
 /** A moment as a timestamp in the phone's own zone. */
 export const localTimestamp = (date) => format(date, "yyyy-MM-dd'T'HH:mmxxx");
 
-export const now = () => localTimestamp(nowMs());
+/** The moments at which the phone's clock reads this: two, earlier first, in the hour that repeats. */
+export function localTimestampsOf(wallClock) {
+  const guess = new Date(wallClock).getTime();
+  const found = [-DAY, DAY]
+    .map((shift) => wallClock + offsetOf(localTimestamp(guess + shift)))
+    .filter((timestamp) => localTimestamp(Date.parse(timestamp)) === timestamp);
+  // The hour that is skipped when clocks go forward has none.
+  return found.length > 0 ? found : [localTimestamp(guess)];
+}
 
-/** Calls back with the timestamp as each minute turns, and when the app returns. */
-export function watchClock(listener) {
+let latest = {};
+
+export function now() {
+  const minute = Math.floor(nowMs() / MINUTE);
+  if (latest.minute !== minute) latest = { minute, timestamp: localTimestamp(minute * MINUTE) };
+  return latest.timestamp;
+}
+
+/** Calls back as each minute turns, and when the app returns. */
+export function subscribeToClock(listener) {
   let timer;
   const schedule = () => (timer = setTimeout(tick, MINUTE - (nowMs() % MINUTE)));
   function tick() {
     clearTimeout(timer);
     schedule();
-    listener(now());
+    listener();
   }
   schedule();
   const subscription = AppState.addEventListener('change', tick);
@@ -28,8 +44,4 @@ export function watchClock(listener) {
   };
 }
 
-export function useNow() {
-  const [timestamp, setStamp] = useState(now);
-  useEffect(() => watchClock(setStamp), []);
-  return timestamp;
-}
+export const useNow = () => useSyncExternalStore(subscribeToClock, now);

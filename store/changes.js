@@ -1,10 +1,10 @@
 // Each change maps the stored data to the collections it replaces. The first one commits it.
-import { setAsideNamesIn } from './collections';
+import { isValid, setAsideNamesIn } from './collections';
 import { StoreError } from './StoreError';
+import { isSavedBy } from '../clinical/feedDraft';
 import { parseMrn } from '../clinical/input/text';
 import { removeById, upsertById } from '../clinical/records';
 import { elapsed } from '../clinical/time';
-import { hasLapsed } from '../clinical/transfer';
 
 // The forms check these rules too. Here they hold against changes that waited in the queue.
 function ownerOf(data, { patientId }) {
@@ -26,6 +26,22 @@ export function sweepPatients(data, ids) {
     if (kept.length < data[name].length) swept[name] = kept;
   }
   return swept;
+}
+
+const withTransfer = (feed) => ({ ...feed, transferG: feed.postG - feed.preG });
+
+/** A feed takes its draft's id, so a draft left behind by an interrupted save can be told apart. */
+export const isUsableDraft = (draft, { patients, feeds }) =>
+  isValid.drafts(draft) &&
+  (!draft.patientId || patients.some(({ id }) => id === draft.patientId)) &&
+  !feeds.some(({ id }) => id === draft.id);
+
+/** The drafts, if they differ from those stored. */
+function changedDrafts(data, drafts) {
+  const isSame =
+    drafts.length === data.drafts.length &&
+    drafts.every((draft, index) => draft === data.drafts[index]);
+  return isSame ? {} : { drafts };
 }
 
 export const changes = {
@@ -55,26 +71,27 @@ export const changes = {
 
   deleteWeight: (data, id) => ({ weights: removeById(data.weights, id) }),
 
-  // A feed takes its draft's id, so a load can tell that a draft left behind was already saved.
-  saveFeed(data, feed) {
+  /** `nextId` names a later feed or draft whose pre weight is to follow this post weight. */
+  saveFeed(data, { nextId, ...feed }) {
     assertAfterBirth(ownerOf(data, feed), feed);
-    const drafts = removeById(data.drafts, feed.id);
+    const feeds = upsertById(data.feeds, withTransfer(feed));
+    const isNew = feeds.length > data.feeds.length;
+    const drafts = data.drafts.filter((draft) => !(isNew && isSavedBy(draft, feed)));
+    const follow = (next) => ({ ...next, preG: feed.postG });
     return {
-      feeds: upsertById(data.feeds, { ...feed, transferG: feed.postG - feed.preG }),
-      ...(drafts.length < data.drafts.length && { drafts }),
+      feeds: feeds.map((other) => (other.id === nextId ? withTransfer(follow(other)) : other)),
+      ...changedDrafts(
+        data,
+        drafts.map((draft) => (draft.id === nextId ? follow(draft) : draft)),
+      ),
     };
   },
 
   deleteFeed: (data, id) => ({ feeds: removeById(data.feeds, id) }),
 
-  saveDraft(data, draft, now) {
-    if (data.feeds.some(({ id }) => id === draft.id)) return {};
-    if (draft.patientId) ownerOf(data, draft);
-    const others = removeById(data.drafts, draft.id).filter(
-      (other) => other.patientId !== draft.patientId && !hasLapsed(other, now),
-    );
-    return { drafts: [...others, draft] };
-  },
-
-  discardDraft: (data, id) => ({ drafts: removeById(data.drafts, id) }),
+  saveDrafts: (data, drafts) =>
+    changedDrafts(
+      data,
+      drafts.filter((draft) => data.drafts.includes(draft) || isUsableDraft(draft, data)),
+    ),
 };

@@ -1,7 +1,9 @@
 import pLimit from 'p-limit';
 
 import { changes } from './changes';
+import { EMPTY_DATA } from './collections';
 import { openStore } from './openStore';
+import { updateRecordIndex } from './recordIndex';
 import { StoreError } from './StoreError';
 import { now } from '../services/clock';
 import { discardAllPdfs } from '../services/temporaryPdfs';
@@ -13,12 +15,14 @@ export async function createStore() {
   const { writer, health } = await openStore();
   const queue = pLimit(1);
   const listeners = new Set();
-  let state = { ...writer.current(), health };
+  let state = { ...EMPTY_DATA, records: new Map() };
 
   function publish(nextHealth = state.health) {
-    state = { ...writer.current(), health: nextHealth };
+    const data = writer.current();
+    state = { ...data, records: updateRecordIndex(state.records, state, data), health: nextHealth };
     listeners.forEach((listener) => listener());
   }
+  publish(health);
 
   // A library's error could quote what it failed to write, so only a cause leaves the store.
   const enqueue = (task) =>
@@ -45,8 +49,7 @@ export async function createStore() {
     savePatient: action(changes.savePatient),
     saveWeight: action(changes.saveWeight),
     saveFeed: action(changes.saveFeed),
-    saveDraft: action(changes.saveDraft),
-    discardDraft: action(changes.discardDraft),
+    saveDrafts: action(changes.saveDrafts),
     deletePatient: deletion(changes.deletePatient),
     deleteWeight: deletion(changes.deleteWeight),
     deleteFeed: deletion(changes.deleteFeed),

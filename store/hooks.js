@@ -1,6 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { createContext, use, useSyncExternalStore } from 'react';
 
-import { draftOf, entriesOf } from './selectors';
+import { draftOf } from '../clinical/feedDraft';
 
 export const StoreContext = createContext(null);
 
@@ -12,18 +13,27 @@ export function useStoreSelector(select) {
   return useSyncExternalStore(subscribe, () => select(getState()));
 }
 
+/** The whole state, for a screen that need not follow changes while another screen covers it. */
+export function useStateWhileFocused() {
+  const { subscribe, getState } = use(StoreContext);
+  const navigation = useNavigation();
+  const subscribeWhileFocused = (onChange) => {
+    const subscriptions = [
+      subscribe(() => navigation.isFocused() && onChange()),
+      navigation.addListener('focus', onChange),
+    ];
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  };
+  return useSyncExternalStore(subscribeWhileFocused, getState);
+}
+
 /** The state as it is now, for a form's first values. */
 export const useGetState = () => use(StoreContext).getState;
 
 export const useSettings = () => useStoreSelector((state) => state.settings);
 
-export const usePatient = (patientId) =>
-  useStoreSelector((state) => state.patients.find(({ id }) => id === patientId));
+/** A patient's { patient, weights, feeds }, if there is such a patient. */
+export const useRecord = (patientId) => useStoreSelector((state) => state.records.get(patientId));
 
-export const useWeights = (patientId) =>
-  useStoreSelector((state) => entriesOf(state.weights, patientId));
-
-export const useFeeds = (patientId) =>
-  useStoreSelector((state) => entriesOf(state.feeds, patientId));
-
-export const useDraft = (patientId) => useStoreSelector((state) => draftOf(state, patientId));
+export const useDraft = (patientId) =>
+  useStoreSelector((state) => draftOf(state.drafts, patientId));

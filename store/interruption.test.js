@@ -22,7 +22,7 @@ const dropping = (lines, pattern) => lines.filter((line) => !new RegExp(pattern)
 const putting = (lines, line) => [...dropping(lines, `^${line.replace(/\d+$/, '')}`), line];
 
 /** The store call for a random step, and the model once it has happened. */
-function plan({ kind, who, which, grams }, lines, step) {
+function plan({ kind, who, which, grams }, lines, step, { drafts }) {
   const patientId = `p${who}`;
   const entry = (id) => ({ id, patientId, measuredAt: atAge(1) });
   const idsOf = (type) =>
@@ -52,7 +52,11 @@ function plan({ kind, who, which, grams }, lines, step) {
       putting(dropping(lines, `^draft ${patientId} `), `feed ${patientId} ${feedId} ${grams}`),
     ],
     draft: [
-      (a) => a.saveDraft({ id: draftId, patientId, takenAt: atAge(1), preG: grams }),
+      (a) =>
+        a.saveDrafts([
+          ...drafts.filter((d) => d.patientId !== patientId),
+          { id: draftId, patientId, takenAt: atAge(1), preG: grams },
+        ]),
       putting(lines, `draft ${patientId} ${draftId} ${grams}`),
     ],
     deleteWeight: [(a) => a.deleteWeight(weightId), dropping(lines, ` ${weightId} `)],
@@ -114,7 +118,7 @@ test('1,500 interrupted sequences each end before or after the change, with no c
 
       for (const [step, { upset, ...choice }] of sequence.entries()) {
         const before = linesOf(store.getState());
-        const [run, model] = plan(choice, before, step);
+        const [run, model] = plan(choice, before, step, store.getState());
         const after = [...model].sort();
         interruptions.reset();
         // A failure that persists refuses every later write too, though the app lives on.

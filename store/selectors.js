@@ -1,57 +1,62 @@
+import { assessWeight, historyOf, needsAttention } from '../clinical/assessment';
+import { normalizeInput } from '../clinical/input/normalize';
 import { searchKeyOf } from '../clinical/input/text';
 
-const NONE = [];
-
-/** Computes once per collection: a change replaces the array, which drops its result. */
-function perCollection(compute) {
-  const results = new WeakMap();
-  return (records) => {
-    if (!results.has(records)) results.set(records, compute(records));
-    return results.get(records);
+/** Computes once for each object and argument. A change replaces the object, which drops its result. */
+function memoizeByObject(compute) {
+  const cache = new WeakMap();
+  return (object, argument) => {
+    let cached = cache.get(object);
+    if (!cached || cached.argument !== argument) {
+      cached = { argument, result: compute(object, argument) };
+      cache.set(object, cached);
+    }
+    return cached.result;
   };
 }
 
-const groupStartingWith = new WeakMap();
-
-const byPatient = perCollection((entries) => {
-  const groups = new Map();
-  for (const entry of entries) {
-    const group = groups.get(entry.patientId);
-    if (group) group.push(entry);
-    else groups.set(entry.patientId, [entry]);
-  }
-  // An unchanged group keeps its identity, so one patient's save does not redraw the others.
-  for (const [patientId, group] of groups) {
-    const old = groupStartingWith.get(group[0]);
-    const isSame = old?.length === group.length && old.every((entry, i) => entry === group[i]);
-    if (isSame) groups.set(patientId, old);
-    else groupStartingWith.set(group[0], group);
-  }
-  return groups;
+/** When a patient was last added, weighed or fed, in milliseconds. */
+export const lastActivityOf = memoizeByObject(({ patient, weights, feeds }) => {
+  const later = (time, { measuredAt }) => Math.max(time, Date.parse(measuredAt));
+  const addedAt = Date.parse(patient.createdAt ?? patient.birthAt);
+  return feeds.reduce(later, weights.reduce(later, addedAt));
 });
 
-const newestFirst = perCollection((patients) => [...patients].reverse());
-
-const searchIndex = perCollection((patients) =>
-  newestFirst(patients).map((patient) => ({ patient, key: searchKeyOf(patient.mrn) })),
+export const latestWeightOf = memoizeByObject(({ patient, weights }, chartRef) =>
+  assessWeight(historyOf(patient, weights, chartRef)),
 );
 
-export const entriesOf = (entries, patientId) => byPatient(entries).get(patientId) ?? NONE;
+// Within one minute the index's own order stands.
+export const byLastActivity = memoizeByObject((records) =>
+  Array.from(records.values(), (record, position) => ({
+    record,
+    position,
+    time: lastActivityOf(record),
+  }))
+    .sort((a, b) => b.time - a.time || a.position - b.position)
+    .map(({ record }) => record),
+);
 
-/** A patient's draft feed, or the bare calculator's when there is no patient. */
-export const draftOf = ({ drafts }, patientId) =>
-  drafts.find((draft) => draft.patientId === patientId);
+export const needingAttention = memoizeByObject((records, chartRef) =>
+  byLastActivity(records).filter((record) => needsAttention(latestWeightOf(record, chartRef))),
+);
 
-/** Patients whose MRN holds the query: a full match first, then the most recently added. */
-export function findPatients(patients, query) {
-  const wanted = searchKeyOf(query);
-  if (wanted === '') return newestFirst(patients);
+const searchKeys = memoizeByObject(
+  (patients) => new Map(patients.map(({ id, mrn }) => [id, searchKeyOf(mrn)])),
+);
+
+/** Records whose MRN holds the query: a full match first, then by last activity. */
+export function findRecords(records, patients, query) {
+  const wanted = searchKeyOf(normalizeInput(query));
+  if (wanted === '') return byLastActivity(records);
+  const keys = searchKeys(patients);
   const exact = [];
   const partial = [];
-  for (const { patient, key } of searchIndex(patients)) {
-    if (key.includes(wanted)) (key === wanted ? exact : partial).push(patient);
+  for (const record of byLastActivity(records)) {
+    const key = keys.get(record.patient.id);
+    if (key.includes(wanted)) (key === wanted ? exact : partial).push(record);
   }
-  return [...exact, ...partial];
+  return exact.concat(partial);
 }
 
 /** Whether anything is stored that a lock should guard. */

@@ -1,5 +1,5 @@
 import { createStore } from './createStore';
-import { findPatients } from './selectors';
+import { findRecords } from './selectors';
 import { disk } from '../tests/fakes/asyncStorage';
 import { library as cryptoLibrary } from '../tests/fakes/crypto';
 import { interruptions } from '../tests/fakes/interruptions';
@@ -58,7 +58,7 @@ describe('encryption', () => {
     await actions.finishSetup('WHO');
     await actions.savePatient(babyWith({ mrn: 'SECRET-42' }));
     await actions.saveWeight({ ...RECORDS.weights[0], note: 'tongue tie' });
-    await actions.saveDraft(RECORDS.drafts[0]);
+    await actions.saveDrafts(RECORDS.drafts);
 
     const stored = [...disk.values]
       .map(([key, value]) => key + value + Buffer.from(value, 'base64').toString('latin1'))
@@ -269,7 +269,14 @@ describe('size', () => {
   });
 });
 
-test('a search puts a full match first, then the most recently added', () => {
-  const patients = ['A-1', 'A-10', 'B-2', 'XA-1'].map((mrn) => ({ mrn }));
-  expect(findPatients(patients, ' a1').map(({ mrn }) => mrn)).toEqual(['A-1', 'XA-1', 'A-10']);
+test('a search puts a full match first, then the most recently added', async () => {
+  installRecords({
+    patients: ['A-1', 'A-10', 'B-2', 'XA-1'].map((mrn) => babyWith({ id: mrn, mrn })),
+  });
+  const { records, patients } = await reopened();
+  expect(findRecords(records, patients, ' a1').map(({ patient }) => patient.mrn)).toEqual([
+    'A-1',
+    'XA-1',
+    'A-10',
+  ]);
 });

@@ -1,4 +1,4 @@
-import { sweepPatients } from './changes';
+import { isUsableDraft, sweepPatients } from './changes';
 import { EMPTY_DATA, isValid, RECORD_COLLECTIONS, SET_ASIDE } from './collections';
 
 function partition(records, isUsable) {
@@ -38,12 +38,7 @@ export function validateLoadedData(values) {
   if (values.drafts && !(isReadable('drafts') && data.drafts.every(isValid.drafts))) {
     reset.push('drafts');
   }
-  data.drafts = data.drafts.filter(
-    (draft) =>
-      isValid.drafts(draft) &&
-      (!draft.patientId || patientIds.has(draft.patientId)) &&
-      !data.feeds.some(({ id }) => id === draft.id),
-  );
+  data.drafts = data.drafts.filter((draft) => isUsableDraft(draft, data));
 
   // A history with a hole in it must say so wherever it is shown.
   const lacksAll = !isReadable('weights') || !isReadable('feeds');

@@ -5,9 +5,11 @@ import {
   parseBandLimit,
   parseGestationDays,
   parseGestationWeeks,
+  parsePoundsAndOunces,
+  ouncesMayBeUnfinished,
   parseWeight,
 } from './numbers';
-import { parseMrn, parseNote, searchKeyOf } from './text';
+import { isConfirmationWord, parseMrn, parseNote, patientWithLikeMrn, searchKeyOf } from './text';
 import { validateBirthTime, validateEntryTime } from './times';
 import { problemText } from '../../format/problems';
 import { poundsText } from '../../format/quantities';
@@ -26,6 +28,13 @@ describe('grams', () => {
     '3\u00a0400 grams',
     '3’400',
     '３４００',
+    '٣٤٠٠',
+    '٣٬٤٠٠',
+    '۳۴۰۰',
+    '३४००',
+    '৩৪০০',
+    '\u200e3400\u200f',
+    '\u206634\u00ad00\u2069',
     '03400',
     '3400.0',
     '3400\n',
@@ -34,10 +43,19 @@ describe('grams', () => {
   });
 
   test.each([
-    ...['3.4', '3,4', '3.45', '.85', '3.4 kg', '3kg', '1.2345', '3.400 kg'].map((typed) => [
-      typed,
-      'kilograms',
-    ]),
+    ...[
+      '3.4',
+      '3,4',
+      '3,45',
+      '7.8',
+      '٣٫٤',
+      '3.45',
+      '.85',
+      '3.4 kg',
+      '3kg',
+      '1.2345',
+      '3.400 kg',
+    ].map((typed) => [typed, 'kilograms']),
     ...['3400.5', '3,400.5', '3400,5'].map((typed) => [typed, 'whole grams']),
     ...['7 lb 8', '7lbs', '120 oz'].map((typed) => [typed, 'pounds or ounces']),
     ...['1e3', '0x800', '34 00', '34O0', 'Infinity'].map((typed) => [typed, 'digits only']),
@@ -98,7 +116,63 @@ describe('grams', () => {
   });
 });
 
+describe('pounds and ounces', () => {
+  test.each([
+    ['7', '8', 3402],
+    ['7', '8.5', 3416],
+    ['7 lb', '8,5 oz', 3416],
+    ['٧', '٨٫٥', 3416],
+    ['8', '', 3629],
+    ['8', '.', 3629],
+    ['7', '15.9', 3626],
+    ['0', '12', 340],
+  ])('%j lb %j oz is %i g', (pounds, ounces, value) => {
+    expect(parsePoundsAndOunces(pounds, ounces)).toEqual({ value });
+  });
+
+  test.each([
+    ['7', '16', 'ounces', 'under 16'],
+    ['7', '-1', 'ounces', 'as a number'],
+    ['7', '8½', 'ounces', 'as a number'],
+    ['7.5', '', 'pounds', 'whole pounds'],
+    ['', '8', 'pounds', 'pounds as well'],
+    ['7 8', '', 'pounds', 'digits only'],
+    ['45', '', 'pounds', 'Too high'],
+    ['0', '10', 'pounds', 'Too low'],
+  ])('%j lb %j oz is refused in %s: %s', (pounds, ounces, field, cause) => {
+    const parsed = parsePoundsAndOunces(pounds, ounces);
+    expect([parsed.field, problemText(parsed)]).toEqual([field, expect.stringContaining(cause)]);
+  });
+
+  test('a verdict waits for the ounces', () => {
+    expect(['', '1', '0', '15'].map(ouncesMayBeUnfinished)).toEqual([true, true, false, false]);
+  });
+});
+
+test('the confirmation word needs no capitals', () => {
+  expect(
+    ['DELETE', 'delete ', 'DELET', ''].map((text) => isConfirmationWord(text, 'DELETE')),
+  ).toEqual([true, true, false, false]);
+});
+
 describe('MRN', () => {
+  test.each(['943 476 5919', ' 943\u00a0476\u00a05919 ', '९४३ ४७६ ५९१९'])(
+    '%j is 9434765919',
+    (typed) => {
+      expect(parseMrn(typed).value).toBe('9434765919');
+    },
+  );
+
+  test('one that differs only in hyphens is like another', () => {
+    const like = (mrn) => patientWithLikeMrn(mrn, [{ mrn: 'A-100' }])?.mrn;
+    expect(['a100', 'A-10-0', 'a-100', 'A101'].map(like)).toEqual([
+      'A-100',
+      'A-100',
+      undefined,
+      undefined,
+    ]);
+  });
+
   test.each(['A-100', ' a-100 ', 'A–100', '\u200bA-100\n'])('%j already exists', (typed) => {
     expect(problemText(parseMrn(typed, [{ mrn: 'A-100' }]))).toBe('MRN already exists');
   });

@@ -1,6 +1,10 @@
-// Each reader returns { value } or { problem }, where the problem names the cause.
+// Each parser returns { value } or { problem }, where the problem names the cause.
+import { normalizeInput } from './normalize';
+import { gramsOfPounds, OUNCES_PER_POUND } from '../units';
 
 const WEIGHT_G = { min: 300, max: 20_000 };
+/** A weight of three digits is far more often cut short than real. */
+export const MIN_USUAL_WEIGHT_G = 1000;
 const BAND_LIMIT_G = { min: 1, max: 500 };
 const GESTATION_WEEKS = { min: 22, max: 44 };
 const GESTATION_DAYS = { min: 0, max: 6 };
@@ -8,27 +12,49 @@ const GESTATION_DAYS = { min: 0, max: 6 };
 const GRAM_SUFFIX = /\s*(g|gm|gms|gr|grams?)\.?$/;
 const GROUPED_THOUSANDS = /^([1-9]\d{0,2})[,.'’ ](\d{3})(?!\d)/;
 
-const tidy = (text) => text.normalize('NFKC').trim().toLowerCase();
+const normalize = (text) => normalizeInput(text).toLowerCase();
 
 function parseWholeGrams(text, { isBodyWeight }) {
-  const typed = tidy(text);
+  const typed = normalize(text);
   if (typed === '') return { problem: 'gramsEmpty' };
-  if (/^[-−–]\s*\d/.test(typed)) return { problem: 'gramsNegative' };
+  if (/^-\s*\d/.test(typed)) return { problem: 'gramsNegative' };
   if (/\d\s*(lb|pound|oz|ounce|#)/.test(typed)) return { problem: 'gramsImperial' };
   if (/\d\s*(kg|kilo)/.test(typed)) return { problem: 'gramsKilograms' };
 
   const number = typed.replace(GRAM_SUFFIX, '').replace(GROUPED_THOUSANDS, '$1$2');
   if (isBodyWeight && /^\d{0,2}[.,]\d+$/.test(number)) return { problem: 'gramsKilograms' };
   const [, whole, fraction = ''] = /^(\d+)(?:[.,](\d*))?$/.exec(number) ?? [];
-  if (!whole) return { problem: 'gramsNotDigits' };
+  if (!whole) return { problem: 'notDigits' };
   return Number(fraction) > 0 ? { problem: 'gramsFraction' } : { value: Number(whole) };
 }
 
-export function parseWeight(text) {
-  const read = parseWholeGrams(text, { isBodyWeight: true });
-  if (read.value < WEIGHT_G.min) return { problem: 'weightTooLow' };
-  return read.value > WEIGHT_G.max ? { problem: 'weightTooHigh' } : read;
+function withinWeightLimits(parsed) {
+  if (parsed.value < WEIGHT_G.min) return { problem: 'weightTooLow' };
+  return parsed.value > WEIGHT_G.max ? { problem: 'weightTooHigh' } : parsed;
 }
+
+export const parseWeight = (text) =>
+  withinWeightLimits(parseWholeGrams(text, { isBodyWeight: true }));
+
+/** Whole grams from whole pounds and optional ounces. A problem names its `field`. */
+export function parsePoundsAndOunces(poundsText, ouncesText) {
+  const pounds = normalize(poundsText).replace(/\s*(lbs?|pounds?)\.?$/, '');
+  const ounces = normalize(ouncesText)
+    .replace(/\s*(oz|ounces?)\.?$/, '')
+    .replace(',', '.');
+  const inPounds = (problem) => ({ ...problem, field: 'pounds' });
+  if (pounds === '') return inPounds({ problem: 'poundsEmpty' });
+  if (/^\d*[.,]\d*$/.test(pounds)) return inPounds({ problem: 'poundsFraction' });
+  if (!/^\d+$/.test(pounds)) return inPounds({ problem: 'notDigits' });
+  if (!/^\d*\.?\d*$/.test(ounces)) return { problem: 'ouncesNotNumber', field: 'ounces' };
+  const ounceCount = Number(`0${ounces}`);
+  if (ounceCount >= OUNCES_PER_POUND) return { problem: 'ouncesTooHigh', field: 'ounces' };
+  const parsed = withinWeightLimits({ value: gramsOfPounds(Number(pounds), ounceCount) });
+  return parsed.problem ? inPounds(parsed) : parsed;
+}
+
+/** Ounces not yet typed may follow the pounds, and "1" may become 10 to 15. */
+export const ouncesMayBeUnfinished = (text) => ['', '1'].includes(normalize(text));
 
 /**
  * Whether a weight in a field still being typed may lack its last digit: always with three digits,
@@ -36,22 +62,24 @@ export function parseWeight(text) {
  */
 export function mayBeUnfinished(grams, expectedG = 0) {
   const longer = grams * 10;
-  return grams < 1000 || (longer <= WEIGHT_G.max && longer - expectedG < expectedG - grams);
+  return (
+    grams < MIN_USUAL_WEIGHT_G || (longer <= WEIGHT_G.max && longer - expectedG < expectedG - grams)
+  );
 }
 
 const within = (value, { min, max }) => value >= min && value <= max;
 
 export function parseBandLimit(text) {
-  const read = parseWholeGrams(text, { isBodyWeight: false });
-  return read.problem || within(read.value, BAND_LIMIT_G)
-    ? read
+  const parsed = parseWholeGrams(text, { isBodyWeight: false });
+  return parsed.problem || within(parsed.value, BAND_LIMIT_G)
+    ? parsed
     : { problem: 'bandRange', ...BAND_LIMIT_G };
 }
 
 export const checkBandOrder = (lowG, goodG) => (lowG >= goodG ? { problem: 'bandOrder' } : {});
 
-function readOptionalCount(text, limits, problem) {
-  const typed = tidy(text);
+function parseOptionalCount(text, limits, problem) {
+  const typed = normalize(text);
   if (typed === '') return { value: null };
   return /^\d+$/.test(typed) && within(Number(typed), limits)
     ? { value: Number(typed) }
@@ -59,9 +87,11 @@ function readOptionalCount(text, limits, problem) {
 }
 
 export const parseGestationDays = (text) =>
-  readOptionalCount(text, GESTATION_DAYS, 'gestationDays');
+  parseOptionalCount(text, GESTATION_DAYS, 'gestationDays');
 
 export function parseGestationWeeks(text, daysText) {
-  const read = readOptionalCount(text, GESTATION_WEEKS, 'gestationWeeks');
-  return read.value === null && tidy(daysText) !== '' ? { problem: 'gestationNoWeeks' } : read;
+  const parsed = parseOptionalCount(text, GESTATION_WEEKS, 'gestationWeeks');
+  return parsed.value === null && normalize(daysText) !== ''
+    ? { problem: 'gestationNoWeeks' }
+    : parsed;
 }

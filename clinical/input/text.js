@@ -1,17 +1,13 @@
+import { normalizeInput } from './normalize';
+
 const MRN_MAX_LENGTH = 30;
 const NOTE_MAX_LENGTH = 120;
 
-// Phone keyboards and pasted text bring look-alike dashes and invisible marks.
-const tidyMrn = (text) =>
-  text
-    .normalize('NFKC')
-    .replace(/[\u2010-\u2015\u2212]/g, '-')
-    .replace(/[\u200b-\u200f\u202a-\u202e\u2060\ufeff]/g, '')
-    .trim();
-
-/** Reads an MRN, which none of the other patients may hold in any letter case. */
+/** Parses an MRN, which none of the other patients may hold in any letter case. */
 export function parseMrn(text, otherPatients = []) {
-  const value = tidyMrn(text);
+  const typed = normalizeInput(text);
+  // An NHS number is printed in groups.
+  const value = /^[\d\s]+$/.test(typed) ? typed.replace(/\s/g, '') : typed;
   if (value === '') return { problem: 'mrnEmpty' };
   if (/\s/.test(value)) return { problem: 'mrnSpace' };
   if (/[^A-Za-z0-9-]/.test(value)) return { problem: 'mrnCharacters' };
@@ -21,8 +17,19 @@ export function parseMrn(text, otherPatients = []) {
   return { value, looksLikeName: !/\d/.test(value) };
 }
 
-/** What a search compares: an MRN or a query without case, spaces or hyphens. */
-export const searchKeyOf = (text) => tidyMrn(text).replace(/[\s-]/g, '').toUpperCase();
+/** What a search compares: an MRN without case, spaces or hyphens. */
+export const searchKeyOf = (mrn) => mrn.replace(/[\s-]/g, '').toUpperCase();
+
+/** A patient whose MRN differs from this one only in its hyphens. */
+export function patientWithLikeMrn(mrn, patients) {
+  const key = searchKeyOf(mrn);
+  return patients.find(
+    (other) => searchKeyOf(other.mrn) === key && other.mrn.toUpperCase() !== mrn.toUpperCase(),
+  );
+}
+
+/** Android's private keyboard cannot be set to capitals, so case does not count. */
+export const isConfirmationWord = (text, word) => normalizeInput(text).toUpperCase() === word;
 
 export function parseNote(text) {
   const value = text.trim();

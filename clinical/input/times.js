@@ -12,11 +12,12 @@ export function validateEntryTime(at, { birthAt, now }) {
 
 /** A birth cannot move past a weight or feed; the problem names the earliest one in the way. */
 export function validateBirthTime(at, { weights, feeds, now }) {
-  const read = validateEntryTime(at, { now });
-  if (read.problem) return read;
+  if (!at) return { problem: 'birthTimeMissing' };
+  const parsed = validateEntryTime(at, { now });
+  if (parsed.problem) return parsed;
   if (elapsed(EARLIEST_BIRTH, at) < 0) return { problem: 'birthYear' };
   const [first] = sortByTime([...weights, ...feeds], at);
-  if (!first || first.age >= 0) return read;
+  if (!first || first.age >= 0) return parsed;
   return first.weightG
     ? { problem: 'birthAfterWeight', at: first.measuredAt, grams: first.weightG }
     : { problem: 'birthAfterFeed', at: first.measuredAt };

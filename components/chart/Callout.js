@@ -2,21 +2,28 @@ import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { clamp } from './ageWindow';
-import { joinParts } from '../../format/quantities';
-import { describeWeight } from '../../format/weights';
+import { ageText } from '../../format/dates';
+import { gramsText, joinParts } from '../../format/quantities';
+import { describeChange, describePercentile, flagLabel } from '../../format/weights';
 import { colors, radii, shadows, space } from '../../theme';
 import Text from '../ui/Text';
 import useAnnouncement from '../ui/useAnnouncement';
-import Verdict from '../weights/Verdict';
+import WeightVerdict from '../weights/WeightVerdict';
 
 const WIDTH = 210;
 const CLEARANCE = 18;
 
 /** Opens on the roomier side of its mark, and never past the chart's edges. */
 export default function Callout({ mark: { assessment, x, y }, size }) {
-  const words = describeWeight(assessment);
-  const headline = joinParts(words.grams, words.age);
-  const live = useAnnouncement(joinParts(headline, words.change.label, words.percentile.label));
+  const headline = joinParts(gramsText(assessment.weightG), ageText(assessment.age));
+  const live = useAnnouncement(
+    joinParts(
+      headline,
+      ...assessment.flags.map(flagLabel),
+      describeChange(assessment).label,
+      describePercentile(assessment).label,
+    ),
+  );
   const place = {
     left: clamp(x - WIDTH / 2, 0, size.width - WIDTH),
     ...(y > size.height / 2 ? { bottom: size.height - y + CLEARANCE } : { top: y + CLEARANCE }),
@@ -32,7 +39,7 @@ export default function Callout({ mark: { assessment, x, y }, size }) {
       <Text variant="label" figures>
         {headline}
       </Text>
-      <Verdict words={words} lossLeads={assessment.lossLeads} />
+      <WeightVerdict assessment={assessment} />
     </Animated.View>
   );
 }

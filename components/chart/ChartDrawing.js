@@ -15,13 +15,14 @@ export default function ChartDrawing({
   fontFamily = type.axis.fontFamily,
 }) {
   const { t } = useTranslation();
-  const { area } = layout;
+  const { area, dueDate } = layout;
   return (
     <Svg {...size} aria-hidden>
       <G fill="none">
         <Path d={layout.grid} stroke={colors.divider} />
         <Path d={layout.dashedCurves} stroke={colors.outline} strokeDasharray="4 3" />
         <Path d={layout.solidCurves} stroke={colors.outline} />
+        {dueDate && <Path d={dueDate.line} stroke={colors.secondary} strokeDasharray="2 3" />}
         <Path d={layout.trend} stroke={colors.accent} strokeWidth={2} strokeLinejoin="round" />
         {selected && (
           <Circle cx={selected.x} cy={selected.y} r={12} stroke={colors.text} strokeWidth={2} />
@@ -39,6 +40,11 @@ export default function ChartDrawing({
           ))}
         </G>
         <G textAnchor="middle">
+          {dueDate && (
+            <Text x={dueDate.x} y={area.top - 8}>
+              {t('chart.dueDate')}
+            </Text>
+          )}
           {layout.ageLabels.map(({ x, text }, index) => (
             <Text key={index} x={x} y={area.bottom + 21}>
               {text}

@@ -1,13 +1,12 @@
 import { Path } from 'react-native-svg';
 
 import { MARK_TONES, markOf } from './marks';
-import { toneOf } from '../../format/weights';
 
 /** One path for each status, since a phone pays for every SVG element on every frame. */
 export default function ChartMarks({ marks, testID }) {
   return MARK_TONES.map((tone) => {
     const shapes = marks
-      .filter(({ assessment }) => toneOf(assessment) === tone)
+      .filter(({ assessment }) => assessment.tone === tone)
       .map(({ x, y }) => markOf(tone, x, y));
     return (
       shapes.length > 0 && (

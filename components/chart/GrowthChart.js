@@ -1,48 +1,55 @@
-import { memo, useMemo, useSyncExternalStore } from 'react';
+import { useMemo, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Svg, { Path } from 'react-native-svg';
 
 import Callout from './Callout';
 import { createChartController } from './chartController';
 import ChartDrawing from './ChartDrawing';
-import ChartKey from './ChartKey';
-import ChartToolbar from './ChartToolbar';
+import { MARK_TONES, markOf } from './marks';
 import useChartSize from './useChartSize';
+import { ageCorrectionOf } from '../../clinical/gestation';
 import { chartTitle, windowText } from '../../format/chart';
-import { referenceCaption } from '../../format/weights';
+import { percentileCaptions } from '../../format/weights';
+import { colors } from '../../theme';
+import Button from '../ui/Button';
 import Card from '../ui/Card';
+import IconButton from '../ui/IconButton';
+import Inline from '../ui/Inline';
 import Text from '../ui/Text';
 
 const SLOP = 10;
+const ZOOM_STEP = 2;
 
 // On the JavaScript thread: d3 would crash a phone inside a worklet.
-function gestureOf(view, chartLeft) {
+function gestureOf(controller, chartLeft) {
   // In a browser, and only there, a pinch's focus is measured from the page's edge.
   const origin = Platform.OS === 'web' ? chartLeft : 0;
   const local = (handle) => (event) => handle({ ...event, focalX: event.focalX - origin });
   const on = (name) => Gesture[name]().runOnJS(true).withTestId(`chart${name}`);
   return Gesture.Race(
     Gesture.Simultaneous(
-      on('Pinch').onStart(local(view.beginPinch)).onUpdate(local(view.pinch)),
-      on('Pan').maxPointers(1).activeOffsetX([-SLOP, SLOP]).onChange(view.pan),
+      on('Pinch').onStart(local(controller.beginPinch)).onUpdate(local(controller.pinch)),
+      on('Pan').maxPointers(1).activeOffsetX([-SLOP, SLOP]).onChange(controller.pan),
     ),
-    on('Tap').maxDistance(SLOP).onStart(view.tap),
+    on('Tap').maxDistance(SLOP).onStart(controller.tap),
   );
 }
 
-const useDrawn = (view) => useSyncExternalStore(view.subscribe, view.current);
+const useChartState = (controller) =>
+  useSyncExternalStore(controller.subscribe, controller.getSnapshot);
 
-function WindowCaption({ view }) {
+function WindowCaption({ controller }) {
   return (
     <Text testID="chart-window" variant="caption" muted figures aria-live="polite">
-      {windowText(useDrawn(view).window)}
+      {windowText(useChartState(controller).window)}
     </Text>
   );
 }
 
-function Plot({ view, size }) {
-  const { layout, selected } = useDrawn(view);
+function Plot({ controller, size }) {
+  const { layout, selected } = useChartState(controller);
   return (
     <>
       <ChartDrawing layout={layout} size={size} selected={selected} pointTestID="chart-point" />
@@ -51,44 +58,98 @@ function Plot({ view, size }) {
   );
 }
 
-export default memo(function GrowthChart({ assessments, sex, chartRef }) {
+/** Everything the gestures do, for one finger or a screen reader. */
+function Toolbar({ controller }) {
+  const { t } = useTranslation();
+  const tools = [
+    ['earlier', 'chevron-back', () => controller.step(-1)],
+    ['later', 'chevron-forward', () => controller.step(1)],
+    ['zoomOut', 'remove', () => controller.zoom(1 / ZOOM_STEP)],
+    ['zoomIn', 'add', () => controller.zoom(ZOOM_STEP)],
+  ];
+  return (
+    <Inline spread style={styles.toolbar}>
+      {tools.map(([name, icon, onPress]) => (
+        <IconButton
+          key={name}
+          flat
+          repeatable
+          icon={icon}
+          color={colors.accent}
+          label={t(`chart.${name}`)}
+          onPress={onPress}
+        />
+      ))}
+      <Button
+        testID="chart-reset"
+        kind="text"
+        label={t('chart.reset')}
+        onPress={controller.reset}
+      />
+    </Inline>
+  );
+}
+
+function Legend() {
+  const { t } = useTranslation();
+  return (
+    <Inline>
+      {MARK_TONES.map((tone) => (
+        <Inline key={tone} style={styles.legendItem}>
+          <Svg width={16} height={16} aria-hidden>
+            <Path {...markOf(tone, 8, 8)} />
+          </Svg>
+          <Text variant="caption" muted>
+            {t(`chart.key.${tone}`)}
+          </Text>
+        </Inline>
+      ))}
+    </Inline>
+  );
+}
+
+export default function GrowthChart({ patient, assessments }) {
   const { t } = useTranslation();
   const size = useChartSize(0.9);
-  const view = useMemo(
-    () => createChartController({ assessments, sex, chartRef, size }),
-    [assessments, sex, chartRef, size],
+  // The controller holds the zoom, so it must outlive a render.
+  const controller = useMemo(
+    () => createChartController({ patient, assessments, size }),
+    [patient, assessments, size],
   );
   const left = (useWindowDimensions().width - size.width) / 2;
-  const gesture = useMemo(() => gestureOf(view, left), [view, left]);
+  const gesture = useMemo(() => gestureOf(controller, left), [controller, left]);
+  const { chartRef, isCharted } = assessments.at(-1);
+  const isCorrected = ageCorrectionOf(patient) > 0;
   const notes = [
-    referenceCaption(chartRef),
-    !assessments.at(-1).standing && t('chart.notCharted'),
+    isCorrected && t('chart.corrected'),
+    ...percentileCaptions(chartRef, isCorrected),
+    !isCharted && t('chart.notCharted'),
     t('chart.hint'),
   ];
   return (
     <Card compact>
       <View>
         <Text variant="strong" heading={2}>
-          {chartTitle(chartRef, sex)}
+          {chartTitle(chartRef, patient.sex)}
         </Text>
-        <WindowCaption view={view} />
+        <WindowCaption controller={controller} />
       </View>
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View testID="chart" collapsable={false} style={[styles.plot, size]}>
-          <Plot view={view} size={size} />
+          <Plot controller={controller} size={size} />
         </View>
       </GestureDetector>
-      <ChartToolbar view={view} />
-      <ChartKey />
-      {notes.filter(Boolean).map((note) => (
-        <Text key={note} variant="caption" muted>
-          {note}
-        </Text>
-      ))}
+      <Toolbar controller={controller} />
+      <Legend />
+      <Text variant="caption" muted>
+        {notes.filter(Boolean).join(' ')}
+      </Text>
     </Card>
   );
-});
+}
 
 const styles = StyleSheet.create({
   plot: { alignSelf: 'center' },
+  toolbar: { columnGap: 0 },
+  legendItem: { flexWrap: 'nowrap', maxWidth: '100%' },
 });

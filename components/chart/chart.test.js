@@ -115,6 +115,21 @@ test.each(CHART_REFS)(
   },
 );
 
+test('a preterm baby’s chart marks the due date, and draws any window before it', () => {
+  const points = pointsOf(assessmentsWith([], { note: '34+0', birthWeightG: 2100 }));
+  const layout = (window) =>
+    chartLayout({ points, sex: 'female', chartRef: 'WHO', dueDay: 42, window, size: SIZE });
+  const { dueDate, area, solidCurves } = layout({ from: 0, to: 84 });
+  expect(dueDate.x).toBe((area.left + area.right) / 2);
+  expect(parseFloat(solidCurves.slice(1))).toBe(dueDate.x);
+  expect(fitWindow([0], 42).to).toBeGreaterThan(42);
+  for (const from of [0, 10]) {
+    const { grid, ...rest } = layout({ from, to: from + 5 });
+    expect(rest).toMatchObject({ dueDate: undefined, solidCurves: '' });
+    expect(grid).not.toContain('NaN');
+  }
+});
+
 test('a tap finds the nearest point within reach', () => {
   const marks = [
     { x: 10, y: 10 },

@@ -8,6 +8,8 @@ import {
   zoomWindow,
 } from './ageWindow';
 import { chartLayout, markNear, plotAreaOf, pointsOf } from './chartLayout';
+import { ageCorrectionOf } from '../../clinical/gestation';
+import { DAY } from '../../clinical/time';
 
 const FINGER_REACH = 30;
 // Two fingers cannot centre on the left edge, where the first days are.
@@ -17,12 +19,17 @@ const HOLDS_BIRTH_UP_TO_SHARE = 0.2;
  * What a chart shows and every way to change it, kept outside React so that a gesture's many events
  * redraw it at most once a frame.
  */
-export function createChartController({ assessments, sex, chartRef, size }) {
+export function createChartController({ patient, assessments, size }) {
+  const { chartRef } = assessments[0];
+  const dueDay = ageCorrectionOf(patient) / DAY;
   const points = pointsOf(assessments);
   const area = plotAreaOf(size);
   const width = area.right - area.left;
   const shareAt = (x) => clamp((x - area.left) / width, 0, 1);
-  const fitted = fitWindow(points.map(({ day }) => day));
+  const fitted = fitWindow(
+    points.map(({ day }) => day),
+    dueDay,
+  );
 
   let window = fitted;
   let selected;
@@ -31,7 +38,7 @@ export function createChartController({ assessments, sex, chartRef, size }) {
   const listeners = new Set();
 
   function draw() {
-    const layout = chartLayout({ points, sex, chartRef, window, size });
+    const layout = chartLayout({ points, sex: patient.sex, chartRef, dueDay, window, size });
     return {
       window,
       layout,
@@ -50,7 +57,7 @@ export function createChartController({ assessments, sex, chartRef, size }) {
   }
 
   return {
-    current: () => drawn,
+    getSnapshot: () => drawn,
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -2,8 +2,7 @@ import { scaleLinear } from 'd3-scale';
 import { line } from 'd3-shape';
 
 import { ageTicks } from './ageTicks';
-import { isInWindow } from './ageWindow';
-import { spreadLabels } from './spreadLabels';
+import { clamp, isInWindow } from './ageWindow';
 import { curvesBetween } from '../../clinical/curves';
 import { DAY } from '../../clinical/time';
 import { centileText, tickText } from '../../format/chart';
@@ -13,11 +12,12 @@ const MARGIN = { left: 54, right: 52, top: 24, bottom: 26 };
 const LABEL_HEIGHT = 14;
 const LEADER = 8;
 const HEADROOM = 0.04;
+const NARROWEST_RANGE_G = 400;
 
 /** The assessments that are plotted: those of the first 12 months, birth first. */
 export const pointsOf = (assessments) =>
   assessments
-    .filter(({ standing }) => standing)
+    .filter(({ isCharted }) => isCharted)
     .map((assessment) => ({ assessment, day: assessment.age / DAY, grams: assessment.weightG }));
 
 export const plotAreaOf = ({ width, height }) => ({
@@ -45,19 +45,38 @@ function trendIn(window, points, inView) {
 function weightScale(pairs, { top, bottom }) {
   const grams = pairs.map((pair) => pair[1]);
   const [low, high] = [Math.min(...grams), Math.max(...grams)];
-  const pad = (high - low) * HEADROOM;
+  const pad = Math.max((high - low) * HEADROOM, (NARROWEST_RANGE_G - (high - low)) / 2);
   return scaleLinear([Math.max(0, low - pad), high + pad], [bottom, top]);
 }
 
+/** Moves labels (y values, bottom first) outward from the middle one until none overlap or stray. */
+function spreadLabels(wanted, { top, bottom }) {
+  const last = wanted.length - 1;
+  const placed = wanted.map((y, index) =>
+    clamp(y, top + (last - index) * LABEL_HEIGHT, bottom - index * LABEL_HEIGHT),
+  );
+  const middle = Math.floor(last / 2);
+  for (let index = middle + 1; index <= last; index += 1) {
+    placed[index] = Math.min(placed[index], placed[index - 1] - LABEL_HEIGHT);
+  }
+  for (let index = middle - 1; index >= 0; index -= 1) {
+    placed[index] = Math.max(placed[index], placed[index + 1] + LABEL_HEIGHT);
+  }
+  return placed;
+}
+
 /** Everything to draw for one window, in points. Paths of one style are merged, as SVG is slow. */
-export function chartLayout({ points, sex, chartRef, window, size }) {
+export function chartLayout({ points, sex, chartRef, dueDay = 0, window, size }) {
   const area = plotAreaOf(size);
-  const curves = curvesBetween(chartRef, sex, window.from, window.to);
+  const curves = curvesBetween(chartRef, sex, window.from, window.to, dueDay);
   const inView = points.filter(({ day }) => isInWindow(window, day));
   const trend = trendIn(window, points, inView);
 
   const x = scaleLinear([window.from, window.to], [area.left, area.right]);
-  const y = weightScale([...curves[0].runs.flat(), ...curves.at(-1).runs.flat(), ...trend], area);
+  const outerCurves = curves.filter((_, index) => index % (curves.length - 1) === 0);
+  const drawn = [...outerCurves.flatMap(({ runs }) => runs.flat()), ...trend];
+  // Before the due date on WHO, a window can hold no curve and no weight.
+  const y = weightScale(drawn.length > 0 ? drawn : [[0, points.at(-1).grams]], area);
   const pathOf = line(
     (pair) => x(pair[0]),
     (pair) => y(pair[1]),
@@ -66,7 +85,7 @@ export function chartLayout({ points, sex, chartRef, window, size }) {
     curves.flatMap(({ runs }, index) => (index % 2 === parity ? runs.map(pathOf) : [])).join('');
 
   const ends = curves.map(({ runs }) => y(runs.at(-1).at(-1)[1]));
-  const labelYs = spreadLabels(ends, { gap: LABEL_HEIGHT, ...area });
+  const labelYs = spreadLabels(ends, area);
   const ageLabels = ageTicks(window, area.right - area.left).map((tick) => ({
     x: x(tick.day),
     text: tickText(tick),
@@ -87,6 +106,10 @@ export function chartLayout({ points, sex, chartRef, window, size }) {
       ...weightLabels.map((label) => `M${area.left},${label.y}H${area.right}`),
       ...ends.map((end, index) => `M${area.right},${end}L${area.right + LEADER},${labelYs[index]}`),
     ].join(''),
+    dueDate:
+      dueDay > 0 && isInWindow(window, dueDay)
+        ? { x: x(dueDay), line: `M${x(dueDay)},${area.top - 4}V${area.bottom}` }
+        : undefined,
     dashedCurves: curvePath(0),
     solidCurves: curvePath(1),
     trend: pathOf(trend) ?? '',

@@ -3,25 +3,25 @@ import { StyleSheet, View } from 'react-native';
 
 import { expectedDays } from '../../clinical/expectedRange';
 import { ageText } from '../../format/dates';
-import { gramsRangeText, gramsText } from '../../format/quantities';
+import { gramsRangeText, gramsText, joinParts } from '../../format/quantities';
 import { describeChange } from '../../format/weights';
 import { colors, radii, shadows, space, tones } from '../../theme';
 import Badge from '../ui/Badge';
 import Inline from '../ui/Inline';
 import Text from '../ui/Text';
 
-function JudgedWeight({ assessment, limits, position, isWarning }) {
+function JudgedWeight({ assessment, limits, position, isWarning, isLatest }) {
   const { t } = useTranslation();
   const change = describeChange(assessment);
-  const word = t(`range.${position}`);
+  const weightAt = t('range.weightAt', {
+    weight: gramsText(assessment.weightG),
+    age: ageText(assessment.age),
+  });
   return (
     <View style={styles.weight}>
       <Inline spread>
-        <Text variant="tag" figures>
-          {t('range.weightAt', {
-            weight: gramsText(assessment.weightG),
-            age: ageText(assessment.age),
-          })}
+        <Text variant="tag" figures color={isLatest ? colors.accentStrong : undefined}>
+          {joinParts(isLatest && t('range.latest'), weightAt)}
         </Text>
         <Text variant="caption" muted figures>
           {assessment.isBirth
@@ -31,7 +31,7 @@ function JudgedWeight({ assessment, limits, position, isWarning }) {
       </Inline>
       {!assessment.isBirth && (
         <Inline>
-          <Badge tone={isWarning ? 'amber' : 'neutral'} label={word} />
+          <Badge tone={isWarning ? 'amber' : 'neutral'} label={t(`range.${position}`)} />
           <Badge tone={change.tone} label={change.label} />
         </Inline>
       )}
@@ -46,24 +46,57 @@ function highlightOf(weights) {
 
 export default function RangeTable({ assessments }) {
   const { t } = useTranslation();
+  const latest = assessments.at(-1);
+  const days = expectedDays(assessments);
+  const judgedLatest = days
+    .flatMap(({ weights }) => weights)
+    .find(({ assessment }) => assessment === latest);
   return (
     <View style={styles.table}>
-      {expectedDays(assessments).map(({ day, limits, weights }) => (
-        <View
-          key={day}
-          testID="range-row"
-          accessible
-          style={[styles.row, day > 0 && styles.divided, highlightOf(weights)]}
-        >
-          <Inline spread>
-            <Text variant="strong">{t('range.day', { day })}</Text>
-            <Text figures>{gramsRangeText(limits)}</Text>
-          </Inline>
-          {weights.map((judged) => (
-            <JudgedWeight key={judged.assessment.id} {...judged} />
-          ))}
+      {judgedLatest && !latest.isBirth && (
+        <View testID="range-latest" accessible style={[styles.row, styles.latest, styles.summary]}>
+          <JudgedWeight isLatest {...judgedLatest} />
         </View>
-      ))}
+      )}
+      {days.map(({ day, limits, weights }) => {
+        const isEmpty = weights.length === 0;
+        const heading = (
+          <>
+            <Text variant={isEmpty ? 'caption' : 'strong'} muted={isEmpty}>
+              {t('range.day', { day })}
+            </Text>
+            <Text variant={isEmpty ? 'caption' : 'body'} muted={isEmpty} figures>
+              {gramsRangeText(limits)}
+            </Text>
+          </>
+        );
+        return isEmpty ? (
+          <Inline key={day} testID="range-row" accessible spread style={styles.emptyRow}>
+            {heading}
+          </Inline>
+        ) : (
+          <View
+            key={day}
+            testID="range-row"
+            accessible
+            style={[
+              styles.row,
+              day > 0 && styles.divided,
+              highlightOf(weights),
+              weights.at(-1).assessment === latest && styles.latest,
+            ]}
+          >
+            <Inline spread>{heading}</Inline>
+            {weights.map((judged) => (
+              <JudgedWeight
+                key={judged.assessment.id}
+                isLatest={judged.assessment === latest}
+                {...judged}
+              />
+            ))}
+          </View>
+        );
+      })}
     </View>
   );
 }
@@ -76,6 +109,14 @@ const styles = StyleSheet.create({
     boxShadow: shadows.row,
   },
   row: { gap: space.xs, paddingHorizontal: space.lg, paddingVertical: space.row },
+  emptyRow: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+  latest: { paddingLeft: space.md, borderLeftWidth: space.xs, borderLeftColor: colors.accent },
+  summary: { borderBottomWidth: 1, borderBottomColor: colors.outline },
   divided: { borderTopWidth: 1, borderTopColor: colors.divider },
   outside: { backgroundColor: colors.page },
   warning: { backgroundColor: tones.amber.tint },

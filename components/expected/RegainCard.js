@@ -1,18 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
-import { regainOf } from '../../clinical/regain';
 import { describeRegain } from '../../format/regain';
-import { flagTexts } from '../../format/weights';
+import { useNow } from '../../services/clock';
 import { tones } from '../../theme';
+import Badge from '../ui/Badge';
 import Card from '../ui/Card';
-import Flags from '../ui/Flags';
 import Inline from '../ui/Inline';
 import Text from '../ui/Text';
 
 export default function RegainCard({ patient, assessments }) {
   const { t } = useTranslation();
-  const { target, outlook, slope, late, tone } = describeRegain(regainOf(assessments));
-  const flags = [late, ...flagTexts(assessments, patient)].filter(Boolean);
+  const { outlook, detail, warning, target, tone } = describeRegain(patient, assessments, useNow());
   return (
     <Card testID="regain" compact>
       <Text variant="tag" muted heading={2}>
@@ -21,14 +19,16 @@ export default function RegainCard({ patient, assessments }) {
       <Text variant="label" color={tone === 'neutral' ? undefined : tones[tone].text}>
         {outlook}
       </Text>
-      {slope && <Text variant="caption">{slope}</Text>}
-      <Text variant="caption" muted>
-        {target}
-      </Text>
-      {flags.length > 0 && (
+      {detail && <Text variant="caption">{detail}</Text>}
+      {warning && (
         <Inline>
-          <Flags texts={flags} />
+          <Badge tone="amber" label={warning} />
         </Inline>
+      )}
+      {target && (
+        <Text variant="caption" muted>
+          {target}
+        </Text>
       )}
     </Card>
   );

@@ -1,62 +1,70 @@
-import { Controller } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-
-import { validateEntryTime } from '../../clinical/input/times';
 import { SIDES } from '../../clinical/transfer';
-import { now } from '../../services/clock';
+import { t } from '../../i18n';
 import GramsField from '../forms/GramsField';
-import NoteField from '../forms/NoteField';
-import TimeField from '../forms/TimeField';
+import Field from '../ui/Field';
 import FieldRow from '../ui/FieldRow';
 import RadioGroup from '../ui/RadioGroup';
 
-/** Children go under the two weights. */
-export default function FeedFields({ control, birthAt, takenAt, original, children }) {
-  const { t } = useTranslation();
+const SIDE_OPTIONS = SIDES.map((side) => ({
+  value: side,
+  label: t(`side.${side}`),
+  testID: `feed-side-${side}`,
+}));
+
+function FeedWeightField({ name, isTyping, onTypingChange, onChange, onBlur, ...field }) {
   return (
-    <>
+    <GramsField
+      testID={`feed-${name}`}
+      label={t(`feed.${name}`)}
+      size="medium"
+      echoBelow
+      isTyping={isTyping}
+      onChange={(text) => {
+        onTypingChange(name);
+        onChange(text);
+      }}
+      onFocus={() => onTypingChange(name)}
+      onBlur={() => {
+        // Android can report the next field's focus before this one's blur.
+        onTypingChange((current) => (current === name ? null : current));
+        onBlur?.();
+      }}
+      {...field}
+    />
+  );
+}
+
+/** The two weighings. `typing` names the one in use. */
+export function FeedWeightFields({ pre, post, warning, typing, onTypingChange }) {
+  return (
+    <Field warning={warning}>
       <FieldRow>
-        {['pre', 'post'].map((name) => (
-          <GramsField
-            key={name}
-            testID={`feed-${name}`}
-            control={control}
-            name={name}
-            label={t(`feed.${name}`)}
-            size="medium"
-            echoBelow
-          />
-        ))}
+        <FeedWeightField
+          name="pre"
+          isTyping={typing === 'pre'}
+          onTypingChange={onTypingChange}
+          {...pre}
+        />
+        <FeedWeightField
+          name="post"
+          isTyping={typing === 'post'}
+          onTypingChange={onTypingChange}
+          {...post}
+        />
       </FieldRow>
-      {children}
-      <Controller
-        control={control}
-        name="side"
-        render={({ field }) => (
-          <RadioGroup
-            layout="chips"
-            optional
-            label={t('feed.side')}
-            options={SIDES.map((side) => ({
-              value: side,
-              label: t(`side.${side}`),
-              testID: `feed-side-${side}`,
-            }))}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
-      />
-      <TimeField
-        testID="feed-at"
-        control={control}
-        label={t('feed.time')}
-        earliest={birthAt}
-        fallback={takenAt}
-        original={original}
-        read={(at) => validateEntryTime(at, { birthAt, now: now() })}
-      />
-      <NoteField testID="feed-note" control={control} />
-    </>
+    </Field>
+  );
+}
+
+export function SideField({ value, onChange }) {
+  return (
+    <RadioGroup
+      layout="chips"
+      optional
+      label={t('feed.side')}
+      options={SIDE_OPTIONS}
+      value={value}
+      onChange={onChange}
+    />
   );
 }

@@ -1,43 +1,39 @@
-import isEqual from 'fast-deep-equal';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import PairTotal from './PairTotal';
-import { describeFeed } from '../../format/feeds';
+import { SittingTotal, TransferBadges } from './TransferBadges';
+import { ageText, dateTimeText } from '../../format/dates';
+import { describeTransfer, weighingsText } from '../../format/feeds';
 import { joinParts } from '../../format/quantities';
 import Badge from '../ui/Badge';
 import Inline from '../ui/Inline';
 import SwipeRow from '../ui/SwipeRow';
 import Text from '../ui/Text';
 
-function FeedRow({ feed, onEdit, onDelete }) {
+export default function FeedRow({ feed, onEdit, onDelete }) {
   const { t } = useTranslation();
-  const { when, age, side, weighings, transfer, usual, pair } = describeFeed(feed);
-  const edit = () => onEdit(feed);
+  const { id, measuredAt, age, total, note } = feed;
+  const { label, verdict, band, usual, reweigh } = describeTransfer(feed.transfer);
+  const details = [weighingsText(feed), joinParts(dateTimeText(measuredAt), ageText(age)), usual];
+  const edit = () => onEdit(id);
   return (
     <SwipeRow
       testID="feed-row"
-      recordId={feed.id}
-      actions={{ edit, delete: () => onDelete(feed) }}
+      recordId={id}
+      actions={{ edit, delete: () => onDelete(id) }}
       onPress={edit}
     >
-      <Inline spread>
+      <Inline>
         <Text variant="label" figures>
-          {transfer.label}
+          {label}
         </Text>
-        <Badge {...transfer.band} />
-        {transfer.reweigh && <Badge tone="amber" label={t('transfer.reweighShort')} />}
+        <TransferBadges verdict={verdict} band={band} />
+        {reweigh && <Badge tone="amber" label={t('transfer.reweighShort')} />}
       </Inline>
-      {pair && <PairTotal pair={pair} />}
-      {[joinParts(side, weighings), joinParts(when, age), usual].filter(Boolean).map((line) => (
-        <Text key={line} variant="caption" muted>
-          {line}
-        </Text>
-      ))}
-      {feed.note && <Text variant="caption">{feed.note}</Text>}
+      <Text variant="caption" muted>
+        {details.filter(Boolean).join('\n')}
+      </Text>
+      {note && <Text variant="caption">{note}</Text>}
+      {total && <SittingTotal total={total} />}
     </SwipeRow>
   );
 }
-
-// Results are worked out afresh on each save, so they are compared by value.
-export default memo(FeedRow, isEqual);

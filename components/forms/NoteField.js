@@ -1,18 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import FormText from './FormText';
-import { parseNote } from '../../clinical/input/text';
+import TextField from '../ui/TextField';
 
 export default function NoteField(props) {
   const { t } = useTranslation();
-  return (
-    <FormText
-      name="note"
-      optional
-      label={t('entry.note')}
-      hint={t('entry.noteHint')}
-      read={parseNote}
-      {...props}
-    />
-  );
+  return <TextField optional label={t('entry.note')} hint={t('entry.noteHint')} {...props} />;
 }

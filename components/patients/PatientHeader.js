@@ -1,36 +1,47 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { dateTimeText } from '../../format/dates';
-import { gestationText, mrnText, sexAndAgeText } from '../../format/patients';
-import { joinParts } from '../../format/quantities';
-import { describeWeight, flagTexts } from '../../format/weights';
+import { agoText, dateTimeText } from '../../format/dates';
+import { correctedAgeText, gestationText, mrnText, sexAndFullAgeText } from '../../format/patients';
+import { describeAlerts } from '../../format/weights';
+import { useNow } from '../../services/clock';
+import { space } from '../../theme';
 import Card from '../ui/Card';
 import Text from '../ui/Text';
-import Cautions from '../weights/Cautions';
-import ReadingFigures from '../weights/ReadingFigures';
+import AlertList from '../weights/AlertList';
+import WeightStats from '../weights/WeightStats';
 
-export default memo(function PatientHeader({ patient, assessments, now }) {
+export default function PatientHeader({ patient, latest }) {
   const { t } = useTranslation();
-  const latest = assessments.at(-1);
-  const words = describeWeight(latest);
-  const remark = latest.isBirth ? words.change.label : t('patient.weighedAt', { age: words.age });
+  const now = useNow();
+  const correctedAge = correctedAgeText(patient, now);
+  const born = t('patient.born', { time: dateTimeText(patient.birthAt) });
   return (
-    <Card testID="patient-header">
+    <Card testID="patient-header" style={styles.card}>
       <View>
         <Text variant="title" heading={1}>
           {mrnText(patient)}
         </Text>
-        <Text variant="strong">
-          {joinParts(sexAndAgeText(patient, now), gestationText(patient))}
-        </Text>
+        <Text variant="strong">{sexAndFullAgeText(patient, now)}</Text>
+        {correctedAge && <Text variant="tag">{correctedAge}</Text>}
         <Text variant="caption" muted>
-          {t('patient.born', { time: dateTimeText(patient.birthAt) })}
+          {[born, gestationText(patient)].join(' ').trim()}
         </Text>
       </View>
-      <ReadingFigures reading={latest} words={words} withWeight />
-      <Cautions words={words} flags={flagTexts(assessments, patient)} remark={remark} />
+      <AlertList alerts={describeAlerts(latest, patient)} />
+      <WeightStats
+        assessment={latest}
+        withWeight
+        note={
+          latest.isBirth
+            ? undefined
+            : t('patient.weighed', { ago: agoText(latest.measuredAt, now) })
+        }
+      />
     </Card>
   );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.sm },
 });

@@ -10,7 +10,7 @@ import useChartSize from '../chart/useChartSize';
 /** The chart fitted to all data. `ref` is the view to capture for the PDF. */
 export default memo(function PrintChart({ chart, ref }) {
   const size = useChartSize(CHART_SHAPE);
-  const { layout } = createChartController({ ...chart, size }).current();
+  const { layout } = createChartController({ ...chart, size }).getSnapshot();
   return (
     <View
       ref={ref}

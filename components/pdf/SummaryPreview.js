@@ -4,11 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { joinParts } from '../../format/quantities';
 import { colors, space, tones } from '../../theme';
 import Card from '../ui/Card';
-import Flags from '../ui/Flags';
-import Inline from '../ui/Inline';
 import Text from '../ui/Text';
+import AlertList from '../weights/AlertList';
 
 const Small = (props) => <Text variant="caption" muted {...props} />;
+
+const colorOf = (tone) => (tone === 'neutral' ? undefined : tones[tone]?.text);
 
 function Table({ title, columns, rows, notes }) {
   return (
@@ -16,18 +17,23 @@ function Table({ title, columns, rows, notes }) {
       <Text variant="label" heading={3}>
         {title}
       </Text>
-      {rows.map((cells, index) => (
+      {rows.map(({ cells, total }, index) => (
         <View key={index} accessible style={styles.row}>
-          {cells.map(({ main, sub, tone, isBare }, column) => (
+          {cells.map(({ main, tone, sub, subTone, needsHeading }, column) => (
             <Text
               key={column}
               variant={column === 0 ? 'tag' : 'caption'}
-              color={tones[tone]?.text}
+              color={colorOf(sub && subTone) ?? colorOf(tone)}
               figures
             >
-              {joinParts(isBare ? `${columns[column]} ${main}` : main, sub)}
+              {joinParts(needsHeading ? `${columns[column]} ${main}` : main, sub)}
             </Text>
           ))}
+          {total && (
+            <Text variant="tag" color={colorOf(total.tone)}>
+              {total.text}
+            </Text>
+          )}
         </View>
       ))}
       {notes.map((note) => (
@@ -47,13 +53,10 @@ export default memo(function SummaryPreview({ summary, children }) {
           {summary.mrn}
         </Text>
       </View>
-      {summary.flags.length > 0 && (
-        <Inline>
-          <Flags texts={summary.flags} />
-        </Inline>
-      )}
+      <AlertList alerts={summary.alerts} />
       <Text variant="tag">{summary.chart.title}</Text>
       {children}
+      <Small>{summary.chart.notes.join(' ')}</Small>
       <View style={styles.section}>
         {summary.facts.map(({ label, value }) => (
           <View key={label} style={styles.fact}>

@@ -7,7 +7,7 @@ import { keystore } from '../../services/keystore';
 import Notice from '../ui/Notice';
 
 /** Says why the app cannot lock, if it cannot. `phoneOnly` leaves a browser's standing limit unsaid. */
-export default function NoLockNotice({ phoneOnly }) {
+export default function NoLockNotice({ phoneOnly, style }) {
   const { t } = useTranslation();
   const [canLock, setCanLock] = useState(true);
 
@@ -21,6 +21,6 @@ export default function NoLockNotice({ phoneOnly }) {
   if (!keystore.isSecure)
     return phoneOnly ? null : <Notice tone="amber" lines={[t('setup.browser')]} />;
   return canLock ? null : (
-    <Notice tone="amber" icon="lock-open-outline" lines={[t('lock.noPasscode')]} />
+    <Notice tone="amber" icon="lock-open-outline" style={style} lines={[t('lock.noPasscode')]} />
   );
 }

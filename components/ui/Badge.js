@@ -5,8 +5,8 @@ import Icon from './Icon';
 import Text from './Text';
 import { radii, space, tones } from '../../theme';
 
-function Badge({ tone, label }) {
-  const { text, tint, icon } = tones[tone];
+function Badge({ tone, label, icon = tones[tone].icon }) {
+  const { text, tint } = tones[tone];
   return (
     <View style={[styles.badge, { backgroundColor: tint }]}>
       <Icon name={icon} size={15} color={text} />

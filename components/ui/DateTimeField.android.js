@@ -3,17 +3,17 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 
+import { fixedOffsetPicker, timestampOfPick } from './dateTimePicking';
 import PickerField from './PickerField';
-import { pickerBounds, pickerDateOf, stampOfPick } from './wallClock';
 import { dateTimeText } from '../../format/dates';
 import { uses24HourClock } from '../../i18n/region';
+import { now } from '../../services/clock';
 
 const MODES = ['date', 'time'];
 
 /** A date dialog, then a time dialog. They cannot bound the time of day, so the form checks it. */
-export default function DateTimeField({ value, original, earliest, onChange, ...field }) {
+export default function DateTimeField({ value, original, earliest, required, onChange, ...field }) {
   const { t } = useTranslation();
-
   // A dialog is a window of its own, which the lock could not cover.
   useEffect(() => {
     const subscription = AppState.addEventListener('change', () => {
@@ -23,31 +23,32 @@ export default function DateTimeField({ value, original, earliest, onChange, ...
     return () => subscription.remove();
   }, []);
 
-  const pickTime = (_event, day) =>
-    DateTimePickerAndroid.open({
-      mode: 'time',
-      value: day,
-      is24Hour: uses24HourClock,
-      onValueChange: (_timeEvent, time) => {
-        const picked = new Date(day);
-        picked.setHours(time.getHours(), time.getMinutes());
-        onChange(stampOfPick(picked, original));
-      },
-    });
-
-  const pickDate = () =>
+  function open() {
+    const shown = value ?? now();
+    const { dateOfClock, wallClockOfDate, zone, bounds } = fixedOffsetPicker(shown, earliest);
+    const pickTime = (_event, day) =>
+      DateTimePickerAndroid.open({
+        mode: 'time',
+        value: day,
+        is24Hour: uses24HourClock,
+        ...zone,
+        onValueChange: (_timeEvent, date) =>
+          onChange(timestampOfPick(wallClockOfDate(date), { value: shown, original, earliest })),
+      });
     DateTimePickerAndroid.open({
       mode: 'date',
-      value: pickerDateOf(value),
-      ...pickerBounds(earliest),
+      value: dateOfClock(shown),
+      ...zone,
+      ...bounds,
       onValueChange: pickTime,
     });
+  }
 
   return (
     <PickerField
       icon="calendar-outline"
-      text={value ? dateTimeText(value) : t('entry.now')}
-      onPress={pickDate}
+      text={value ? dateTimeText(value) : t(required ? 'entry.choose' : 'entry.now')}
+      onPress={open}
       {...field}
     />
   );

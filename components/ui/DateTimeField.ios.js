@@ -4,48 +4,61 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import Button from './Button';
+import { fixedOffsetPicker, timestampOfPick } from './dateTimePicking';
 import Inline from './Inline';
 import PickerField from './PickerField';
-import { pickerBounds, pickerDateOf, stampOfPick } from './wallClock';
 import { dateTimeText } from '../../format/dates';
+import { now } from '../../services/clock';
 import { colors } from '../../theme';
 
-/** `value` is a timestamp, or null for "Now". `original` is the stored timestamp when editing. */
-export default function DateTimeField({ value, original, earliest, onChange, ...field }) {
+/** Each turn of the wheel applies at once, so Save with the wheel open takes what it shows. */
+export default function DateTimeField({ value, original, earliest, required, onChange, ...field }) {
   const { t } = useTranslation();
-  // Each turn of the wheel applies at once, so Save with the wheel open takes what it shows.
-  const [opened, setOpened] = useState(null);
-  const close = () => setOpened(null);
-  const open = () => {
+  // While the wheel is open: the time it opened on, and the value to go back to once it has turned.
+  const [wheel, setWheel] = useState(null);
+
+  function open() {
     Keyboard.dismiss();
-    setOpened({ value });
-  };
-  const cancel = () => {
-    onChange(opened.value);
-    close();
-  };
+    const start = value ?? now();
+    setWheel({ start, before: value, picker: fixedOffsetPicker(start, earliest) });
+  }
+  function turn(_event, date) {
+    const wallClock = wheel.picker.wallClockOfDate(date);
+    setWheel({ ...wheel, hasTurned: true });
+    onChange(timestampOfPick(wallClock, { value: wheel.start, original, earliest }));
+  }
+  function cancel() {
+    if (wheel.hasTurned) onChange(wheel.before);
+    setWheel(null);
+  }
+  function done() {
+    if (required && !value) onChange(wheel.start);
+    setWheel(null);
+  }
+
   return (
     <PickerField
       icon="calendar-outline"
-      text={value ? dateTimeText(value) : t('entry.now')}
-      isActive={Boolean(opened)}
-      onPress={opened ? close : open}
+      text={value ? dateTimeText(value) : t(required ? 'entry.choose' : 'entry.now')}
+      isActive={Boolean(wheel)}
+      onPress={wheel ? () => setWheel(null) : open}
       {...field}
     >
-      {opened && (
+      {wheel && (
         <>
           <DateTimePicker
             mode="datetime"
             display="spinner"
             themeVariant="light"
             textColor={colors.text}
-            value={pickerDateOf(value)}
-            {...pickerBounds(earliest)}
-            onValueChange={(_event, date) => onChange(stampOfPick(date, original))}
+            value={wheel.picker.dateOfClock(value ?? wheel.start)}
+            {...wheel.picker.zone}
+            {...wheel.picker.bounds}
+            onValueChange={turn}
           />
           <Inline spread>
             <Button kind="text" label={t('action.cancel')} onPress={cancel} />
-            <Button kind="text" label={t('action.done')} onPress={close} />
+            <Button kind="text" label={t('action.done')} onPress={done} />
           </Inline>
         </>
       )}

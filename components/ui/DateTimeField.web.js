@@ -2,25 +2,38 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { timestampOfPick } from './dateTimePicking';
 import Field, { boxStyle } from './Field';
-import { stampOfPick } from './wallClock';
 import { wallClockOf } from '../../clinical/time';
 import { useNow } from '../../services/clock';
 import { colors, sizes, type } from '../../theme';
 
 /** The browser's own control. A half-typed time is reported as '', which the form refuses. */
-export default function DateTimeField({ testID, value, original, earliest, onChange, ...field }) {
+export default function DateTimeField({
+  testID,
+  value,
+  original,
+  earliest,
+  required,
+  onChange,
+  ...field
+}) {
   const { t } = useTranslation();
   const now = useNow();
   const [isActive, setActive] = useState(false);
 
   function report({ target }) {
-    const date = new Date(target.value);
-    onChange(Number.isNaN(date.getTime()) ? '' : stampOfPick(date, original));
+    const isComplete = /^\d{4}-/.test(target.value);
+    const wallClock = wallClockOf(target.value);
+    onChange(isComplete ? timestampOfPick(wallClock, { value, original, earliest }) : '');
   }
 
   return (
-    <Field aside={value === null ? t('entry.now') : undefined} isActive={isActive} {...field}>
+    <Field
+      aside={value === null && !required ? t('entry.now') : undefined}
+      isActive={isActive}
+      {...field}
+    >
       <View style={boxStyle({ ...field, isActive })}>
         <input
           type="datetime-local"
@@ -30,7 +43,7 @@ export default function DateTimeField({ testID, value, original, earliest, onCha
           autoComplete="off"
           min={wallClockOf(earliest)}
           max={wallClockOf(now)}
-          value={wallClockOf(value ?? now)}
+          value={wallClockOf(value ?? (required ? '' : now))}
           onChange={report}
           onFocus={() => setActive(true)}
           onBlur={() => setActive(false)}

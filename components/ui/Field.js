@@ -22,14 +22,14 @@ export default function Field({
 }) {
   const { t } = useTranslation();
   const view = useRef(null);
-  const sight = use(ScrollIntoViewContext);
+  const { scrollIntoView, keepVisible } = use(ScrollIntoViewContext);
   const note = optional ? t('action.optional') : aside;
 
-  useEffect(() => (isActive ? sight.hold(view.current) : undefined), [isActive, sight]);
+  useEffect(() => (isActive ? keepVisible(view.current) : undefined), [isActive, keepVisible]);
 
   useEffect(() => {
-    if (error) sight.show(view.current);
-  }, [error, sight]);
+    if (error || warning) scrollIntoView(view.current);
+  }, [error, warning, scrollIntoView]);
 
   return (
     <View ref={view} collapsable={false} style={[styles.field, style]}>

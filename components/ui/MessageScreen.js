@@ -9,7 +9,7 @@ import { space } from '../../theme';
 /** A screen with one message and at most one way on. It is never handed patient data. */
 export default function MessageScreen({ icon, title, body, action }) {
   return (
-    <Screen footer={action && <Button {...action} />}>
+    <Screen withoutToast footer={action && <Button {...action} />}>
       <ScrollView contentContainerStyle={styles.middle}>
         <IconTile name={icon} large />
         <Text variant="title" heading={1} centered>

@@ -5,10 +5,10 @@ import Text from './Text';
 import { colors, radii, space, tones } from '../../theme';
 
 /** A tinted note. `lines` are its paragraphs, and any children its buttons. */
-export default function Notice({ tone = 'neutral', icon, title, lines, children, ...rest }) {
+export default function Notice({ tone = 'neutral', icon, title, lines, style, children, ...rest }) {
   const { text, tint, icon: toneIcon } = tones[tone];
   return (
-    <View style={[styles.notice, { backgroundColor: tint }]} {...rest}>
+    <View style={[styles.notice, { backgroundColor: tint }, style]} {...rest}>
       <Icon name={icon ?? toneIcon} color={text} />
       <View style={styles.text}>
         {title && <Text variant="strong">{title}</Text>}

@@ -1,5 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import Chip from './Chip';
 import Field from './Field';
 import Icon from './Icon';
 import Text from './Text';
@@ -14,7 +15,6 @@ const NARROWEST_CARD = 136;
  * An optional choice is cleared by tapping it again.
  */
 export default function RadioGroup({ layout, options, value, onChange, ...field }) {
-  const isChips = layout === 'chips';
   // Without a basis, a phone measures each card at the row's full width and stacks them.
   const card = { flexBasis: NARROWEST_CARD * useWindowDimensions().fontScale };
   return (
@@ -26,41 +26,47 @@ export default function RadioGroup({ layout, options, value, onChange, ...field 
       >
         {options.map((option) => {
           const isChosen = option.value === value;
+          const radio = {
+            testID: option.testID,
+            role: 'radio',
+            onPress() {
+              selectionHaptic();
+              onChange(isChosen && field.optional ? null : option.value);
+            },
+          };
+          if (layout === 'chips') {
+            return (
+              <Chip
+                key={option.value}
+                label={option.label}
+                isSelected={isChosen}
+                style={styles.chip}
+                {...radio}
+              />
+            );
+          }
           return (
             <Touchable
               key={option.value}
-              testID={option.testID}
-              role="radio"
               aria-checked={isChosen}
-              style={[
-                styles.choice,
-                layout === 'cards' && card,
-                isChips && styles.chip,
-                isChosen && (isChips ? styles.chosenChip : styles.chosen),
-              ]}
-              onPress={() => {
-                selectionHaptic();
-                onChange(isChosen && field.optional ? null : option.value);
-              }}
+              style={[styles.choice, layout === 'cards' && card, isChosen && styles.chosen]}
+              {...radio}
             >
               {option.icon && <Icon name={option.icon} size={22} />}
-              <View style={!isChips && styles.text}>
-                <Text variant="strong" color={isChips && isChosen ? colors.onFill : undefined}>
-                  {option.label}
-                </Text>
+              <View style={styles.text}>
+                <Text variant="strong">{option.label}</Text>
                 {option.about && (
                   <Text variant="caption" muted>
                     {option.about}
                   </Text>
                 )}
               </View>
-              {!isChips && (
-                <Icon
-                  name={isChosen ? 'checkmark-circle' : 'ellipse-outline'}
-                  size={24}
-                  color={isChosen ? colors.accent : colors.outline}
-                />
-              )}
+
+              <Icon
+                name={isChosen ? 'checkmark-circle' : 'ellipse-outline'}
+                size={24}
+                color={isChosen ? colors.accent : colors.outline}
+              />
             </Touchable>
           );
         })}
@@ -85,13 +91,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.row,
     backgroundColor: colors.card,
   },
-  chip: {
-    minHeight: sizes.target,
-    paddingVertical: space.xs,
-    paddingHorizontal: space.sm,
-    borderRadius: radii.pill,
-  },
+  chip: { flexGrow: 1 },
   chosen: { borderColor: colors.accent, backgroundColor: colors.selected },
-  chosenChip: { borderColor: colors.accent, backgroundColor: colors.accent },
+
   text: { flexGrow: 1, flexShrink: 1 },
 });

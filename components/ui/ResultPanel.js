@@ -8,14 +8,14 @@ import { colors, radii, space } from '../../theme';
 const LARGEST_SCALE = 1.3;
 
 /** A live result, pinned above Save so that the keyboard cannot hide it. */
-export default function ResultPanel({ testID, waiting, spoken, children }) {
+export default function ResultPanel({ testID, placeholder, spoken, children }) {
   const live = useAnnouncement(spoken);
   return (
     <View testID={testID} {...live} style={styles.panel}>
       <TextScaleLimit value={LARGEST_SCALE}>
         {children || (
           <Text variant="caption" muted centered>
-            {waiting}
+            {placeholder}
           </Text>
         )}
       </TextScaleLimit>

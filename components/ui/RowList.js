@@ -1,41 +1,58 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { FlatList, Platform, StyleSheet } from 'react-native';
 
-import { space } from '../../theme';
+import Text from './Text';
+import { colors, space } from '../../theme';
 
-// Few rows are built until the list is scrolled, which keeps a search or a save quick.
-const SCREENS = { atTop: 2, scrolled: 5 };
+const SCROLLED_FROM = 16;
 
-/** A virtualised list of cards. It returns to its top whenever `topKey` changes. */
-export default function RowList({ topKey, ...rest }) {
+/**
+ * A virtualised list of cards. It returns to its top whenever `scrollToTopKey` changes, and shows its
+ * `pinnedTitle` once its header starts to scroll away.
+ */
+export default function RowList({ scrollToTopKey, pinnedTitle, ...rest }) {
   const list = useRef(null);
   const [isScrolled, setScrolled] = useState(false);
-  const returnToTop = useEffectEvent(
+  const scrollToTop = useEffectEvent(
     () => isScrolled && list.current.scrollToOffset({ offset: 0, animated: false }),
   );
-  useEffect(() => void returnToTop(), [topKey]);
+  useEffect(() => void scrollToTop(), [scrollToTopKey]);
   return (
-    <FlatList
-      ref={list}
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      // A browser would count any scroll as a drag, even one that a search causes.
-      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-      initialNumToRender={7}
-      maxToRenderPerBatch={6}
-      windowSize={isScrolled ? SCREENS.scrolled : SCREENS.atTop}
-      onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
-      contentContainerStyle={styles.content}
-      {...rest}
-    />
+    <>
+      <FlatList
+        ref={list}
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        // A browser would count any scroll as a drag, even one that a search causes.
+        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+        initialNumToRender={7}
+        maxToRenderPerBatch={6}
+        windowSize={isScrolled ? 3 : 2}
+        onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > SCROLLED_FROM)}
+        contentContainerStyle={styles.content}
+        {...rest}
+      />
+      {pinnedTitle && isScrolled && (
+        <Text testID="pinned-title" variant="label" style={styles.pinned}>
+          {pinnedTitle}
+        </Text>
+      )}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {
-    gap: space.row,
+  pinned: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
     paddingHorizontal: space.gutter,
-    paddingTop: space.xs,
-    paddingBottom: space.lg,
+    paddingBottom: space.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.accentSoft,
+    backgroundColor: colors.page,
   },
+  // Rows keep their own margin. With a `gap` here, FlatList can go on to build every row.
+  content: { paddingHorizontal: space.gutter, paddingTop: space.xs, paddingBottom: space.lg },
 });

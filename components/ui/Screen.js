@@ -2,10 +2,14 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import InertView from './InertView';
+import { ToastSlot } from './Toast';
 import { colors, sizes, space } from '../../theme';
 
-/** The frame of every screen: header, body, pinned footer, and the sheet open over them, if any. */
-export default function Screen({ header, footer, sheet, children }) {
+/**
+ * The frame of every screen: header, body, toast, pinned footer, and the sheet open over them, if any.
+ * A screen that stands outside the navigator goes `withoutToast`.
+ */
+export default function Screen({ header, footer, sheet, withoutToast, children }) {
   const { top, bottom } = useSafeAreaInsets();
   return (
     <View role="main" style={styles.page}>
@@ -15,6 +19,7 @@ export default function Screen({ header, footer, sheet, children }) {
       >
         {header}
         <View style={styles.body}>{children}</View>
+        {!withoutToast && <ToastSlot />}
         {footer && <View style={styles.footer}>{footer}</View>}
       </InertView>
       {sheet}

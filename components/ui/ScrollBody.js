@@ -3,35 +3,35 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { space } from '../../theme';
 
-/** `show(view)` scrolls to a view once; `hold(view)` keeps it in sight until its result is called. */
+/** `scrollIntoView(view)` scrolls once. `keepVisible(view)` goes on until its result is called. */
 export const ScrollIntoViewContext = createContext(null);
 
-/** A scrolling body that keeps the field in use in sight as the keyboard takes its room. */
+/** A scrolling body that keeps the field in use in view as the keyboard takes its room. */
 export default function ScrollBody({ ref, children, contentStyle }) {
   const scroller = useRef(null);
   const content = useRef(null);
   const viewport = useRef({ top: 0, height: 0 });
-  const held = useRef(null);
+  const activeView = useRef(null);
 
   useImperativeHandle(ref, () => ({
     scrollToTop: () => scroller.current.scrollTo({ y: 0, animated: false }),
   }));
 
-  const sight = useMemo(() => {
-    const show = (view) =>
+  const scrolling = useMemo(() => {
+    const scrollIntoView = (view) =>
       view?.measureLayout(content.current, (_x, y, _width, height) => {
         const { top, height: room } = viewport.current;
         const wanted = Math.min(y, Math.max(top, y + height + space.sm - room));
         if (room > 0 && wanted !== top) scroller.current?.scrollTo({ y: wanted, animated: false });
       });
-    const hold = (view) => {
-      held.current = view;
-      show(view);
+    const keepVisible = (view) => {
+      activeView.current = view;
+      scrollIntoView(view);
       return () => {
-        if (held.current === view) held.current = null;
+        if (activeView.current === view) activeView.current = null;
       };
     };
-    return { show, hold };
+    return { scrollIntoView, keepVisible };
   }, []);
 
   return (
@@ -43,16 +43,16 @@ export default function ScrollBody({ ref, children, contentStyle }) {
       onScroll={({ nativeEvent }) => (viewport.current.top = nativeEvent.contentOffset.y)}
       onLayout={({ nativeEvent }) => {
         viewport.current.height = nativeEvent.layout.height;
-        sight.show(held.current);
+        scrolling.scrollIntoView(activeView.current);
       }}
     >
       <View
         ref={content}
         collapsable={false}
-        onLayout={() => sight.show(held.current)}
+        onLayout={() => scrolling.scrollIntoView(activeView.current)}
         style={[styles.content, contentStyle]}
       >
-        <ScrollIntoViewContext value={sight}>{children}</ScrollIntoViewContext>
+        <ScrollIntoViewContext value={scrolling}>{children}</ScrollIntoViewContext>
       </View>
     </ScrollView>
   );

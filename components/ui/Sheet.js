@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useBlockTaps, useGuardedPress } from './DoubleTapGuard';
 import IconButton from './IconButton';
-import TapGuard from './TapGuard';
 import Text from './Text';
 import useBackButton from './useBackButton';
 import { colors, radii, sizes, space } from '../../theme';
@@ -24,6 +24,11 @@ function Background({ style }) {
   return <View style={[style, styles.background]} />;
 }
 
+/** What stays pinned under a sheet's scrolling body. */
+export function SheetFooter({ children }) {
+  return <View style={styles.footer}>{children}</View>;
+}
+
 /**
  * The frame of every sheet, open while it is mounted. It sizes to its content unless given a `height`,
  * and never outgrows the screen. While `preventDrag` it cannot be dragged away, but `onClose` still hears
@@ -32,7 +37,7 @@ function Background({ style }) {
 export default function Sheet({
   title,
   subtitle,
-  footer,
+
   height,
   preventDrag,
   keepKeyboard,
@@ -50,7 +55,12 @@ export default function Sheet({
     if (!keepKeyboard) Keyboard.dismiss();
   }, [keepKeyboard]);
 
+  // Its buttons slide in under wherever the thumb happens to be.
+  const blockTaps = useBlockTaps();
+  useLayoutEffect(() => blockTaps({ ...StyleSheet.absoluteFill }), [blockTaps]);
+
   useBackButton(onClose);
+  const closeByBackdrop = useGuardedPress(onClose);
 
   return (
     <View
@@ -62,7 +72,7 @@ export default function Sheet({
         accessible={false}
         tabIndex={-1}
         style={styles.backdrop}
-        onPress={onClose}
+        onPress={closeByBackdrop}
       />
       <BottomSheet
         accessible={false}
@@ -110,11 +120,9 @@ export default function Sheet({
               />
             </View>
             {children}
-            {footer && <View style={styles.footer}>{footer}</View>}
           </View>
         </BottomSheetView>
       </BottomSheet>
-      <TapGuard />
     </View>
   );
 }

@@ -86,7 +86,7 @@ export default function SwipeRow({ recordId, actions, onPress, ...rest }) {
 }
 
 const styles = StyleSheet.create({
-  track: { flexGrow: 0, borderRadius: radii.row, boxShadow: shadows.row },
+  track: { flexGrow: 0, marginBottom: space.row, borderRadius: radii.row, boxShadow: shadows.row },
   card: { flexGrow: 1 },
   actions: { flexGrow: 1, flexDirection: 'row' },
   action: {

@@ -17,10 +17,12 @@ export default function TextField({
   error,
   icon,
   unit,
+  accessory,
   size,
   style,
   onFocus,
   onBlur,
+  onChange,
   ...input
 }) {
   const [isActive, setActive] = useState(false);
@@ -42,6 +44,7 @@ export default function TextField({
             setActive(false);
             onBlur?.();
           }}
+          onChangeText={onChange}
           {...input}
         />
         {unit && (
@@ -49,6 +52,7 @@ export default function TextField({
             {unit}
           </Text>
         )}
+        {accessory}
       </View>
     </Field>
   );

@@ -1,6 +1,7 @@
-import { createContext, use, useCallback, useEffect, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { createContext, use, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import Icon from './Icon';
 import Text from './Text';
@@ -8,64 +9,85 @@ import useAnnouncement from './useAnnouncement';
 import { successHaptic } from '../../services/haptics';
 import { colors, radii, shadows, space, tones } from '../../theme';
 
-const SHOWN_FOR_MS = 3500;
+const SHOWN_MS = 3500;
+const FADE_MS = 180;
 
-const Notify = createContext(null);
+const ShowToastContext = createContext(null);
+const ToastContext = createContext(null);
 
-/** Returns showToast(text, tone). Green, the default, is for a change that has been stored. */
-export const useShowToast = () => use(Notify);
+/**
+ * Returns showToast(text, tone). With no tone it confirms a stored change, in blue: beside a weight, a
+ * green tick would read as a verdict on the baby.
+ */
+export const useShowToast = () => use(ShowToastContext);
 
-export default function Toasts({ children }) {
-  const { top } = useSafeAreaInsets();
+export function ToastContextProvider({ children }) {
   const [toast, setToast] = useState(null);
-  const live = useAnnouncement(toast?.text);
-
-  const showToast = useCallback((text, tone = 'green') => {
-    if (tone === 'green') successHaptic();
-    setToast({ text, look: tones[tone] });
-  }, []);
+  const [showToast] = useState(() => (text, tone) => {
+    if (!tone) successHaptic();
+    setToast({ text, tone: tone ?? 'neutral' });
+  });
 
   useEffect(() => {
     if (!toast) return undefined;
-    const timer = setTimeout(setToast, SHOWN_FOR_MS, null);
+    const timer = toast.isLeaving
+      ? setTimeout(setToast, FADE_MS, null)
+      : setTimeout(setToast, SHOWN_MS, { ...toast, isLeaving: true });
     return () => clearTimeout(timer);
   }, [toast]);
 
   return (
-    <Notify value={showToast}>
-      {children}
-      <View role="status" {...live} style={[styles.host, { top: top + space.xs }]}>
-        {toast && (
-          <View testID="toast" style={[styles.toast, { borderLeftColor: toast.look.text }]}>
-            <View style={[styles.disc, { backgroundColor: toast.look.tint }]}>
-              <Icon name={toast.look.icon} size={22} color={toast.look.text} />
-            </View>
-            <Text variant="strong">{toast.text}</Text>
-          </View>
-        )}
-      </View>
-    </Notify>
+    <ShowToastContext value={showToast}>
+      <ToastContext value={toast}>{children}</ToastContext>
+    </ShowToastContext>
   );
 }
 
+function ToastCard({ text, tone, isLeaving }) {
+  const { text: color, icon } = tones[tone];
+  const fade = isLeaving ? FADE_OUT : FADE_IN;
+  return (
+    <Animated.View
+      testID="toast"
+      style={[styles.toast, { borderLeftColor: color }, !useReducedMotion() && fade]}
+    >
+      <Icon name={icon} size={22} color={color} />
+      <Text variant="strong">{text}</Text>
+    </Animated.View>
+  );
+}
+
+/** A screen's place for the toast. It takes room of its own, so it hides no control. */
+export function ToastSlot() {
+  const toast = use(ToastContext);
+  const shown = useIsFocused() ? toast : null;
+  const live = useAnnouncement(shown?.text);
+  return (
+    <View role="status" {...live}>
+      {shown && <ToastCard {...shown} />}
+    </View>
+  );
+}
+
+const FADE_IN = { animationName: { from: { opacity: 0 } }, animationDuration: FADE_MS };
+const FADE_OUT = {
+  animationName: { to: { opacity: 0 } },
+  animationDuration: FADE_MS,
+  animationFillMode: 'forwards',
+};
+
 const styles = StyleSheet.create({
-  // Taps pass through, so the toolbar under a toast keeps working.
-  host: { position: 'absolute', left: space.lg, right: space.lg, pointerEvents: 'none' },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.md,
-    padding: space.sm,
+    gap: space.sm,
+    marginTop: space.sm,
+    marginHorizontal: space.gutter,
+    paddingHorizontal: space.md,
+    paddingVertical: space.row,
     borderLeftWidth: 4,
-    borderRadius: radii.row,
+    borderRadius: radii.tile,
     backgroundColor: colors.card,
     boxShadow: shadows.toast,
-  },
-  disc: {
-    width: 42,
-    height: 42,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
   },
 });

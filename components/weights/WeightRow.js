@@ -1,38 +1,38 @@
-import isEqual from 'fast-deep-equal';
-import { memo } from 'react';
-
-import Verdict from './Verdict';
-import { joinParts } from '../../format/quantities';
-import { describeWeight } from '../../format/weights';
+import WeightVerdict from './WeightVerdict';
+import { ageText, dateTimeText } from '../../format/dates';
+import { gramsText, joinParts, poundsText } from '../../format/quantities';
+import { stepText } from '../../format/weights';
 import Inline from '../ui/Inline';
 import SwipeRow from '../ui/SwipeRow';
 import Text from '../ui/Text';
 
-function WeightRow({ reading, onEdit, onDelete }) {
-  const words = describeWeight(reading);
-  const edit = () => onEdit(reading);
-  const actions = reading.isBirth ? { edit } : { edit, delete: () => onDelete(reading) };
+export default function WeightRow({ assessment, onEdit, onDelete }) {
+  const { id, isBirth, weightG, measuredAt, age, note } = assessment;
+  const step = stepText(assessment);
+  const edit = () => onEdit(id);
   return (
-    <SwipeRow testID="weight-row" recordId={reading.id} actions={actions} onPress={edit}>
+    <SwipeRow
+      testID="weight-row"
+      recordId={id}
+      actions={isBirth ? { edit } : { edit, delete: () => onDelete(id) }}
+      onPress={edit}
+    >
       <Inline spread>
         <Text variant="heading" figures>
-          {words.grams}
-          <Text variant="caption" muted>{`  ${words.pounds}`}</Text>
+          {gramsText(weightG)}
+          <Text variant="caption" muted>{`  ${poundsText(weightG)}`}</Text>
         </Text>
-        {words.step && (
+        {step && (
           <Text variant="caption" muted figures>
-            {words.step}
+            {step}
           </Text>
         )}
       </Inline>
-      <Verdict words={words} lossLeads={reading.lossLeads} percentileTestID="weight-percentile" />
+      <WeightVerdict assessment={assessment} percentileTestID="weight-percentile" />
       <Text variant="caption" muted>
-        {joinParts(words.when, words.age)}
+        {joinParts(dateTimeText(measuredAt), ageText(age))}
       </Text>
-      {reading.note && <Text variant="caption">{reading.note}</Text>}
+      {note && <Text variant="caption">{note}</Text>}
     </SwipeRow>
   );
 }
-
-// Results are worked out afresh on each save, so they are compared by value.
-export default memo(WeightRow, isEqual);

@@ -1,58 +1,33 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { isWaiting, otherSideOf } from '../../clinical/transfer';
+import { isWaiting } from '../../clinical/feedDraft';
+import { continuationsOf } from '../../clinical/transfer';
+import ContinueButtons from '../../components/feeds/ContinueButtons';
 import Button from '../../components/ui/Button';
 import Message from '../../components/ui/Message';
-import Text from '../../components/ui/Text';
-import useAsyncAction from '../../components/ui/useAsyncAction';
-import { timeText } from '../../format/dates';
-import { gramsText } from '../../format/quantities';
-import { now, useNow } from '../../services/clock';
-import { newId } from '../../services/ids';
-import { useActions, useDraft } from '../../store/hooks';
+import { draftText } from '../../format/feeds';
+import { useNow } from '../../services/clock';
+import { useDraft } from '../../store/hooks';
 
-export default function FeedButtons({ patientId, feedResults }) {
+export default function FeedButtons({ record }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { saveDraft } = useActions();
-  const { run, failure } = useAsyncAction();
+  const patientId = record.patient.id;
   const draft = useDraft(patientId);
-  const thisMinute = useNow();
-  const hasDraft = isWaiting(draft, thisMinute);
-  const otherSide = !hasDraft && otherSideOf(feedResults, thisMinute);
-
-  const weigh = () => navigation.navigate('Calculator', { patientId });
-  async function weighOtherSide() {
-    await saveDraft({ id: newId(), patientId, takenAt: now(), ...otherSide });
-    weigh();
-  }
-
+  const now = useNow();
+  const hasDraft = isWaiting(draft, now);
+  const weigh = (continueWith) => navigation.navigate('Calculator', { patientId, continueWith });
   return (
     <>
-      <Message text={failure} />
-      {hasDraft && (
-        <Text variant="caption" muted centered>
-          {t('draft.waiting', {
-            weight: gramsText(draft.preG),
-            time: timeText(draft.measuredAt ?? draft.takenAt),
-          })}
-        </Text>
-      )}
-      {otherSide && (
-        <Button
-          testID="feed-other-side"
-          kind="tile"
-          icon="swap-horizontal"
-          label={t('feeds.otherSide')}
-          onPress={() => run(weighOtherSide)}
-        />
-      )}
+      {hasDraft && <Message tone="neutral" text={draftText(draft, now, 'waiting')} />}
+      {draft && !hasDraft && <Message tone="amber" text={t('draft.lapsed')} />}
+      {!hasDraft && continuationsOf(record, now) && <ContinueButtons onPress={weigh} />}
       <Button
         testID="feed-new"
         icon={hasDraft ? 'time-outline' : 'add'}
         label={t(hasDraft ? 'feeds.resume' : 'feeds.new')}
-        onPress={weigh}
+        onPress={() => weigh()}
       />
     </>
   );

@@ -1,62 +1,93 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { useForm, useFormState } from 'react-hook-form';
 
-import { gestationNote, gestationOf } from '../../clinical/gestation';
-import { parseGestationDays, parseGestationWeeks, parseWeight } from '../../clinical/input/numbers';
+import { patientOfValues, valuesOfPatient } from './patientValues';
+import { birthTimeWarning, birthWeightWarning, mrnWarning } from './warnings';
+import {
+  mayBeUnfinished,
+  parseGestationDays,
+  parseGestationWeeks,
+  parseWeight,
+} from '../../clinical/input/numbers';
 import { parseMrn } from '../../clinical/input/text';
+import { EARLIEST_BIRTH, validateBirthTime } from '../../clinical/input/times';
+import { SEXES } from '../../clinical/lms';
 import { removeById } from '../../clinical/records';
+import { elapsed } from '../../clinical/time';
+import BodyWeightField from '../../components/forms/BodyWeightField';
 import SaveButton from '../../components/forms/SaveButton';
-import PatientFields from '../../components/patients/PatientFields';
-import DiscardSheet from '../../components/ui/DiscardSheet';
+import useFormField from '../../components/forms/useFormField';
+import { DiscardSheet } from '../../components/ui/ConfirmSheet';
+import DateTimeField from '../../components/ui/DateTimeField';
+import Field from '../../components/ui/Field';
+import FieldRow from '../../components/ui/FieldRow';
 import Header from '../../components/ui/Header';
+import RadioGroup from '../../components/ui/RadioGroup';
 import Screen from '../../components/ui/Screen';
 import ScrollBody from '../../components/ui/ScrollBody';
+import TextField from '../../components/ui/TextField';
 import { useShowToast } from '../../components/ui/Toast';
-import { now } from '../../services/clock';
+import { ageText } from '../../format/dates';
+import { mrnText } from '../../format/patients';
+import { problemText } from '../../format/problems';
+import { t } from '../../i18n';
+import { now, useNow } from '../../services/clock';
 import { newId } from '../../services/ids';
-import { useActions, useFeeds, usePatient, useStoreSelector, useWeights } from '../../store/hooks';
+import { useActions, useRecord, useSettings, useStoreSelector } from '../../store/hooks';
 
-function valuesOfPatient(patient) {
-  const gestation = patient && gestationOf(patient);
-  return {
-    mrn: patient?.mrn ?? '',
-    sex: patient?.sex ?? null,
-    at: patient?.birthAt ?? null,
-    grams: String(patient?.birthWeightG ?? ''),
-    weeks: String(gestation?.weeks ?? ''),
-    days: String(gestation?.days ?? ''),
-  };
-}
+const SEX_OPTIONS = SEXES.map((sex) => ({
+  value: sex,
+  label: t(`sex.${sex}`),
+  icon: `${sex}-outline`,
+  testID: `sex-${sex}`,
+}));
 
-function patientOfValues({ mrn, sex, at, grams, weeks, days }) {
-  const gestationWeeks = parseGestationWeeks(weeks, days).value;
-  return {
-    mrn: parseMrn(mrn).value,
-    sex,
-    birthAt: at ?? now(),
-    birthWeightG: parseWeight(grams).value,
-    note: gestationWeeks
-      ? gestationNote(gestationWeeks, parseGestationDays(days).value ?? 0)
-      : undefined,
-  };
-}
+const NEW_RECORD = { weights: [], feeds: [] };
+
+const requireSex = (sex) => (sex ? {} : { problem: 'sexMissing' });
 
 export default function PatientFormScreen({ navigation, route }) {
-  const { t } = useTranslation();
   const { savePatient } = useActions();
   const showToast = useShowToast();
-  const patient = usePatient(route.params?.patientId);
+  const { chartRef } = useSettings();
+  const thisMinute = useNow();
+  const { patient, weights, feeds } = useRecord(route.params?.patientId) ?? NEW_RECORD;
   const [id] = useState(() => patient?.id ?? newId());
   const otherPatients = removeById(
     useStoreSelector((state) => state.patients),
     id,
   );
-  const form = useForm({ defaultValues: valuesOfPatient(patient) });
-  const isSaved = useRef(false);
-  const [exit, setExit] = useState(null);
 
+  const form = useForm({ defaultValues: valuesOfPatient(patient) });
+  const { control } = form;
+  const mrn = useFormField(control, 'mrn', (text) => parseMrn(text, otherPatients));
+  const sex = useFormField(control, 'sex', requireSex);
+  const at = useFormField(control, 'at', (value) =>
+    validateBirthTime(value, { weights, feeds, now: now() }),
+  );
+  const grams = useFormField(control, 'grams', parseWeight);
+  const weeks = useFormField(control, 'weeks', (text, values) =>
+    parseGestationWeeks(text, values.days),
+  );
+  const days = useFormField(control, 'days', parseGestationDays, ['weeks']);
+  const [typing, setTyping] = useState(null);
+
+  const birth = at.value ? validateBirthTime(at.value, { weights, feeds, now: thisMinute }) : {};
+  const typed = patientOfValues({
+    mrn: mrn.value,
+    sex: sex.value,
+    at: birth.value ?? patient?.birthAt ?? thisMinute,
+    grams: grams.value,
+    weeks: weeks.value,
+    days: days.value,
+  });
+  const weightWarning = birthWeightWarning(typed, weights, chartRef);
+  const isHeldBack =
+    typing === 'pounds' || (typing === 'grams' && mayBeUnfinished(typed.birthWeightG));
+  const hasName = parseMrn(mrn.value).problem === 'mrnSpace';
+
+  const isSaved = useRef(false);
   async function save(values) {
     await savePatient({ id, ...patientOfValues(values) });
     isSaved.current = true;
@@ -66,17 +97,29 @@ export default function PatientFormScreen({ navigation, route }) {
   }
 
   // A new patient who turns out to exist already is not work worth keeping.
-  const { isDirty, errors } = form.formState;
-  const isDuplicate = !patient && errors.mrn?.message === t('problem.mrnTaken');
+  const [exit, setExit] = useState(null);
+  const { isDirty } = useFormState({ control });
+  const isDuplicate = !patient && mrn.error === t('problem.mrnTaken');
   usePreventRemove(isDirty && !isDuplicate, ({ data: { action } }) =>
     isSaved.current ? navigation.dispatch(action) : setExit(action),
   );
 
   return (
     <Screen
-      header={<Header title={t(patient ? 'patient.edit' : 'patients.add')} />}
+      header={
+        <Header
+          title={t(patient ? 'patient.edit' : 'patients.add')}
+          subtitle={typed.mrn && mrnText(typed)}
+        />
+      }
       footer={
-        <SaveButton testID="patient-save" label={t('patient.save')} form={form} onSave={save} />
+        <SaveButton
+          testID="patient-save"
+          label={t('patient.save')}
+          form={form}
+          onSave={save}
+          showWarning={isHeldBack && weightWarning ? () => setTyping(null) : undefined}
+        />
       }
       sheet={
         exit && (
@@ -85,13 +128,65 @@ export default function PatientFormScreen({ navigation, route }) {
       }
     >
       <ScrollBody>
-        <PatientFields
-          control={form.control}
-          patient={patient}
-          otherPatients={otherPatients}
-          weights={useWeights(id)}
-          feeds={useFeeds(id)}
+        <TextField
+          testID="mrn"
+          label={t('patient.mrn')}
+          icon="id-card-outline"
+          autoCapitalize="characters"
+          hint={t('patient.mrnHint')}
+          warning={mrnWarning(mrn.value, otherPatients)}
+          {...mrn}
+          error={hasName ? t('problem.mrnSpace') : mrn.error}
         />
+        <RadioGroup
+          layout="cards"
+          label={t('patient.sex')}
+          options={SEX_OPTIONS}
+          value={sex.value}
+          onChange={sex.onChange}
+          error={sex.error}
+        />
+        <DateTimeField
+          testID="birth-at"
+          label={t('patient.birthAt')}
+          required
+          earliest={EARLIEST_BIRTH}
+          original={patient?.birthAt}
+          value={at.value}
+          onChange={at.onChange}
+          error={problemText(birth) ?? at.error}
+          warning={birth.value && birthTimeWarning(birth.value, thisMinute)}
+          hint={
+            birth.value && t('patient.ageNow', { age: ageText(elapsed(birth.value, thisMinute)) })
+          }
+        />
+        <BodyWeightField
+          testID="birth-weight"
+          label={t('patient.birthWeight')}
+          size="medium"
+          {...grams}
+          typing={typing}
+          onTypingChange={setTyping}
+          warning={isHeldBack ? undefined : weightWarning}
+        />
+        <Field label={t('patient.gestation')} optional hint={t('patient.gestationHint')}>
+          <FieldRow>
+            <TextField
+              testID="gestation-weeks"
+              numeric
+              unit={t('patient.weeks')}
+              aria-label={t('patient.gestationWeeks')}
+              {...weeks}
+            />
+            <TextField
+              testID="gestation-days"
+              numeric
+              unit={t('patient.days')}
+              aria-label={t('patient.gestationDays')}
+              {...days}
+            />
+          </FieldRow>
+        </Field>
       </ScrollBody>
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import PatientSearch from './PatientSearch';
 import NoLockNotice from '../../components/settings/NoLockNotice';
@@ -8,9 +8,8 @@ import Button from '../../components/ui/Button';
 import IconButton from '../../components/ui/IconButton';
 import Inline from '../../components/ui/Inline';
 import Screen from '../../components/ui/Screen';
-import SwipeRow from '../../components/ui/SwipeRow';
 import Text from '../../components/ui/Text';
-import { useSettings, useStoreSelector } from '../../store/hooks';
+import { useRecord, useSettings } from '../../store/hooks';
 import { space } from '../../theme';
 import DeletePatientSheet from '../patientDetail/DeletePatientSheet';
 import DeleteAllSheet from '../settings/DeleteAllSheet';
@@ -27,13 +26,19 @@ const TOOLS = [
   { testID: 'open-settings', icon: 'settings-outline', label: 'settings.title', route: 'Settings' },
 ];
 
+/** `sheet` is { type: 'deleteAll' } or { type: 'deletePatient', patientId }. */
+function ListSheet({ type, patientId, onClose }) {
+  const record = useRecord(patientId);
+  if (type === 'deleteAll') return <DeleteAllSheet onClose={onClose} />;
+  return (
+    record && <DeletePatientSheet patient={record.patient} onDeleted={onClose} onClose={onClose} />
+  );
+}
+
 export default function PatientListScreen({ navigation }) {
   const { t } = useTranslation();
   const { lockEnabled } = useSettings();
-  // Adding a patient starts the search afresh, or an old query would hide them.
-  const lastAdded = useStoreSelector((state) => state.patients.at(-1)?.id);
   const [sheet, setSheet] = useState(null);
-  const close = () => setSheet(null);
 
   function open(route, params) {
     Keyboard.dismiss();
@@ -54,31 +59,16 @@ export default function PatientListScreen({ navigation }) {
   );
 
   const notices = (
-    <View style={styles.notices}>
-      <StorageNotice onErase={() => setSheet(<DeleteAllSheet onClose={close} />)} />
-      {lockEnabled && <NoLockNotice phoneOnly />}
-    </View>
-  );
-
-  const renderRow = (patient, facts) => (
-    <SwipeRow
-      testID="patient-row"
-      across
-      recordId={patient.id}
-      actions={{
-        delete: () =>
-          setSheet(<DeletePatientSheet patient={patient} onDeleted={close} onClose={close} />),
-      }}
-      onPress={() => open('Patient', { patientId: patient.id })}
-    >
-      {facts}
-    </SwipeRow>
+    <>
+      <StorageNotice style={styles.notice} onDeleteAll={() => setSheet({ type: 'deleteAll' })} />
+      {lockEnabled && <NoLockNotice phoneOnly style={styles.notice} />}
+    </>
   );
 
   return (
     <Screen
       header={header}
-      sheet={sheet}
+      sheet={sheet && <ListSheet {...sheet} onClose={() => setSheet(null)} />}
       footer={
         <Button
           testID="patient-add"
@@ -89,16 +79,16 @@ export default function PatientListScreen({ navigation }) {
       }
     >
       <PatientSearch
-        key={lastAdded}
         searchTestID="patient-search"
         header={notices}
-        renderRow={renderRow}
+        onSelect={(patientId) => open('Patient', { patientId })}
+        onDelete={(patientId) => setSheet({ type: 'deletePatient', patientId })}
       />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: space.gutter, paddingVertical: space.lg },
-  notices: { gap: space.row },
+  header: { paddingHorizontal: space.gutter, paddingVertical: space.md },
+  notice: { marginBottom: space.row },
 });

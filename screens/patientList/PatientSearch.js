@@ -1,75 +1,116 @@
-import { memo, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import PatientFacts from '../../components/patients/PatientFacts';
+import { draftOf, isWaiting } from '../../clinical/feedDraft';
+import PatientRow from '../../components/patients/PatientRow';
+import Chip from '../../components/ui/Chip';
 import EmptyState from '../../components/ui/EmptyState';
 import RowList from '../../components/ui/RowList';
 import SearchBox from '../../components/ui/SearchBox';
 import { useNow } from '../../services/clock';
-import { useSettings, useStoreSelector, useWeights } from '../../store/hooks';
-import { findPatients } from '../../store/selectors';
+import { useStateWhileFocused } from '../../store/hooks';
+import { findRecords, latestWeightOf, needingAttention } from '../../store/selectors';
 import { space } from '../../theme';
 
 // By position, so that a search refills the rows on screen instead of building new ones.
-const keyOf = (_patient, index) => String(index);
+const keyOf = (_record, index) => String(index);
 
-const PatientItem = memo(function PatientItem({ patient, now, renderRow }) {
-  const weights = useWeights(patient.id);
-  const { chartRef } = useSettings();
-  return renderRow(
-    patient,
-    <PatientFacts patient={patient} weights={weights} chartRef={chartRef} now={now} />,
-  );
-});
-
-/** A search box over the list of patients. `renderRow` wraps each patient's facts in a row. */
-export default function PatientSearch({ searchTestID, header, renderRow }) {
+function NoPatients({ isStoreEmpty, isFiltered }) {
   const { t } = useTranslation();
-  const [query, setQuery] = useState('');
-  const patients = useStoreSelector((state) => state.patients);
-  const now = useNow();
-
-  const empty =
-    patients.length === 0 ? (
+  if (isStoreEmpty) {
+    return (
       <EmptyState
         icon="people-outline"
         title={t('patients.empty')}
         hint={t('patients.emptyHint')}
       />
-    ) : (
-      <EmptyState
-        icon="search-outline"
-        title={t('patients.noMatch')}
-        hint={t('patients.noMatchHint')}
-      />
     );
+  }
+  return isFiltered ? (
+    <EmptyState
+      icon="people-outline"
+      title={t('patients.noneFlagged')}
+      hint={t('patients.noneFlaggedHint')}
+    />
+  ) : (
+    <EmptyState
+      icon="search-outline"
+      title={t('patients.noMatch')}
+      hint={t('patients.noMatchHint')}
+    />
+  );
+}
+
+/** A search box over the list of patients. With `onDelete` it is the home list; without, a picker. */
+export default function PatientSearch({ searchTestID, header, onSelect, onDelete }) {
+  const { t } = useTranslation();
+  const { records, patients, drafts, settings } = useStateWhileFocused();
+  const { chartRef } = settings;
+  const now = useNow();
+  const [query, setQuery] = useState('');
+  const [wantsFilter, setWantsFilter] = useState(false);
+
+  // Coming back from one patient, the next MRN can be typed at once.
+  const navigation = useNavigation();
+  useEffect(() => navigation.addListener('focus', () => setQuery('')), [navigation]);
+
+  // A search covers everyone, or a patient who is there would seem to be missing.
+  const isFiltered = wantsFilter && query === '';
+  const flagged = onDelete && needingAttention(records, chartRef);
+  function toggleFilter() {
+    setWantsFilter(!isFiltered);
+    setQuery('');
+  }
 
   return (
     <>
       {patients.length > 0 && (
-        <View style={styles.search}>
+        <View style={styles.controls}>
           <SearchBox
             testID={searchTestID}
             label={t('patients.search')}
             value={query}
             onChange={setQuery}
           />
+          {flagged && (
+            <Chip
+              testID="needs-attention"
+              role="checkbox"
+              icon="warning-outline"
+              label={t('patients.needsAttention', { total: flagged.length })}
+              isSelected={isFiltered}
+              style={styles.chip}
+              onPress={toggleFilter}
+            />
+          )}
         </View>
       )}
       <RowList
-        topKey={query}
-
-        data={findPatients(patients, query)}
+        scrollToTopKey={`${query} ${isFiltered} ${patients.at(-1)?.id}`}
+        data={isFiltered ? flagged : findRecords(records, patients, query)}
         keyExtractor={keyOf}
         ListHeaderComponent={header}
-        ListEmptyComponent={empty}
-        renderItem={({ item }) => <PatientItem patient={item} now={now} renderRow={renderRow} />}
+        ListEmptyComponent={
+          <NoPatients isStoreEmpty={patients.length === 0} isFiltered={isFiltered} />
+        }
+        renderItem={({ item }) => (
+          <PatientRow
+            patient={item.patient}
+            latest={latestWeightOf(item, chartRef)}
+            hasWaitingFeed={isWaiting(draftOf(drafts, item.patient.id), now)}
+            now={now}
+            onSelect={onSelect}
+            onDelete={onDelete}
+          />
+        )}
       />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: space.gutter, paddingBottom: space.sm },
+  controls: { gap: space.sm, paddingHorizontal: space.gutter, paddingBottom: space.sm },
+  chip: { alignSelf: 'flex-start', maxWidth: '100%' },
 });

@@ -17,16 +17,14 @@ import { captureChart } from '../../services/chartImage';
 import { now, useNow } from '../../services/clock';
 import { newId } from '../../services/ids';
 import { savePdf, sharePdf } from '../../services/pdfExport';
-import { useFeeds, usePatient, useSettings, useWeights } from '../../store/hooks';
+import { useRecord, useSettings } from '../../store/hooks';
 
 const CONFIRMED = ['sent', 'saved'];
 
 export default function PdfPreviewScreen({ route: { params } }) {
   const { t } = useTranslation();
   const showToast = useShowToast();
-  const patient = usePatient(params.patientId);
-  const weights = useWeights(patient.id);
-  const feeds = useFeeds(patient.id);
+  const { patient, weights, feeds } = useRecord(params.patientId);
   const settings = useSettings();
   const thisMinute = useNow();
   const summary = useMemo(
@@ -48,7 +46,7 @@ export default function PdfPreviewScreen({ route: { params } }) {
       scroller.current.scrollToTop();
       const name = pdfFileName(now(), newId().slice(0, 4));
       const outcome = await deliver({ html: await buildHtml(), name, onReady });
-      showToast(t(`pdf.outcome.${outcome}`), CONFIRMED.includes(outcome) ? 'green' : 'neutral');
+      showToast(t(`pdf.outcome.${outcome}`), CONFIRMED.includes(outcome) ? undefined : 'neutral');
     } catch {
       showToast(t('pdf.outcome.notSent'), 'amber');
     }

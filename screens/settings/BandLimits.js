@@ -4,16 +4,17 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { checkBandOrder, parseBandLimit } from '../../clinical/input/numbers';
-import FormText from '../../components/forms/FormText';
+import useFormField from '../../components/forms/useFormField';
 import Field from '../../components/ui/Field';
 import FieldRow from '../../components/ui/FieldRow';
+import TextField from '../../components/ui/TextField';
 import { useShowToast } from '../../components/ui/Toast';
 import { bandLimitsText } from '../../format/feeds';
 import { useSettings } from '../../store/hooks';
 
-function readLowLimit(text, { good }) {
-  const read = parseBandLimit(text);
-  return read.problem ? read : checkBandOrder(read.value, parseBandLimit(good).value);
+function parseLowLimit(text, { good }) {
+  const parsed = parseBandLimit(text);
+  return parsed.problem ? parsed : checkBandOrder(parsed.value, parseBandLimit(good).value);
 }
 
 /** Saved as a field is left, like every other setting. The line under them is what is in force. */
@@ -24,6 +25,9 @@ export default function BandLimits({ onSave }) {
     defaultValues: { low: String(settings.lowBandMaxG), good: String(settings.goodBandMinG) },
     shouldFocusError: false,
   });
+
+  const lowField = useFormField(control, 'low', parseLowLimit);
+  const goodField = useFormField(control, 'good', parseBandLimit, ['low']);
 
   function store({ low, good }) {
     const limits = {
@@ -45,25 +49,12 @@ export default function BandLimits({ onSave }) {
     [navigation, saveOnLeaving],
   );
 
-  const shared = { control, numeric: true, unit: t('unit.g'), onBlur: handleSubmit(store) };
+  const shared = { numeric: true, unit: t('unit.g'), onBlur: handleSubmit(store) };
   return (
     <Field label={t('settings.bands')} hint={bandLimitsText(settings)}>
       <FieldRow>
-        <FormText
-          testID="band-low"
-          name="low"
-          label={t('settings.bandLow')}
-          read={readLowLimit}
-          {...shared}
-        />
-        <FormText
-          testID="band-good"
-          name="good"
-          label={t('settings.bandGood')}
-          read={parseBandLimit}
-          deps={['low']}
-          {...shared}
-        />
+        <TextField testID="band-low" label={t('settings.bandLow')} {...lowField} {...shared} />
+        <TextField testID="band-good" label={t('settings.bandGood')} {...goodField} {...shared} />
       </FieldRow>
     </Field>
   );

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isConfirmationWord } from '../../clinical/input/text';
 import ConfirmSheet from '../../components/ui/ConfirmSheet';
 import TextField from '../../components/ui/TextField';
 import { useShowToast } from '../../components/ui/Toast';
@@ -25,7 +26,7 @@ export default function DeleteAllSheet({ onClose }) {
       title={t('erase.title')}
       body={t('erase.body')}
       confirmLabel={t('erase.action')}
-      disabled={word.trim() !== t('erase.word')}
+      disabled={!isConfirmationWord(word, t('erase.word'))}
       onConfirm={erase}
       onClose={onClose}
     >
@@ -34,7 +35,7 @@ export default function DeleteAllSheet({ onClose }) {
         label={t('erase.label')}
         autoCapitalize="characters"
         value={word}
-        onChangeText={setWord}
+        onChange={setWord}
       />
     </ConfirmSheet>
   );

@@ -9,7 +9,7 @@ import useAsyncAction from '../../components/ui/useAsyncAction';
 import { useActions, useSettings, useStoreSelector } from '../../store/hooks';
 
 /** What the launch could not read, and the ways forward. It cannot be dismissed while saving is off. */
-export default function StorageNotice({ onErase }) {
+export default function StorageNotice({ style, onDeleteAll }) {
   const { t } = useTranslation();
   const { dismissNotice } = useActions();
   const { fault, reset, copies } = useStoreSelector((state) => state.health);
@@ -22,6 +22,7 @@ export default function StorageNotice({ onErase }) {
     <Notice
       testID="storage-notice"
       role="alert"
+      style={style}
       {...live}
       tone={fault ? 'red' : 'amber'}
       title={t('storage.title')}
@@ -42,7 +43,7 @@ export default function StorageNotice({ onErase }) {
           kind="tile"
           danger
           label={t('erase.action')}
-          onPress={onErase}
+          onPress={onDeleteAll}
         />
       </Inline>
     </Notice>

@@ -32,7 +32,7 @@ export default function SetupScreen() {
       sheet={isErasing && <DeleteAllSheet onClose={() => setErasing(false)} />}
     >
       <ScrollBody contentStyle={styles.content}>
-        <StorageNotice onErase={() => setErasing(true)} />
+        <StorageNotice onDeleteAll={() => setErasing(true)} />
         <View style={styles.welcome}>
           <Text variant="headline" heading={1} centered>
             {t('setup.headline')}

@@ -1,5 +1,8 @@
 import { expect } from '@playwright/test';
 
+import { COLOURS } from '../journeys/consultant';
+import { recordsOf } from '../support/records';
+import { sealStore, storeInBrowser } from '../support/sealing';
 import { moveFingers } from '../support/touch';
 
 // Gesture handler starts measuring a pinch once the fingers have spread by this much.
@@ -27,6 +30,11 @@ export async function browserDriver(page, secrets) {
   const setClock = async (wallClock) =>
     page.clock.setSystemTime(await page.evaluate((text) => Date.parse(text), wallClock));
 
+  async function restart() {
+    await page.reload();
+    await page.getByRole('heading').first().waitFor();
+  }
+
   return {
     page,
     expect,
@@ -49,6 +57,13 @@ export async function browserDriver(page, secrets) {
           .getByText(text, { exact: true })
           .evaluate((node) => getComputedStyle(node).color),
       ),
+    hasGreen: async (id) => {
+      const inks = await all(id)
+        .first()
+        .locator('*')
+        .evaluateAll((nodes) => nodes.map((node) => getComputedStyle(node).color));
+      return inks.map(hex).includes(COLOURS.green);
+    },
     storedKeys: () => page.evaluate(() => Object.keys(localStorage)),
 
     tap: (id, text) => one(id, text).tap(),
@@ -102,9 +117,11 @@ export async function browserDriver(page, secrets) {
         };
         Storage.prototype.setItem = full ? refuse : window.realSetItem;
       }, isFull),
-    async restart() {
-      await page.reload();
-      await page.getByRole('heading').first().waitFor();
+    restart,
+    async seed(babies, settings) {
+      babies.forEach(({ mrn }) => secrets.add(mrn));
+      await storeInBrowser(page, sealStore({ ...recordsOf(babies), settings }));
+      await restart();
     },
   };
 }

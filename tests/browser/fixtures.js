@@ -33,7 +33,7 @@ export const test = base.extend({
       const app = consultantOn(await browserDriver(page, secrets));
       await app.setClock(TODAY);
       await page.goto(site.url);
-      await provide({ ...app, secrets });
+      await provide(app);
 
       const isOwnFile = (request) =>
         request.url().startsWith('data:') ||

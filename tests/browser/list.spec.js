@@ -1,13 +1,12 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { expect, test } from './fixtures';
-import { seed } from './tour';
-import { TODAY } from '../journeys/consultant';
+import { ago, TODAY } from '../journeys/consultant';
 import { caseloadOf } from '../support/records';
 
-const CASELOAD = caseloadOf(100, TODAY);
+const CASELOAD = caseloadOf(100, TODAY).map((baby) => ({ ...baby, born: ago(30) }));
 
-test.beforeEach(({ app }) => seed(app, CASELOAD));
+test.beforeEach(({ app }) => app.seed(CASELOAD));
 
 test('a search after scrolling keeps every key, and starts from the top', async ({ app, page }) => {
   for (let swipes = 0; swipes < 3; swipes += 1)

@@ -1,7 +1,8 @@
 import { createElement } from 'react';
+import { Platform } from 'react-native';
 
-/** The Android dialog on screen, if any. */
-export const dialogs = { open: null };
+/** The Android dialog on screen, if any. The phone has flown to Tokyo; JavaScript has not heard. */
+export const dialogs = { open: null, phoneOffsetMinutes: 540 };
 
 function checkBounds({ minimumDate, maximumDate }) {
   if (minimumDate > maximumDate) throw new Error('minimumDate is after maximumDate');
@@ -27,13 +28,28 @@ export const library = {
   },
 };
 
+/** The picker's own clock is in the offset it was given, or else in the phone's current zone. */
+function offsetMsOf({ timeZoneName, timeZoneOffsetInMinutes }) {
+  if (timeZoneName === 'UTC') return 0;
+  // iOS cannot tell an offset of 0 from none.
+  const given =
+    Platform.OS === 'ios' ? timeZoneOffsetInMinutes || undefined : timeZoneOffsetInMinutes;
+  return (given ?? dialogs.phoneOffsetMinutes) * 60_000;
+}
+
+export const clockShownBy = (props) =>
+  new Date(+props.value + offsetMsOf(props)).toISOString().slice(0, 16);
+
+/** What a picker reports when it is set to read `wallClock`. */
+export const datePickedIn = (props, wallClock) =>
+  new Date(Date.parse(`${wallClock}Z`) - offsetMsOf(props));
+
 /** Confirms the Android dialog, which changes only its own half of the value it was given. */
-export function confirmDialog(wanted) {
-  const { mode, value, onValueChange } = dialogs.open;
-  const picked = new Date(value);
-  if (mode === 'date')
-    picked.setFullYear(wanted.getFullYear(), wanted.getMonth(), wanted.getDate());
-  else picked.setHours(wanted.getHours(), wanted.getMinutes(), 0, 0);
+export function confirmDialog(wallClock) {
+  const props = dialogs.open;
+  const [date, time] =
+    props.mode === 'date' ? [wallClock, clockShownBy(props)] : [clockShownBy(props), wallClock];
+  const picked = datePickedIn(props, date.slice(0, 11) + time.slice(11));
   dialogs.open = null;
-  onValueChange({ nativeEvent: { timestamp: picked.getTime() } }, picked);
+  props.onValueChange({ nativeEvent: { timestamp: picked.getTime() } }, picked);
 }

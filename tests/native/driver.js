@@ -6,12 +6,13 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import App from '../../App';
 import { appState } from '../fakes/appState';
 import { disk } from '../fakes/asyncStorage';
-import { confirmDialog } from '../fakes/datePicker';
+import { confirmDialog, datePickedIn } from '../fakes/datePicker';
 import { interruptions } from '../fakes/interruptions';
-import { resetPhone } from '../fakes/phone';
+import { installRecords, resetPhone } from '../fakes/phone';
 import { keychain } from '../fakes/secureStore';
 import { shareSheet } from '../fakes/shareSheet';
-import { consultantOn, TODAY } from '../journeys/consultant';
+import { COLOURS, consultantOn, TODAY } from '../journeys/consultant';
+import { recordsOf } from '../support/records';
 
 const settle = (ms = 60) => act(() => jest.advanceTimersByTimeAsync(ms));
 
@@ -58,6 +59,12 @@ async function launch() {
   await settle();
 }
 
+async function restart() {
+  screen.unmount();
+  jest.useFakeTimers({ now: Date.now() });
+  await launch();
+}
+
 function driver() {
   let focused = null;
   const leave = async () => {
@@ -84,6 +91,10 @@ function driver() {
     isDisabled: async (id) => one(id).props.accessibilityState.disabled,
     colourOf: async (id, text) =>
       StyleSheet.flatten(within(one(id, text)).getByText(text).props.style).color,
+    /** Whether anything in the first view with this id is green: a tick, a figure or a badge. */
+    hasGreen: async (id) =>
+      all(id)[0].findAll(({ props }) => StyleSheet.flatten(props.style)?.color === COLOURS.green)
+        .length > 0,
     storedKeys: async () => [...disk.values.keys(), ...keychain.items.keys()],
 
     tap: (id, text) => perform(() => fireEvent.press(one(id, text))),
@@ -96,12 +107,13 @@ function driver() {
       await perform(() => fireEvent.changeText(one(id), text));
     },
     async setTime(id, wallClock) {
-      const wanted = new Date(wallClock);
       await perform(() => fireEvent.press(one(id)));
       if (Platform.OS === 'android') {
-        await perform(() => confirmDialog(wanted));
-        return perform(() => confirmDialog(wanted));
+        await perform(() => confirmDialog(wallClock));
+        return perform(() => confirmDialog(wallClock));
       }
+      // The iOS wheel keeps whatever seconds it had.
+      const wanted = datePickedIn(one('date-wheel').props, wallClock);
       await perform(() =>
         fireEvent(one('date-wheel'), 'valueChange', {}, new Date(+wanted + 42_000)),
       );
@@ -137,10 +149,11 @@ function driver() {
       return shareSheet.offered.at(-1).content;
     },
     setDiskFull: async (isFull) => void (interruptions.isFull = isFull),
-    async restart() {
-      screen.unmount();
-      jest.useFakeTimers({ now: Date.now() });
-      await launch();
+    restart,
+    async seed(babies, settings) {
+      resetPhone();
+      installRecords({ ...recordsOf(babies), settings });
+      await restart();
     },
     /** Leaves the app for some minutes, during which its timers do not run. */
     async stayAway(minutes) {

@@ -1,12 +1,12 @@
 import { assessWeights } from '../../clinical/assessment';
-import { DAY, timestampAfter } from '../../clinical/time';
+import { DAY, MINUTE, timestampAfter } from '../../clinical/time';
 
 export const SEEDED = { seed: 20270106, numRuns: 300 };
 
 export const BIRTH_AT = '2026-06-01T09:00-04:00';
 export const BANDS = { lowBandMaxG: 20, goodBandMinG: 60 };
 
-export const atAge = (days) => timestampAfter(BIRTH_AT, Math.round(days * DAY));
+export const atAge = (days) => timestampAfter(BIRTH_AT, Math.round((days * DAY) / MINUTE) * MINUTE);
 
 export const babyWith = (fields) => ({
   id: 'baby',
@@ -18,7 +18,7 @@ export const babyWith = (fields) => ({
 });
 
 export const weightsAt = (pairs) =>
-  pairs.map(([days, weightG], index) => ({
+  (typeof pairs === 'string' ? pairsOf(pairs) : pairs).map(([days, weightG], index) => ({
     id: `w${index}`,
     patientId: 'baby',
     measuredAt: atAge(days),
@@ -34,6 +34,13 @@ export const feedsAt = (rows) =>
     postG,
     side,
   }));
+
+/** "3: 3100; 20h: 3170" as [age in days, grams] pairs. */
+export const pairsOf = (text) =>
+  [...text.matchAll(/([\d.]+)(h?): (\d+)/g)].map(([, age, inHours, grams]) => [
+    Number(age) / (inHours ? 24 : 1),
+    Number(grams),
+  ]);
 
 /** The assessments of a 3,400 g girl with these [age in days, grams] follow-ups. */
 export const assessmentsWith = (pairs, { chartRef = 'WHO', ...fields } = {}) =>

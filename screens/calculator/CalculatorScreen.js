@@ -1,0 +1,204 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import DraftNotice from './DraftNotice';
+import useFeedDraft from './useFeedDraft';
+import { currentDraft, draftOf, takenAtOf } from '../../clinical/feedDraft';
+import { feedOfValues } from '../../clinical/input/feed';
+import { parseWeight } from '../../clinical/input/numbers';
+import { parseNote } from '../../clinical/input/text';
+import { EARLIEST_BIRTH, validateEntryTime } from '../../clinical/input/times';
+import { continuationsOf } from '../../clinical/transfer';
+import ContinueButtons from '../../components/feeds/ContinueButtons';
+import { FeedWeightFields, SideField } from '../../components/feeds/FeedFields';
+import FeedResult from '../../components/feeds/FeedResult';
+import NoteField from '../../components/forms/NoteField';
+import SaveButton from '../../components/forms/SaveButton';
+import ConfirmSheet from '../../components/ui/ConfirmSheet';
+import DateTimeField from '../../components/ui/DateTimeField';
+import Header from '../../components/ui/Header';
+import PickerField from '../../components/ui/PickerField';
+import Screen from '../../components/ui/Screen';
+import ScrollBody from '../../components/ui/ScrollBody';
+import Sheet from '../../components/ui/Sheet';
+import { useShowToast } from '../../components/ui/Toast';
+import { draftTimeText, draftWeightText } from '../../format/feeds';
+import { mrnText } from '../../format/patients';
+import { problemText } from '../../format/problems';
+import { now, useNow } from '../../services/clock';
+import { newId } from '../../services/ids';
+import { useActions, useRecord } from '../../store/hooks';
+import useFeedPreview from '../entries/useFeedPreview';
+import PatientSearch from '../patientList/PatientSearch';
+
+/** Asks which weight to use, when the patient chosen already has a different one waiting. */
+function WeightConflictSheet({ state, send }) {
+  const { t } = useTranslation();
+  const { patient } = useRecord(state.conflictId);
+  const thisMinute = useNow();
+  const waiting = draftOf(state.drafts, patient.id);
+  const weights = {
+    waiting: draftWeightText(waiting),
+    typed: draftWeightText(currentDraft(state)),
+  };
+  return (
+    <ConfirmSheet
+      title={t('draft.conflict.title')}
+      body={t('draft.conflict.body', {
+        ...weights,
+        mrn: patient.mrn,
+        time: draftTimeText(waiting, thisMinute),
+      })}
+      confirmLabel={t('draft.conflict.useWaiting', weights)}
+      onConfirm={() => send('waitingWeightChosen')}
+      alternative={{
+        label: t('draft.conflict.useTyped', weights),
+        onPress: () => send('typedWeightChosen'),
+      }}
+      onClose={() => send('conflictCancelled')}
+    />
+  );
+}
+
+/** Linked to a patient by its route, or bare until one is picked. */
+export default function CalculatorScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { patientId: linkedId, continueWith } = route.params ?? {};
+  const { saveFeed } = useActions();
+  const showToast = useShowToast();
+  const thisMinute = useNow();
+  const linked = useRecord(linkedId);
+  const { state, hasFailed, send } = useFeedDraft(
+    linkedId,
+    continueWith && continuationsOf(linked, thisMinute)?.[continueWith],
+  );
+  const [isPicking, setPicking] = useState(false);
+  const [wasRefused, setRefused] = useState(false);
+
+  const { patientId } = state;
+  const record = useRecord(patientId);
+  const patient = record?.patient;
+  const birthAt = patient?.birthAt;
+  const draft = currentDraft(state);
+  const values = { ...state.values, at: state.values.at ?? takenAtOf(state) };
+  const preview = useFeedPreview({ id: draft?.id, values, record });
+  const continuations = record && !draft && !linkedId && continuationsOf(record, thisMinute);
+
+  const problems = {
+    pre: parseWeight(values.pre),
+    post: parseWeight(values.post),
+    note: parseNote(values.note),
+  };
+  const weightField = (name) => ({
+    value: values[name],
+    error: wasRefused ? problemText(problems[name]) : undefined,
+    onChange: (text) => send(`${name}Typed`, { text }),
+    onBlur: () => send('fieldLeft'),
+  });
+
+  async function save() {
+    const time = validateEntryTime(values.at ?? now(), { birthAt, now: now() });
+    if ([time, ...Object.values(problems)].some(({ problem }) => problem)) {
+      Keyboard.dismiss();
+      return setRefused(true);
+    }
+    if (!patient) return setPicking(true);
+    const feed = {
+      ...feedOfValues(values),
+      id: draft?.id ?? newId(),
+      patientId,
+      measuredAt: time.value,
+    };
+    await saveFeed(feed);
+    send('saved', { feed });
+    showToast(t('feed.saved'));
+    return linkedId
+      ? navigation.goBack()
+      : navigation.replace('Patient', { patientId, tab: 'feeds' });
+  }
+
+  function pick(pickedId) {
+    send('patientChanged', { patientId: pickedId });
+    setPicking(false);
+    setRefused(false);
+  }
+
+  function discard() {
+    send('discarded');
+    setRefused(false);
+  }
+
+  const footer = (
+    <>
+      <FeedResult result={preview.result} />
+      <SaveButton
+        testID="feed-save"
+        label={t(patient ? 'feed.save' : 'feed.saveTo')}
+        onSave={save}
+        showWarning={preview.showWarning}
+      />
+    </>
+  );
+
+  const sheet = isPicking ? (
+    <Sheet height={Infinity} title={t('feed.choosePatient')} onClose={() => setPicking(false)}>
+      <PatientSearch searchTestID="picker-search" onSelect={pick} />
+    </Sheet>
+  ) : (
+    state.conflictId && <WeightConflictSheet state={state} send={send} />
+  );
+
+  return (
+    <Screen
+      header={<Header title={t('feed.calculator')} subtitle={patient && mrnText(patient)} />}
+      footer={footer}
+      sheet={sheet}
+    >
+      <ScrollBody>
+        {!linkedId && (
+          <PickerField
+            testID="feed-patient"
+            icon="person-outline"
+            optional
+            label={t('feed.patient')}
+            text={patient ? mrnText(patient) : t('feed.choosePatient')}
+            onPress={() => setPicking(true)}
+          />
+        )}
+        {continuations && (
+          <ContinueButtons onPress={(name) => send('sittingContinued', continuations[name])} />
+        )}
+        <FeedWeightFields
+          pre={weightField('pre')}
+          post={weightField('post')}
+          warning={preview.warning}
+          typing={preview.typing}
+          onTypingChange={preview.setTyping}
+        />
+        <DraftNotice
+          patientId={patientId}
+          hasDraft={draft !== undefined}
+          notice={state.notice}
+          hasFailed={hasFailed}
+          onDiscard={discard}
+        />
+        <SideField value={values.side} onChange={(side) => send('sideChosen', { side })} />
+        <DateTimeField
+          testID="feed-at"
+          label={t('feed.time')}
+          earliest={birthAt ?? EARLIEST_BIRTH}
+          value={values.at}
+          onChange={(at) => send('timeChosen', { at, birthAt })}
+          error={preview.timeError}
+        />
+        <NoteField
+          testID="feed-note"
+          value={values.note}
+          onChange={(text) => send('noteTyped', { text })}
+          error={problemText(problems.note)}
+        />
+      </ScrollBody>
+    </Screen>
+  );
+}
