@@ -51,6 +51,8 @@ module.exports = {
     ],
     ['expo-secure-store', { configureAndroidBackup: false }],
     ['expo-local-authentication', { faceIDPermission: 'Face ID unlocks your patient records.' }],
+    // An app built with Xcode 27 and no scene manifest is reported to die at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     './plugins/withNoDataTransfer',
     './plugins/withLargerStorage',
   ],

@@ -6,6 +6,8 @@ import { join, resolve } from 'node:path';
 
 import { Platform } from 'react-native';
 
+import manifestOfApp from '../../package.json';
+
 const folder = mkdtempSync(join(tmpdir(), 'prebuild-'));
 const read = (path) =>
   readFileSync(join(folder, Platform.OS, path), 'utf8').replace(/>\s+</g, '><');
@@ -37,6 +39,15 @@ beforeAll(() => {
   prebuild();
 });
 afterAll(() => rmSync(folder, { recursive: true }));
+
+test('Reanimated is past the release that reverts a sheet, and Expo is told to leave it so', () => {
+  expect(require('react-native-reanimated/package.json').version).toBe('4.5.5');
+  expect(manifestOfApp.expo.install.exclude).toContain('react-native-reanimated');
+});
+
+test('`npm start` does not set the offline mode that an iPhone’s Expo Go refuses', () => {
+  expect(manifestOfApp.scripts.start).not.toContain('EXPO_OFFLINE');
+});
 
 if (Platform.OS === 'android') {
   const manifest = () => read('app/src/main/AndroidManifest.xml');
@@ -87,6 +98,12 @@ if (Platform.OS === 'android') {
     );
     expect(read('InfantGrowth/Supporting/Expo.plist')).toContain(
       '<key>EXUpdatesEnabled</key><false/>',
+    );
+  });
+
+  test('iOS launches through a scene', () => {
+    expect(read('InfantGrowth/Info.plist')).toMatch(
+      /UIApplicationSceneManifest.*UISceneDelegateClassName/s,
     );
   });
 
