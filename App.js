@@ -15,9 +15,11 @@ import { ToastContextProvider } from './components/ui/Toast';
 import ErrorScreen from './navigation/ErrorScreen';
 import PrivacyGate from './navigation/PrivacyGate';
 import Routes from './navigation/Routes';
+import { createAppLock } from './services/appLock';
 import { watchPdfs } from './services/temporaryPdfs';
 import { createStore } from './store/createStore';
 import { StoreContext } from './store/hooks';
+import { isLockEnabled } from './store/selectors';
 import { colors } from './theme';
 import { fontFiles } from './theme/fontFiles';
 
@@ -25,23 +27,23 @@ async function start() {
   // The system's font will do if the app's own fail to load.
   const fonts = loadAsync({ ...fontFiles, ...Ionicons.font }).catch(() => {});
   const [store] = await Promise.all([createStore(), fonts]);
-  return store;
+  return { store, lock: createAppLock(() => isLockEnabled(store.getState())) };
 }
 
 export default function App() {
-  const [store, setStore] = useState(null);
-  useEffect(() => void start().then(setStore), []);
+  const [app, setApp] = useState(null);
+  useEffect(() => void start().then(setApp), []);
   useEffect(() => watchPdfs(), []);
-  if (!store) return null;
+  if (!app) return null;
 
   // The whole app shrinks above the keyboard, so screens and sheets need no handling of their own.
   return (
     <GestureHandlerRootView style={styles.fill} onLayout={() => hide()}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <StoreContext value={store}>
+        <StoreContext value={app.store}>
           <StatusBar style="dark" />
           <DoubleTapGuard>
-            <PrivacyGate>
+            <PrivacyGate lock={app.lock}>
               <KeyboardAvoidingView behavior="padding" style={styles.fill}>
                 {/* Measured again in here, so that the keyboard replaces the bottom inset. */}
                 <SafeAreaProvider>

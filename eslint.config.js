@@ -26,6 +26,7 @@ const zones = [
 const DEVICE_PACKAGES = {
   group: [
     '@react-native-async-storage/*',
+    'idb-keyval',
     'react-native-view-shot',
     ...[
       'brightness',

@@ -2,7 +2,7 @@
 process.env.TZ = 'America/New_York';
 
 const SHIPPED_AS_ESM =
-  'react-native|@react-native|@react-navigation|standard-navigation|expo|@expo|@gorhom|d3-|internmap|p-limit|yocto-queue|react-error-boundary';
+  'react-native|@react-native|@react-navigation|standard-navigation|expo|@expo|@gorhom|d3-|internmap|p-limit|p-timeout|yocto-queue|react-error-boundary';
 
 module.exports = {
   testTimeout: 120_000,

@@ -8,6 +8,7 @@ import PatientFormScreen from '../screens/patientForm/PatientFormScreen';
 import PatientListScreen from '../screens/patientList/PatientListScreen';
 import PdfPreviewScreen from '../screens/pdf/PdfPreviewScreen';
 import FamilyQrScreen from '../screens/qr/FamilyQrScreen';
+import ClearOutScreen from '../screens/settings/ClearOutScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
 import SetupScreen from '../screens/setup/SetupScreen';
 import { useStoreSelector } from '../store/hooks';
@@ -44,6 +45,7 @@ export default function Routes() {
             <Stack.Screen name="PdfPreview" component={PdfPreviewScreen} />
             <Stack.Screen name="FamilyQr" component={FamilyQrScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="ClearOut" component={ClearOutScreen} />
           </>
         )}
       </Stack.Navigator>

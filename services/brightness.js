@@ -4,23 +4,26 @@ import { Platform } from 'react-native';
 
 // In turn, or a quick exit would restore before the raise, or take full brightness for the old level.
 const inTurn = pLimit(1);
-let levelBefore = null;
+let restore = null;
 
 // A screen left at its usual brightness can still be scanned.
 const attempt = (task) => inTurn(task).catch(() => {});
 
+async function restorerOfCurrentLevel() {
+  // On Android the old level would keep overriding the system's own, and reading it can throw.
+  if (Platform.OS === 'android') return Brightness.restoreSystemBrightnessAsync;
+  const level = await Brightness.getBrightnessAsync();
+  return () => Brightness.setBrightnessAsync(level);
+}
+
 export const raiseBrightness = () =>
   attempt(async () => {
-    levelBefore ??= await Brightness.getBrightnessAsync();
+    restore ??= await restorerOfCurrentLevel();
     await Brightness.setBrightnessAsync(1);
   });
 
 export const restoreBrightness = () =>
   attempt(async () => {
-    if (levelBefore === null) return;
-    // On Android, setting the old level would keep overriding the system's own.
-    await (Platform.OS === 'android'
-      ? Brightness.restoreSystemBrightnessAsync()
-      : Brightness.setBrightnessAsync(levelBefore));
-    levelBefore = null;
+    await restore?.();
+    restore = null;
   });

@@ -1,7 +1,7 @@
 import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } from 'expo-crypto';
 
+import { toBase64 } from './base64';
 import { keystore } from './keystore';
-import { sealedText } from './sealedText';
 
 const NONCE_BASE64_LENGTH = 16;
 const TAG_BYTES = 16;
@@ -25,7 +25,7 @@ export const destroyKey = () => keystore.remove();
 /** AES-GCM, as base64 of nonce, ciphertext and tag. The name is bound in, so values cannot swap. */
 export async function seal(key, name, text) {
   const sealed = await aesEncryptAsync(bytesOf(text), key, { additionalData: bytesOf(name) });
-  return sealedText(sealed);
+  return toBase64(sealed);
 }
 
 export async function unseal(key, name, base64) {

@@ -1,7 +1,7 @@
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
 
 import { t } from '../i18n';
-import { withSystemDialog } from './systemDialog';
+import { withSystemDialog } from './appLock';
 
 // isEnrolledAsync would say no on a phone that has a passcode but no biometrics.
 export const hasPasscode = async () => (await getEnrolledLevelAsync()) !== SecurityLevel.NONE;

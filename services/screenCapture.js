@@ -7,8 +7,12 @@ const FULL_BLUR = 1;
 // or language changes.
 let requests = 0;
 
-/** Android: blocks screenshots and blanks the app switcher. iOS: blurs it, over the app's own cover. */
-export const preventScreenCapture = () =>
-  Platform.OS === 'android'
-    ? preventScreenCaptureAsync(String((requests += 1)))
-    : enableAppSwitcherProtectionAsync(FULL_BLUR);
+/** Android only. It also blanks the app switcher. */
+export function blockScreenshots() {
+  if (Platform.OS === 'android') preventScreenCaptureAsync(String((requests += 1))).catch(() => {});
+}
+
+/** iOS only, over the app's own cover. Call it once: each call adds more native observers. */
+export function blurAppSwitcher() {
+  if (Platform.OS === 'ios') enableAppSwitcherProtectionAsync(FULL_BLUR).catch(() => {});
+}

@@ -1,68 +1,84 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
-import { Platform } from 'react-native';
+import pTimeout from 'p-timeout';
+import { AppState } from 'react-native';
 
 import { nowMs } from './clock';
-import { watchPresence } from './presence';
 import { MINUTE } from '../clinical/time';
 import { regionalPaper } from '../i18n/region';
 
-const GRACE_PERIOD = 10 * MINUTE;
+export const GRACE_PERIOD = 10 * MINUTE;
+// On Android expo-print may never answer.
+const PRINT_TIME_LIMIT_MS = 20_000;
 
-/** File name to the time until which the file must stay. Any other file is a leftover. */
-const keptUntil = new Map();
-let rendering = 0;
+// expo-print writes here too, even when it fails, and never removes a file.
+const pdfFolder = () => new Directory(Paths.cache, 'Print');
+
+/** File name to { until, isShared }. Any other file is a leftover. */
+const kept = new Map();
+let printing = 0;
 
 function sweep() {
-  // A file being rendered has no name here yet.
-  if (rendering > 0) return;
-  for (const [name, until] of keptUntil) if (until <= nowMs()) keptUntil.delete(name);
+  // A file being printed has no name here yet.
+  if (printing > 0) return;
+  for (const [name, { until }] of kept) if (until <= nowMs()) kept.delete(name);
   try {
-    // expo-print writes here, even when it fails, and never tidies up.
-    const folder = new Directory(Paths.cache, 'Print');
+    const folder = pdfFolder();
     if (!folder.exists) return;
-    for (const file of folder.list()) if (!keptUntil.has(file.name)) file.delete();
+    for (const file of folder.list()) if (!kept.has(file.name)) file.delete();
   } catch {
     // Tried again on the next export, deletion, return to the app or launch.
   }
 }
 
-/** Renders a PDF, which stays until it is discarded or its grace period ends. */
-export async function createPdf(html, name) {
-  rendering += 1;
+/** Resolves to a PDF as base64. Expo Go hides the file that expo-print writes, so that is not read. */
+export async function printPdf(html) {
+  printing += 1;
   try {
     // textZoom stops Android applying the phone's font size, which would spill onto a second page.
-    const { uri } = await printToFileAsync({ html, ...regionalPaper(), textZoom: 100 });
-    const file = new File(uri);
-    file.rename(name);
-    keptUntil.set(name, Infinity);
-    return file;
+    const job = printToFileAsync({ html, ...regionalPaper(), textZoom: 100, base64: true });
+    // An answer after the time limit still leaves a file.
+    job.then(sweep, sweep);
+    return (await pTimeout(job, { milliseconds: PRINT_TIME_LIMIT_MS })).base64;
   } finally {
-    rendering -= 1;
+    printing -= 1;
     sweep();
   }
 }
 
-export function discardPdf(file) {
-  keptUntil.delete(file.name);
+/** Keeps a file for a while. One that `isShared` is in another app's hands, and outlasts a lock. */
+export function keepPdf(name, duration, { isShared = false } = {}) {
+  kept.set(name, { until: nowMs() + duration, isShared });
+  setTimeout(sweep, duration);
+}
+
+/** Returns the file's URI. */
+export function writeTemporaryPdf(name, base64) {
+  const folder = pdfFolder();
+  folder.create({ idempotent: true });
+  const file = new File(folder, name);
+  file.write(base64, { encoding: 'base64' });
+  return file.uri;
+}
+
+export function discardPdf(name) {
+  kept.delete(name);
   sweep();
 }
 
-export function discardPdfAfterGrace(file) {
-  keptUntil.set(file.name, nowMs() + GRACE_PERIOD);
-  setTimeout(sweep, GRACE_PERIOD);
+export function discardUnsharedPdfs() {
+  for (const [name, { isShared }] of kept) if (!isShared) kept.delete(name);
+  sweep();
 }
 
 export function discardAllPdfs() {
-  keptUntil.clear();
+  kept.clear();
   sweep();
 }
 
 /** Clears what an earlier run left, then checks on each return, since timers stop in the background. */
 export function watchPdfs() {
   discardAllPdfs();
-  // An iOS share sheet left open stands above the lock, so it must have nothing left to send.
-  return watchPresence(({ wasAwayLong }) =>
-    wasAwayLong && Platform.OS === 'ios' ? discardAllPdfs() : sweep(),
-  );
+  const subscription = AppState.addEventListener('change', sweep);
+  return () => subscription.remove();
 }

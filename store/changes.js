@@ -1,5 +1,6 @@
 // Each change maps the stored data to the collections it replaces. The first one commits it.
-import { isValid, setAsideNamesIn } from './collections';
+import { isValid, RECORD_COLLECTIONS, setAsideNamesIn } from './collections';
+import { hashOfRecord } from './exportStatus';
 import { StoreError } from './StoreError';
 import { isSavedBy } from '../clinical/feedDraft';
 import { parseMrn } from '../clinical/input/text';
@@ -17,16 +18,26 @@ function assertAfterBirth(patient, entry) {
   if (elapsed(patient.birthAt, entry.measuredAt) < 0) throw new StoreError('entryBeforeBirth');
 }
 
-/** The collections that hold anything of these patients, without it. */
-export function sweepPatients(data, ids) {
+/** The collections that hold any of these records, or anything of these patients, without it. */
+export function sweepDeleted(data, ids) {
   const swept = {};
   if (ids.length === 0) return swept;
-  for (const name of ['weights', 'feeds', 'drafts', ...setAsideNamesIn(data)]) {
-    const kept = data[name].filter((record) => !ids.includes(record?.patientId ?? record?.id));
+  const deleted = new Set(ids);
+  for (const name of [...RECORD_COLLECTIONS, 'drafts', ...setAsideNamesIn(data)]) {
+    const kept = data[name].filter(
+      (record) => !deleted.has(record?.id) && !deleted.has(record?.patientId),
+    );
     if (kept.length < data[name].length) swept[name] = kept;
   }
   return swept;
 }
+
+/** The ids are recorded with the patients, whose write commits the deletion. */
+const deleteAll = (data, ids) => ({
+  patients: data.patients,
+  deleting: [...data.deleting, ...ids],
+  ...sweepDeleted(data, ids),
+});
 
 const withTransfer = (feed) => ({ ...feed, transferG: feed.postG - feed.preG });
 
@@ -58,18 +69,25 @@ export const changes = {
     return { patients: upsertById(data.patients, patient) };
   },
 
-  deletePatient: (data, id) => ({
-    patients: removeById(data.patients, id),
-    deleting: [...data.deleting, id],
-    ...sweepPatients(data, [id]),
+  deletePatients: deleteAll,
+
+  /** One write is enough, unless an unreadable copy could bring the entry back. */
+  deleteEntry: (data, id) =>
+    data.unreadableCopies.length > 0 ? deleteAll(data, [id]) : sweepDeleted(data, [id]),
+
+  /** `record` is what the PDF was made from, which may no longer be what is stored. */
+  markExported: (data, record, now) => ({
+    patients: upsertById(data.patients, {
+      ...ownerOf(data, { patientId: record.patient.id }),
+      exportedAt: now,
+      exportHash: hashOfRecord(record),
+    }),
   }),
 
   saveWeight(data, weight) {
     assertAfterBirth(ownerOf(data, weight), weight);
     return { weights: upsertById(data.weights, weight) };
   },
-
-  deleteWeight: (data, id) => ({ weights: removeById(data.weights, id) }),
 
   /** `nextId` names a later feed or draft whose pre weight is to follow this post weight. */
   saveFeed(data, { nextId, ...feed }) {
@@ -86,8 +104,6 @@ export const changes = {
       ),
     };
   },
-
-  deleteFeed: (data, id) => ({ feeds: removeById(data.feeds, id) }),
 
   saveDrafts: (data, drafts) =>
     changedDrafts(

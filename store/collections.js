@@ -10,8 +10,10 @@ export const COLLECTIONS = [...RECORD_COLLECTIONS, 'drafts', 'settings'];
 
 export const EMPTY_DATA = {
   patients: [],
-  // Ids of patients whose deletion is committed but whose records may still be stored.
+  // Ids whose deletion is committed, but which another stored value or an unreadable copy may hold.
   deleting: [],
+  // The names of those copies. This list is not itself stored.
+  unreadableCopies: [],
   weights: [],
   feeds: [],
   drafts: [],
@@ -22,7 +24,8 @@ export const EMPTY_DATA = {
     setupDone: false,
     disclaimerAccepted: false,
     lockEnabled: true,
-    setAsideSeen: 0,
+    // Damage found at a launch and not yet dismissed, each as { cause, at? }.
+    notices: [],
   },
 };
 
@@ -31,6 +34,9 @@ export const SET_ASIDE = 'aside.';
 /** Untouched copies of values that could not be read at all. */
 export const UNREADABLE = 'unreadable.';
 export const ERASE_MARKER = 'erasing';
+
+/** The collection that a set-aside list or an unreadable copy came from. */
+export const sourceOf = (name) => name.split('.')[1];
 
 export const setAsideNamesIn = (data) =>
   Object.keys(data).filter((name) => name.startsWith(SET_ASIDE));
@@ -55,7 +61,8 @@ export const isValid = {
     SEXES.includes(patient.sex) &&
     isTimestamp(patient.birthAt) &&
     isGrams(patient.birthWeightG) &&
-    optional(patient.note, isGestationNote),
+    optional(patient.note, isGestationNote) &&
+    optional(patient.exportedAt, isTimestamp),
   weights: (weight) => isEntry(weight) && isGrams(weight.weightG),
   feeds: (feed) =>
     isEntry(feed) && isGrams(feed.preG) && isGrams(feed.postG) && optional(feed.side, isSide),
@@ -74,5 +81,8 @@ export const isValid = {
     isGrams(settings.goodBandMinG) &&
     settings.lowBandMaxG < settings.goodBandMinG &&
     [settings.setupDone, settings.disclaimerAccepted, settings.lockEnabled].every(isFlag) &&
-    Number.isInteger(settings.setAsideSeen),
+    Array.isArray(settings.notices) &&
+    settings.notices.every(
+      (notice) => isText(notice?.cause) && optional(notice.at, Number.isFinite),
+    ),
 };

@@ -8,7 +8,7 @@ import { StoreError } from './StoreError';
 import { now } from '../services/clock';
 import { discardAllPdfs } from '../services/temporaryPdfs';
 
-const HEALTHY = { fault: null, reset: [], copies: 0, hasUnreadableCopies: false };
+const HEALTHY = { fault: null, hasOnlyKey: false };
 
 /** Resolves to the loaded store. Each action resolves only once its change is stored. */
 export async function createStore() {
@@ -19,7 +19,12 @@ export async function createStore() {
 
   function publish(nextHealth = state.health) {
     const data = writer.current();
-    state = { ...data, records: updateRecordIndex(state.records, state, data), health: nextHealth };
+    state = {
+      ...data,
+      records: updateRecordIndex(state.records, state, data),
+      isNearlyFull: writer.isNearlyFull(),
+      health: nextHealth,
+    };
     listeners.forEach((listener) => listener());
   }
   publish(health);
@@ -30,15 +35,16 @@ export async function createStore() {
       throw error instanceof StoreError ? error : new StoreError('writeFailed');
     });
 
-  const action = (change) => (argument) =>
+  const action = (change, options) => (argument) =>
     enqueue(async () => {
       if (state.health.fault) throw new StoreError('writingOff');
-      await writer.commit(change(writer.current(), argument, now()));
+      await writer.commit(change(writer.current(), argument, now()), options);
       publish();
     });
 
   // A PDF waiting out its grace period may hold what has just been deleted.
-  const deletion = (change) => (id) => action(change)(id).then(discardAllPdfs);
+  const deletion = (change) => (ids) =>
+    action(change, { isDeletion: true })(ids).then(discardAllPdfs);
 
   const saveSettings = action(changes.saveSettings);
 
@@ -50,14 +56,10 @@ export async function createStore() {
     saveWeight: action(changes.saveWeight),
     saveFeed: action(changes.saveFeed),
     saveDrafts: action(changes.saveDrafts),
-    deletePatient: deletion(changes.deletePatient),
-    deleteWeight: deletion(changes.deleteWeight),
-    deleteFeed: deletion(changes.deleteFeed),
-
-    async dismissNotice() {
-      await saveSettings({ setAsideSeen: state.health.copies });
-      publish({ ...state.health, reset: [] });
-    },
+    markExported: action(changes.markExported),
+    deletePatients: deletion(changes.deletePatients),
+    deleteEntry: deletion(changes.deleteEntry),
+    dismissNotices: () => saveSettings({ notices: [] }),
 
     deleteAllData: () =>
       enqueue(async () => {

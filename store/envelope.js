@@ -12,17 +12,22 @@ export function sealCollection(key, name, data) {
   return seal(key, name, JSON.stringify(envelope).padEnd(MIN_BYTES));
 }
 
-/** Resolves to { status }: 'readable' with the envelope's fields, 'newer', 'malformed' or 'sealed'. */
+/**
+ * Resolves to { status }: 'readable' with the envelope's fields, 'newer' or 'older' for another
+ * format, 'malformed' or 'undecryptable'.
+ */
 export async function openCollection(key, name, stored) {
   let text;
   try {
     text = await unseal(key, name, stored);
   } catch {
-    return { status: 'sealed' };
+    return { status: 'undecryptable' };
   }
   try {
     const { format, data, deleting = [] } = JSON.parse(text);
-    if (format > FORMAT) return { status: 'newer' };
+    // A release that raises FORMAT migrates each earlier one here. One it cannot is left untouched.
+    if (Number.isInteger(format) && format !== FORMAT)
+      return { status: format > FORMAT ? 'newer' : 'older' };
     const isWhole = Array.isArray(deleting) && (name === 'settings' || Array.isArray(data));
     if (format === FORMAT && isWhole) return { status: 'readable', data, deleting };
   } catch {

@@ -1,11 +1,12 @@
 import * as fc from 'fast-check';
 
-import { createStore } from './createStore';
 import { disk } from '../tests/fakes/asyncStorage';
+import { files } from '../tests/fakes/files';
 import { interruptions } from '../tests/fakes/interruptions';
 import { resetPhone } from '../tests/fakes/phone';
 import { keychain } from '../tests/fakes/secureStore';
 import { atAge, babyWith, SEEDED } from '../tests/support/examples';
+import { launch } from '../tests/support/stores';
 
 // The model is a sorted list of "kind patient id grams" lines, kept apart from the store's own code.
 function linesOf({ settings, patients, weights, feeds, drafts }) {
@@ -20,18 +21,19 @@ function linesOf({ settings, patients, weights, feeds, drafts }) {
 
 const dropping = (lines, pattern) => lines.filter((line) => !new RegExp(pattern).test(line));
 const putting = (lines, line) => [...dropping(lines, `^${line.replace(/\d+$/, '')}`), line];
+const recordsIn = (lines) => dropping(lines, '^(setup|draft)');
+const idOf = (line) => line.split(' ')[2];
 
 /** The store call for a random step, and the model once it has happened. */
 function plan({ kind, who, which, grams }, lines, step, { drafts }) {
-  const patientId = `p${who}`;
+  const patientIds = lines.filter((line) => line.startsWith('patient')).map(idOf);
+  const patientId = patientIds[who] ?? `p${step}`;
   const entry = (id) => ({ id, patientId, measuredAt: atAge(1) });
   const idsOf = (type) =>
-    lines
-      .filter((line) => line.startsWith(`${type} ${patientId} `))
-      .map((line) => line.split(' ')[2]);
+    lines.filter((line) => line.startsWith(`${type} ${patientId} `)).map(idOf);
   const pick = (type) => idsOf(type)[which] ?? `${type}${step}`;
 
-  if (!lines.includes('setup')) return [(a) => a.finishSetup('WHO'), ['setup']];
+  if (!lines.includes('setup')) return [(a) => a.finishSetup('WHO'), [...lines, 'setup']];
   if (kind === 'deleteAll') return [(a) => a.deleteAllData(), []];
   if (kind === 'patient' || idsOf('patient').length === 0) {
     const patient = babyWith({ id: patientId, mrn: patientId, birthWeightG: grams });
@@ -41,7 +43,12 @@ function plan({ kind, who, which, grams }, lines, step, { drafts }) {
     ];
   }
   const [weightId, feedId] = [pick('weight'), idsOf('draft')[0] ?? pick('feed')];
-  const draftId = idsOf('draft')[0] ?? `feed${step}`;
+  const draft = {
+    id: idsOf('draft')[0] ?? `feed${step}`,
+    patientId,
+    takenAt: atAge(1),
+    preG: grams,
+  };
   return {
     weight: [
       (a) => a.saveWeight({ ...entry(weightId), weightG: grams }),
@@ -52,96 +59,136 @@ function plan({ kind, who, which, grams }, lines, step, { drafts }) {
       putting(dropping(lines, `^draft ${patientId} `), `feed ${patientId} ${feedId} ${grams}`),
     ],
     draft: [
-      (a) =>
-        a.saveDrafts([
-          ...drafts.filter((d) => d.patientId !== patientId),
-          { id: draftId, patientId, takenAt: atAge(1), preG: grams },
-        ]),
-      putting(lines, `draft ${patientId} ${draftId} ${grams}`),
+      (a) => a.saveDrafts([...drafts.filter((other) => other.patientId !== patientId), draft]),
+      putting(lines, `draft ${patientId} ${draft.id} ${grams}`),
     ],
-    deleteWeight: [(a) => a.deleteWeight(weightId), dropping(lines, ` ${weightId} `)],
-    deleteFeed: [(a) => a.deleteFeed(pick('feed')), dropping(lines, `^feed .* ${pick('feed')} `)],
-    deletePatient: [(a) => a.deletePatient(patientId), dropping(lines, ` ${patientId} `)],
+    deleteWeight: [(a) => a.deleteEntry(weightId), dropping(lines, ` ${weightId} `)],
+    deleteFeed: [(a) => a.deleteEntry(pick('feed')), dropping(lines, `^feed .* ${pick('feed')} `)],
+    deletePatient: [(a) => a.deletePatients([patientId]), dropping(lines, ` ${patientId} `)],
+    clearOut: [(a) => a.deletePatients(patientIds), ['setup']],
   }[kind];
 }
 
-const KINDS = [
-  'patient',
-  'weight',
-  'weight',
-  'feed',
-  'feed',
-  'draft',
-  'draft',
-  'deleteWeight',
-  'deleteFeed',
-  'deletePatient',
-  'deletePatient',
-  'deleteAll',
-];
+const KINDS =
+  'patient weight weight weight feed feed draft draft deleteWeight deleteFeed deletePatient clearOut deleteAll';
+
+const upsets = fc.record({
+  skip: fc.oneof(fc.nat(1), fc.nat(16)),
+  mode: fc.constantFrom('fail', 'failLate', 'kill', 'killLate'),
+  persists: fc.boolean(),
+  restarts: fc.boolean(),
+});
 
 const steps = fc.array(
   fc.record({
-    kind: fc.constantFrom(...KINDS),
+    kind: fc.constantFrom(...KINDS.split(' ')),
     who: fc.nat(1),
     which: fc.nat(1),
     grams: fc.integer({ min: 3000, max: 4000 }),
-    upset: fc.option(
-      fc.record({
-        skip: fc.oneof(fc.nat(1), fc.nat(8)),
-        mode: fc.constantFrom('fail', 'failLate', 'kill', 'killLate'),
-        persists: fc.boolean(),
-        restarts: fc.boolean(),
-      }),
-      { freq: 2 },
+    upset: fc.option(upsets, { freq: 2 }),
+    // The database goes after this step, and the launch that restores it may be upset too.
+    drop: fc.oneof(
+      { weight: 4, arbitrary: fc.constant(null) },
+      { weight: 1, arbitrary: fc.record({ upset: fc.option(upsets, { freq: 2 }) }) },
     ),
   }),
   { minLength: 6, maxLength: 18, size: 'max' },
 );
 
+// A failure that persists refuses every later write too, though the app lives on.
+function arrange(upset) {
+  interruptions.reset();
+  if (upset)
+    interruptions.plan(
+      upset.skip,
+      upset.persists ? upset.mode.replace('fail', 'kill') : upset.mode,
+    );
+}
+
+async function writeSpares() {
+  jest.runAllTimers();
+  await new Promise(setImmediate);
+}
+
 async function restart(allowed) {
   interruptions.reset();
-  const store = await createStore();
-  expect(store.getState().health).toMatchObject({ fault: null, reset: [], copies: 0 });
-  expect(allowed).toContainEqual(linesOf(store.getState()));
+  const store = await launch();
+  expect(store.getState().health.fault).toBeNull();
+  expect(store.getState().records.size).toBe(store.getState().patients.length);
+  expect([...disk.values.keys()].filter((key) => key.includes('aside'))).toEqual([]);
+  if (allowed) expect(allowed).toContainEqual(linesOf(store.getState()));
+  await writeSpares();
   return store;
 }
 
-test('1,500 interrupted sequences each end before or after the change, with no confirmed save lost', async () => {
-  jest.useFakeTimers({ now: new Date(atAge(1)), advanceTimers: true });
+/** `states` run from the last one whose spares were written. Each record must be as in one of them. */
+async function dropAndRestore({ upset }, states, deletedIds) {
+  disk.drop();
+  arrange(upset);
+  await launch();
+  await writeSpares();
+  const store = await restart();
+  const found = recordsIn(linesOf(store.getState()));
+  const inEvery = recordsIn(states[0])
+    .map(idOf)
+    .filter((id) => states.every((lines) => recordsIn(lines).map(idOf).includes(id)));
+  expect({
+    lost: inEvery.filter((id) => !found.map(idOf).includes(id)),
+    invented: found.filter((line) => !states.flat().includes(line)),
+    returned: found.filter((line) => deletedIds.has(idOf(line))),
+  }).toEqual({ lost: [], invented: [], returned: [] });
+  return store;
+}
+
+test('1,500 sequences of failures, kills and dropped databases lose no confirmed save, and undo no deletion', async () => {
+  jest.useFakeTimers({ now: new Date(atAge(1)), doNotFake: ['setImmediate'] });
   await fc.assert(
     fc.asyncProperty(steps, async (sequence) => {
       resetPhone();
-      let store = await createStore();
+      let store = await launch();
       // What a restart may find: the confirmed state, or that of a change reported as failed.
       let allowed = [[]];
+      let sinceSpares = [[]];
+      let isErasing = false;
+      const deletedIds = new Set();
 
-      for (const [step, { upset, ...choice }] of sequence.entries()) {
+      for (const [step, { upset, drop, ...choice }] of sequence.entries()) {
         const before = linesOf(store.getState());
         const [run, model] = plan(choice, before, step, store.getState());
         const after = [...model].sort();
-        interruptions.reset();
-        // A failure that persists refuses every later write too, though the app lives on.
-        if (upset)
-          interruptions.plan(
-            upset.skip,
-            upset.persists ? upset.mode.replace('fail', 'kill') : upset.mode,
-          );
-
-        const isConfirmed = await run(store.actions).then(
-          () => true,
-          () => false,
+        arrange(upset);
+        const outcome = await run(store.actions).then(
+          (result) => ({ isConfirmed: true, ...result }),
+          () => ({ isConfirmed: false }),
         );
+        await writeSpares();
+
+        const { isConfirmed } = outcome;
         if (!upset) expect(isConfirmed).toBe(true);
         expect(linesOf(store.getState())).toEqual(isConfirmed ? after : before);
         allowed = isConfirmed ? [after] : [...allowed, after];
-
-        if (upset && (upset.mode.startsWith('kill') || upset.restarts)) {
-          store = await restart(allowed);
-          allowed = [linesOf(store.getState())];
-        } else if (!upset && choice.kind === 'deleteAll' && after.length === 0) {
-          expect(disk.values.size + keychain.items.size).toBe(0);
+        const hasChanged = String(before) !== String(after);
+        sinceSpares = !upset && hasChanged ? [after] : [...sinceSpares, after];
+        if (isConfirmed) {
+          const remaining = recordsIn(after).map(idOf);
+          recordsIn(before)
+            .map(idOf)
+            .filter((id) => !remaining.includes(id))
+            .forEach((id) => deletedIds.add(id));
         }
+        // She was told that deleting all data failed or is unfinished; its marker is in the database.
+        if (!upset && hasChanged) isErasing = false;
+        if (choice.kind === 'deleteAll' && after.length === 0) isErasing = !outcome.isFinished;
+
+        if (drop && !isErasing) store = await dropAndRestore(drop, sinceSpares, deletedIds);
+        else if (upset && (upset.mode.startsWith('kill') || upset.restarts))
+          store = await restart(allowed);
+        else {
+          if (outcome.isFinished)
+            expect(disk.values.size + keychain.items.size + files.contents.size).toBe(0);
+          continue;
+        }
+        allowed = sinceSpares = [linesOf(store.getState())];
       }
       await restart(allowed);
     }),

@@ -1,37 +1,45 @@
-import { UNREADABLE } from './collections';
+import { RECORD_COLLECTIONS } from './collections';
+import { sealCollection } from './envelope';
+import { planLoad } from './planLoad';
 import { readStorage } from './readStorage';
-import { countCopies, setAside } from './setAside';
-import { validateLoadedData } from './validateLoadedData';
+import { createSpares } from './spares';
 import { createWriter } from './writer';
+import { storage } from '../services/storage';
 
-/** Loads the records, makes safe what cannot be used, and finishes any interrupted deletion. */
+/** Puts what cannot be used under keys of its own, before anything overwrites it. */
+async function setAside(key, { data, newCopies, newLists }) {
+  const lists = await Promise.all(
+    newLists.map(async (name) => [name, await sealCollection(key, name, data)]),
+  );
+  if (newCopies.length + lists.length > 0) await storage.set([...newCopies, ...lists]);
+}
+
+/** Loads the records and carries out the plan for what was found. */
 export async function openStore() {
   const found = await readStorage();
-  const sorted = validateLoadedData(found.values);
-  let { fault, names } = found;
-  let { data } = sorted;
-
-  if (!fault) {
-    try {
-      const copied = await setAside(found, sorted);
-      names = copied.names;
-      data = { ...data, ...copied.lists };
-    } catch {
-      fault = 'copyFailed';
-    }
-  }
-
   const { key, values, isErasing } = found;
-  const sizes = Object.fromEntries(Object.entries(values).map(([name, { size }]) => [name, size]));
-  const writer = createWriter({ key, data, outdated: sorted.outdated, sizes, isErasing });
-  if (isErasing) await writer.finishErasing();
-  if (!fault && values.settings) await writer.tidy();
+  const plan = planLoad(found);
+  const fault =
+    plan.fault ??
+    (await setAside(key, plan).then(
+      () => null,
+      () => 'copyFailed',
+    ));
 
-  const health = {
-    fault,
-    reset: fault ? [] : sorted.reset,
-    copies: countCopies(names),
-    hasUnreadableCopies: names.some((name) => name.startsWith(UNREADABLE)),
-  };
-  return { writer, health };
+  const { data, outdated, obsolete } = plan;
+  const sizes = Object.fromEntries(
+    Object.entries(values).map(([name, { text }]) => [name, text?.length]),
+  );
+  const spares = createSpares();
+  const writer = createWriter({ key, data, outdated, obsolete, sizes, spares, isErasing });
+  if (isErasing) await writer.finishErasing();
+  if (!fault && !plan.isNew) {
+    const intact = RECORD_COLLECTIONS.filter((name) => !outdated.includes(name));
+    spares.writeLater(
+      intact.map((name) => [name, values[name].text]),
+      { mayBeCurrent: true },
+    );
+    await writer.finishPendingWork();
+  }
+  return { writer, health: { fault, hasOnlyKey: plan.hasOnlyKey } };
 }

@@ -1,55 +1,58 @@
-import { COLLECTIONS, ERASE_MARKER, RECORD_COLLECTIONS, UNREADABLE } from './collections';
+import { ERASE_MARKER, RECORD_COLLECTIONS, sourceOf, UNREADABLE } from './collections';
 import { openCollection } from './envelope';
 import { loadKey } from '../services/cipher';
+import { spareFiles } from '../services/spareFiles';
 import { storage } from '../services/storage';
 
+const FAILED = { status: 'failed' };
+const NOTHING = { key: null, values: {}, spares: {}, copies: {} };
+
+async function open(key, name, text) {
+  if (!key) return { text, status: 'undecryptable' };
+  const opened = await openCollection(key, name, text);
+  // Android reports even a lack of memory as a failed decryption, so it gets a second try.
+  return {
+    text,
+    ...(opened.status === 'undecryptable' ? await openCollection(key, name, text) : opened),
+  };
+}
+
 async function readValue(key, name) {
-  const stored = await storage.get(name).catch(() => null);
-  if (stored === null) return { status: 'failed' };
-  const opened = await openCollection(key, name, stored);
-  // The stored text is kept only where it may have to be copied.
-  return { ...opened, size: stored.length, ...(opened.status !== 'readable' && { stored }) };
+  const text = await storage.get(name).catch(() => null);
+  return text === null
+    ? FAILED
+    : open(key, name.startsWith(UNREADABLE) ? sourceOf(name) : name, text);
 }
 
-// Setup writes the collections empty and settings last; anything else absent was lost in reading.
-function isInterruptedSetup(values) {
-  const isEmpty = (name) => !values[name] || values[name].data?.length === 0;
-  return !values.settings && RECORD_COLLECTIONS.every(isEmpty);
+const readSpare = (key, name) =>
+  spareFiles.read(name).then(
+    async (spare) => spare && { ...spare, ...(await open(key, name, spare.text)) },
+    () => FAILED,
+  );
+
+async function readAll(names, read) {
+  const entries = await Promise.all(names.map(async (name) => [name, await read(name)]));
+  return Object.fromEntries(entries.filter(([, value]) => value));
 }
 
-function faultIn(values) {
-  const statuses = Object.values(values).map(({ status }) => status);
-  if (statuses.includes('newer')) return 'newerFormat';
-  if (statuses.includes('failed')) return 'readFailed';
-  // When nothing opens, the key is wrong rather than every value corrupt.
-  if (statuses.length > 0 && statuses.every((status) => status === 'sealed')) return 'missingKey';
-  const isComplete = COLLECTIONS.every((name) => values[name]);
-  return isComplete || isInterruptedSetup(values) ? null : 'readFailed';
-}
-
-/** Reads every stored value and changes nothing. A `fault` means that writing must stay off. */
+/**
+ * Reads what is stored and changes nothing: the `values`, the unreadable `copies` of earlier launches,
+ * and the `spares` of record collections that did not open. Each has a `status` and its `text`.
+ */
 export async function readStorage() {
-  const nothing = { key: null, names: [], values: {}, fault: null };
   try {
     const names = await storage.names();
-    if (names.includes(ERASE_MARKER)) return { ...nothing, isErasing: true };
-    if (names.length === 0) return nothing;
+    if (names.includes(ERASE_MARKER)) return { ...NOTHING, isErasing: true };
     const key = await loadKey();
-    if (!key) return { ...nothing, names, fault: 'missingKey' };
-
-    const values = Object.fromEntries(
-      await Promise.all(
-        names
-          .filter((name) => !name.startsWith(UNREADABLE))
-          .map(async (name) => [name, await readValue(key, name)]),
-      ),
+    const isCopy = (name) => name.startsWith(UNREADABLE);
+    const values = await readAll(
+      names.filter((name) => !isCopy(name)),
+      (name) => readValue(key, name),
     );
-    // Android reports even a lack of memory as a failed decryption, so try once more, one at a time.
-    for (const [name, { status }] of Object.entries(values)) {
-      if (status === 'sealed') values[name] = await readValue(key, name);
-    }
-    return { key, names, values, fault: faultIn(values) };
+    const copies = await readAll(names.filter(isCopy), (name) => readValue(key, name));
+    const unopened = RECORD_COLLECTIONS.filter((name) => values[name]?.status !== 'readable');
+    return { key, values, copies, spares: await readAll(unopened, (name) => readSpare(key, name)) };
   } catch {
-    return { ...nothing, fault: 'readFailed' };
+    return { ...NOTHING, hasFailed: true };
   }
 }

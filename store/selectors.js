@@ -1,3 +1,4 @@
+import { exportStatusOf } from './exportStatus';
 import { assessWeight, historyOf, needsAttention } from '../clinical/assessment';
 import { normalizeInput } from '../clinical/input/normalize';
 import { searchKeyOf } from '../clinical/input/text';
@@ -25,6 +26,8 @@ export const lastActivityOf = memoizeByObject(({ patient, weights, feeds }) => {
 export const latestWeightOf = memoizeByObject(({ patient, weights }, chartRef) =>
   assessWeight(historyOf(patient, weights, chartRef)),
 );
+
+const cachedExportStatusOf = memoizeByObject(exportStatusOf);
 
 // Within one minute the index's own order stands.
 export const byLastActivity = memoizeByObject((records) =>
@@ -59,6 +62,23 @@ export function findRecords(records, patients, query) {
   return exact.concat(partial);
 }
 
-/** Whether anything is stored that a lock should guard. */
-export const hasStoredData = ({ settings, patients, health }) =>
-  settings.setupDone || patients.length > 0 || health.copies > 0 || health.fault !== null;
+/** Patients with no activity since a time, oldest first, with whether all they have is in a PDF. */
+export function inactiveSince(records, drafts, time) {
+  const withDraft = new Set(drafts.filter(({ postG }) => postG).map(({ patientId }) => patientId));
+  return byLastActivity(records)
+    .filter((record) => lastActivityOf(record) <= time)
+    .map((record) => ({
+      patient: record.patient,
+      lastActivity: lastActivityOf(record),
+      exportStatus: withDraft.has(record.patient.id) ? 'unsavedFeed' : cachedExportStatusOf(record),
+    }))
+    .reverse();
+}
+
+/** The lock is on by default, from the moment there is anything to guard. */
+export const isLockEnabled = ({ settings, patients, health }) =>
+  settings.lockEnabled &&
+  (settings.setupDone ||
+    patients.length > 0 ||
+    settings.notices.length > 0 ||
+    health.fault !== null);

@@ -1,5 +1,14 @@
-import { isUsableDraft, sweepPatients } from './changes';
-import { EMPTY_DATA, isValid, RECORD_COLLECTIONS, SET_ASIDE } from './collections';
+import { isUsableDraft, sweepDeleted } from './changes';
+import {
+  EMPTY_DATA,
+  isValid,
+  RECORD_COLLECTIONS,
+  SET_ASIDE,
+  setAsideNamesIn,
+  sourceOf,
+} from './collections';
+
+const ENTRY_COLLECTIONS = ['weights', 'feeds'];
 
 function partition(records, isUsable) {
   const parts = [[], []];
@@ -7,57 +16,97 @@ function partition(records, isUsable) {
   return parts;
 }
 
+/** Adds those of `more` whose id is new. What has been in use since is the later version. */
+function withMissing(records, more) {
+  if (more.length === 0) return records;
+  const ids = new Set(records.map((record) => record?.id));
+  return records.concat(more.filter((record) => !ids.has(record?.id) && ids.add(record?.id)));
+}
+
+/** Everything that opened, with reopened copies merged in and committed deletions finished. */
+function merge(sources, reopened) {
+  const data = { ...EMPTY_DATA };
+  for (const [name, source] of Object.entries(sources)) data[name] = source.data;
+  for (const copy of reopened)
+    data[copy.collection] = withMissing(data[copy.collection], copy.data);
+  data.deleting = [sources.patients, ...reopened].flatMap((source) => source?.deleting ?? []);
+  return { ...data, ...sweepDeleted(data, data.deleting) };
+}
+
+/** A history with a hole in it says so wherever it is shown, until the hole is filled. */
+function markGaps(data, { sources, reopened, unreadableCopies }, rejected) {
+  const isEntries = (collection) => ENTRY_COLLECTIONS.includes(collection);
+  const ownersOf = (records) => new Set(records.map((record) => record?.patientId));
+  const lacksAll = ENTRY_COLLECTIONS.some((name) => !sources[name]);
+  const lacking = ownersOf(rejected);
+  const isFilled =
+    reopened.some(({ collection }) => isEntries(collection)) &&
+    !unreadableCopies.map(sourceOf).some(isEntries);
+  const stillLacking = ownersOf(setAsideNamesIn(data).flatMap((name) => data[name]));
+  return data.patients.map((patient) => {
+    const hadGaps = patient.hasGaps === true;
+    const hasGaps =
+      lacksAll ||
+      lacking.has(patient.id) ||
+      (hadGaps && (!isFilled || stillLacking.has(patient.id)));
+    return hasGaps === hadGaps ? patient : { ...patient, hasGaps: hasGaps || undefined };
+  });
+}
+
 /**
- * Sorts the values read from storage into the `data` to use, the records `rejected` by collection,
- * the `corrupt` record collections, what was `reset`, and the collections now `outdated` on disk.
+ * Sorts the records of the `sources` that opened into those in use and those set aside. Returns the
+ * `data`, the names of its `newLists` of set-aside records, and the names of what has `changed`.
  */
-export function validateLoadedData(values) {
-  const isReadable = (name) => values[name]?.status === 'readable';
-  const readable = Object.keys(values).filter(isReadable);
-  const found = {
-    ...EMPTY_DATA,
-    ...Object.fromEntries(readable.map((name) => [name, values[name].data])),
-    deleting: values.patients?.deleting ?? [],
-  };
-  const swept = sweepPatients(found, found.deleting);
-  const data = { ...found, ...swept };
-  const rejected = {};
-
-  [data.patients, rejected.patients] = partition(data.patients, isValid.patients);
-  const patientIds = new Set(data.patients.map(({ id }) => id));
-  for (const name of ['weights', 'feeds']) {
-    const isUsable = (entry) => isValid[name](entry) && patientIds.has(entry.patientId);
-    [data[name], rejected[name]] = partition(data[name], isUsable);
-  }
-
-  const reset = [];
-  if (values.settings && !(isReadable('settings') && isValid.settings(data.settings))) {
-    data.settings = EMPTY_DATA.settings;
-    reset.push('settings');
-  }
-  if (values.drafts && !(isReadable('drafts') && data.drafts.every(isValid.drafts))) {
-    reset.push('drafts');
-  }
-  data.drafts = data.drafts.filter((draft) => isUsableDraft(draft, data));
-
-  // A history with a hole in it must say so wherever it is shown.
-  const lacksAll = !isReadable('weights') || !isReadable('feeds');
-  const lacking = new Set(
-    [...rejected.weights, ...rejected.feeds].map((entry) => entry?.patientId),
+export function validateLoadedData(found) {
+  const { sources, reopened, newName } = found;
+  const data = merge(sources, reopened);
+  const lists = setAsideNamesIn(data);
+  const alreadyAside = new Set(
+    lists.flatMap((name) => data[name]).map((record) => JSON.stringify(record)),
   );
-  const hasNewGap = (patient) => !patient.hasGaps && (lacksAll || lacking.has(patient.id));
-  const isMarked = data.patients.some(hasNewGap);
-  if (isMarked)
-    data.patients = data.patients.map((p) => (hasNewGap(p) ? { ...p, hasGaps: true } : p));
+  const newLists = [];
+  const allRejected = [];
+  let patientIds;
+  let hasRecovered = false;
 
-  const corrupt = RECORD_COLLECTIONS.filter((name) => values[name] && !isReadable(name));
-  const outdated = [
-    ...(isMarked ? ['patients'] : []),
-    ...[...RECORD_COLLECTIONS, 'drafts'].filter(
-      (name) => !isReadable(name) || data[name].length < values[name].data.length,
-    ),
-    ...Object.keys(swept).filter((name) => name.startsWith(SET_ASIDE)),
-    ...reset,
-  ];
-  return { data, rejected, corrupt, reset, outdated };
+  for (const name of RECORD_COLLECTIONS) {
+    const isUsable = (record) =>
+      isValid[name](record) && (name === 'patients' || patientIds.has(record.patientId));
+    const [usable, rejected] = partition(data[name], isUsable);
+    data[name] = usable;
+    // An orphan comes back with its patient.
+    for (const list of lists.filter((listName) => sourceOf(listName) === name)) {
+      const [returning, staying] = partition(data[list], isUsable);
+      data[name] = withMissing(data[name], returning);
+      data[list] = staying;
+    }
+    hasRecovered ||= data[name].length + rejected.length > (sources[name]?.data.length ?? 0);
+    patientIds ??= new Set(data.patients.map(({ id }) => id));
+
+    allRejected.push(rejected);
+    const fresh = rejected.filter((record) => !alreadyAside.has(JSON.stringify(record)));
+    if (fresh.length === 0) continue;
+    newLists.push(newName(SET_ASIDE + name));
+    data[newLists.at(-1)] = fresh;
+  }
+
+  const hasLostDrafts = !sources.drafts?.data.every(isValid.drafts);
+  data.drafts = data.drafts.filter((draft) => isUsableDraft(draft, data));
+  data.patients = markGaps(data, found, allRejected.flat());
+
+  const hasChanged = (name) => {
+    const stored = sources[name]?.data;
+    return (
+      stored?.length !== data[name].length ||
+      stored.some((record, index) => record !== data[name][index])
+    );
+  };
+  return {
+    data,
+    newLists,
+    changed: [...RECORD_COLLECTIONS, 'drafts', ...lists].filter(hasChanged),
+    hasRejected: allRejected.some(({ length }) => length > 0),
+    hasRecovered,
+    hasLostDrafts,
+  };
 }

@@ -1,26 +1,36 @@
-import { COLLECTIONS, EMPTY_DATA, ERASE_MARKER } from './collections';
+import { COLLECTIONS, EMPTY_DATA, ERASE_MARKER, RECORD_COLLECTIONS } from './collections';
 import { sealCollection } from './envelope';
 import { StoreError } from './StoreError';
-import { createKey, destroyKey } from '../services/cipher';
+import { createKey, destroyKey, loadKey } from '../services/cipher';
 import { storage } from '../services/storage';
 
 // Android writes a larger value but cannot read back one over 2 MB.
 const MAX_VALUE_LENGTH = 1_900_000;
+const NEARLY_FULL_LENGTH = 0.8 * MAX_VALUE_LENGTH;
 
 const UNWRITTEN = COLLECTIONS.filter((name) => name !== 'settings');
 
-/**
- * Keeps storage in step with the data in memory. Its calls must not overlap.
- * `outdated` names the values that storage may not hold as memory does.
- */
-export function createWriter({ key, data, outdated, sizes, isErasing }) {
-  let hasStrayMarker = false;
+const recordsIn = (entries) => entries.filter(([name]) => RECORD_COLLECTIONS.includes(name));
 
+const writeMarker = () => storage.set([[ERASE_MARKER, '1']]);
+
+// A keystore can report a failure after removing the key. Nothing more may be sealed with it then.
+const loseKey = () =>
+  destroyKey().catch(async (error) => {
+    if (await loadKey()) throw error;
+  });
+
+/**
+ * Keeps storage in step with the data in memory. Its calls must not overlap. `outdated` names the
+ * values that storage may not hold as memory does, and `obsolete` those to remove once it does.
+ */
+export function createWriter({ key, data, outdated, obsolete, sizes, spares, isErasing }) {
   async function sealAll(names, source) {
     key ??= await createKey();
     return Promise.all(names.map(async (name) => [name, await sealCollection(key, name, source)]));
   }
 
+  /** Resolves to the number of leading entries that were stored. */
   async function write(entries) {
     outdated = entries.map(([name]) => name);
     try {
@@ -31,12 +41,15 @@ export function createWriter({ key, data, outdated, sizes, isErasing }) {
     }
     const stored = entries.slice(0, entries.length - outdated.length);
     for (const [name, text] of stored) sizes[name] = text.length;
+    spares.writeLater(recordsIn(stored));
     return stored.length;
   }
 
   /** Resolves to whether it finished. If not, it is tried again before the next write. */
   async function finishErasing() {
     try {
+      // Spares go first, which frees the room that the database needs to delete.
+      await spares.clear();
       const names = (await storage.names()).filter((name) => name !== ERASE_MARKER);
       if (names.length > 0) await storage.remove(names);
       await destroyKey();
@@ -48,20 +61,21 @@ export function createWriter({ key, data, outdated, sizes, isErasing }) {
     }
   }
 
-  /** Retries what earlier failures left undone. No new change is written on top of those. */
+  /** No new change is written on top of what earlier failures left undone. */
   async function retryPendingWrites() {
     if (isErasing && !(await finishErasing())) throw new StoreError('writeFailed');
-    if (hasStrayMarker) await storage.remove([ERASE_MARKER]);
-    hasStrayMarker = false;
-    if (outdated.length > 0) await write(await sealAll([...new Set(outdated)], data));
+    if (outdated.length > 0) await write(await sealAll(outdated, data));
     if (outdated.length > 0) throw new StoreError('writeFailed');
+    if (obsolete.length > 0) await storage.remove(obsolete);
+    obsolete = [];
   }
 
   /** Ends any deletion under way. What fails here is retried by the next change or launch. */
-  async function tidy() {
+  async function finishPendingWork() {
     try {
       await retryPendingWrites();
-      if (data.deleting.length === 0) return;
+      // A copy that opens later must not bring back what has been deleted since.
+      if (data.deleting.length === 0 || data.unreadableCopies.length > 0) return;
       data = { ...data, deleting: [] };
       outdated = ['patients'];
       await retryPendingWrites();
@@ -70,32 +84,67 @@ export function createWriter({ key, data, outdated, sizes, isErasing }) {
     }
   }
 
+  async function writeOrThrow(entries) {
+    if ((await write(entries)) === 0) throw new StoreError('writeFailed');
+  }
+
+  /** The spares lose a record first, so that nothing deleted can be restored. */
+  async function writeDeletion(entries) {
+    try {
+      await spares.writeNow(recordsIn(entries));
+      await writeOrThrow(entries);
+    } catch (error) {
+      // Nothing was deleted, so the spares must hold it again.
+      spares.writeLater(
+        await sealAll(
+          recordsIn(entries).map(([name]) => name),
+          data,
+        ),
+      );
+      throw error;
+    }
+  }
+
   /** Resolves once the first changed collection is stored; otherwise nothing changes. */
-  async function commit(changed) {
+  async function commit(changed, { isDeletion } = {}) {
     const names = Object.keys(changed).filter((name) => name !== 'deleting');
-    if (names.length === 0) return;
     await retryPendingWrites();
+    if (names.length === 0) return;
     const next = { ...data, ...changed };
     const entries = await sealAll(names, next);
     const isTooBig = ([name, text]) => text.length > Math.max(MAX_VALUE_LENGTH, sizes[name] ?? 0);
-    if (entries.some(isTooBig)) throw new StoreError('storeFull');
-    if ((await write(entries)) === 0) throw new StoreError('writeFailed');
+    if (!isDeletion && entries.some(isTooBig)) throw new StoreError('storeFull');
+    await (isDeletion ? writeDeletion(entries) : writeOrThrow(entries));
     data = next;
-    await tidy();
+    await finishPendingWork();
   }
 
   /** The marker commits the erasure: a launch that finds it finishes the job. */
   async function beginErasing() {
     // A write that reports failure may still have left the marker behind.
-    hasStrayMarker = true;
-    await storage.set([[ERASE_MARKER, '1']]);
-    hasStrayMarker = false;
+    obsolete = [...obsolete, ERASE_MARKER];
+    try {
+      await writeMarker();
+    } catch {
+      // The disk may be full. Removing the spares makes room; failing that, losing the key commits it.
+      outdated = [...new Set([...RECORD_COLLECTIONS, ...outdated])];
+      await spares.clear();
+      await writeMarker().catch(loseKey);
+    }
     isErasing = true;
     key = null;
     data = EMPTY_DATA;
     outdated = UNWRITTEN;
+    obsolete = [];
     sizes = {};
   }
 
-  return { current: () => data, commit, tidy, beginErasing, finishErasing };
+  return {
+    current: () => data,
+    isNearlyFull: () => RECORD_COLLECTIONS.some((name) => sizes[name] >= NEARLY_FULL_LENGTH),
+    commit,
+    finishPendingWork,
+    beginErasing,
+    finishErasing,
+  };
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { agoText, dateTimeText } from '../../format/dates';
 import { correctedAgeText, gestationText, mrnText, sexAndFullAgeText } from '../../format/patients';
+import { joinParts } from '../../format/quantities';
 import { describeAlerts } from '../../format/weights';
 import { useNow } from '../../services/clock';
 import { space } from '../../theme';
@@ -11,7 +12,7 @@ import Text from '../ui/Text';
 import AlertList from '../weights/AlertList';
 import WeightStats from '../weights/WeightStats';
 
-export default function PatientHeader({ patient, latest }) {
+export default function PatientHeader({ patient, latest, exportStatus }) {
   const { t } = useTranslation();
   const now = useNow();
   const correctedAge = correctedAgeText(patient, now);
@@ -26,6 +27,12 @@ export default function PatientHeader({ patient, latest }) {
         {correctedAge && <Text variant="tag">{correctedAge}</Text>}
         <Text variant="caption" muted>
           {[born, gestationText(patient)].join(' ').trim()}
+        </Text>
+        <Text testID="export-status" variant="caption" muted>
+          {joinParts(
+            t(`exportStatus.${exportStatus}`),
+            patient.exportedAt && t('patient.exported', { time: dateTimeText(patient.exportedAt) }),
+          )}
         </Text>
       </View>
       <AlertList alerts={describeAlerts(latest, patient)} />

@@ -10,14 +10,14 @@ import { useActions } from '../../store/hooks';
 /** Asks before deleting a weight or a feed. */
 export default function DeleteEntrySheet({ entry, onDeleted, onClose }) {
   const { t } = useTranslation();
-  const { deleteWeight, deleteFeed } = useActions();
+  const { deleteEntry } = useActions();
   const showToast = useShowToast();
-  const [kind, remove, amount] = entry.weightG
-    ? ['weight', deleteWeight, gramsText(entry.weightG)]
-    : ['feed', deleteFeed, weighingsText(entry)];
+  const [kind, amount] = entry.weightG
+    ? ['weight', gramsText(entry.weightG)]
+    : ['feed', weighingsText(entry)];
 
   async function confirm() {
-    await remove(entry.id);
+    await deleteEntry(entry.id);
     showToast(t(`${kind}.deleted`));
     onDeleted();
   }

@@ -6,11 +6,11 @@ import { useActions } from '../../store/hooks';
 
 export default function DeletePatientSheet({ patient, onDeleted, onClose }) {
   const { t } = useTranslation();
-  const { deletePatient } = useActions();
+  const { deletePatients } = useActions();
   const showToast = useShowToast();
 
   async function confirm() {
-    await deletePatient(patient.id);
+    await deletePatients([patient.id]);
     showToast(t('patient.deleted'));
     onDeleted();
   }

@@ -18,6 +18,7 @@ import SegmentedControl from '../../components/ui/SegmentedControl';
 import WeightRow from '../../components/weights/WeightRow';
 import { mrnText } from '../../format/patients';
 import { t } from '../../i18n';
+import { exportStatusOf } from '../../store/exportStatus';
 import { useRecord, useSettings } from '../../store/hooks';
 import { space } from '../../theme';
 
@@ -104,7 +105,11 @@ function PatientDetail({ navigation, record, firstTab = 'weights' }) {
         }
         ListHeaderComponent={
           <View style={styles.header}>
-            <PatientHeader patient={patient} latest={assessments.at(-1)} />
+            <PatientHeader
+              patient={patient}
+              latest={assessments.at(-1)}
+              exportStatus={exportStatusOf(record)}
+            />
             <SegmentedControl label={t('tab.label')} options={TABS} value={tab} onChange={setTab} />
           </View>
         }

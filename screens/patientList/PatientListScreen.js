@@ -7,9 +7,10 @@ import NoLockNotice from '../../components/settings/NoLockNotice';
 import Button from '../../components/ui/Button';
 import IconButton from '../../components/ui/IconButton';
 import Inline from '../../components/ui/Inline';
+import Notice from '../../components/ui/Notice';
 import Screen from '../../components/ui/Screen';
 import Text from '../../components/ui/Text';
-import { useRecord, useSettings } from '../../store/hooks';
+import { useRecord, useSettings, useStoreSelector } from '../../store/hooks';
 import { space } from '../../theme';
 import DeletePatientSheet from '../patientDetail/DeletePatientSheet';
 import DeleteAllSheet from '../settings/DeleteAllSheet';
@@ -38,6 +39,7 @@ function ListSheet({ type, patientId, onClose }) {
 export default function PatientListScreen({ navigation }) {
   const { t } = useTranslation();
   const { lockEnabled } = useSettings();
+  const isNearlyFull = useStoreSelector((state) => state.isNearlyFull);
   const [sheet, setSheet] = useState(null);
 
   function open(route, params) {
@@ -61,6 +63,21 @@ export default function PatientListScreen({ navigation }) {
   const notices = (
     <>
       <StorageNotice style={styles.notice} onDeleteAll={() => setSheet({ type: 'deleteAll' })} />
+      {isNearlyFull && (
+        <Notice
+          testID="nearly-full"
+          tone="amber"
+          lines={[t('storage.nearlyFull')]}
+          style={styles.notice}
+        >
+          <Button
+            testID="clear-out"
+            kind="tile"
+            label={t('clearOut.title')}
+            onPress={() => open('ClearOut')}
+          />
+        </Notice>
+      )}
       {lockEnabled && <NoLockNotice phoneOnly style={styles.notice} />}
     </>
   );

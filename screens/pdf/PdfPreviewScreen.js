@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useRef } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import PrintChart from '../../components/pdf/PrintChart';
@@ -6,6 +6,7 @@ import PrintedPage from '../../components/pdf/PrintedPage';
 import SummaryPreview from '../../components/pdf/SummaryPreview';
 import Button from '../../components/ui/Button';
 import Header from '../../components/ui/Header';
+import Message from '../../components/ui/Message';
 import Screen from '../../components/ui/Screen';
 import ScrollBody from '../../components/ui/ScrollBody';
 import Text from '../../components/ui/Text';
@@ -13,18 +14,22 @@ import { useShowToast } from '../../components/ui/Toast';
 import useAsyncAction from '../../components/ui/useAsyncAction';
 import { pdfFileName, summaryOf } from '../../format/summary';
 import { summaryHtml } from '../../format/summaryHtml';
+import { LockedError } from '../../services/appLock';
 import { captureChart } from '../../services/chartImage';
 import { now, useNow } from '../../services/clock';
 import { newId } from '../../services/ids';
 import { savePdf, sharePdf } from '../../services/pdfExport';
-import { useRecord, useSettings } from '../../store/hooks';
+import { useActions, useRecord, useSettings } from '../../store/hooks';
 
 const CONFIRMED = ['sent', 'saved'];
 
 export default function PdfPreviewScreen({ route: { params } }) {
   const { t } = useTranslation();
   const showToast = useShowToast();
-  const { patient, weights, feeds } = useRecord(params.patientId);
+  const { markExported } = useActions();
+  const record = useRecord(params.patientId);
+  const { patient, weights, feeds } = record;
+  const [wasLocked, setWasLocked] = useState(false);
   const settings = useSettings();
   const thisMinute = useNow();
   const summary = useMemo(
@@ -41,13 +46,18 @@ export default function PdfPreviewScreen({ route: { params } }) {
 
   const { run, busy } = useAsyncAction();
   async function send(deliver, onReady) {
+    setWasLocked(false);
     try {
       // iOS can capture a view that is off screen as blank.
       scroller.current.scrollToTop();
       const name = pdfFileName(now(), newId().slice(0, 4));
       const outcome = await deliver({ html: await buildHtml(), name, onReady });
       showToast(t(`pdf.outcome.${outcome}`), CONFIRMED.includes(outcome) ? undefined : 'neutral');
-    } catch {
+      // If this is not stored, the PDF only goes on reading as out of date.
+      markExported(record).catch(() => {});
+    } catch (error) {
+      // A toast would fade under the lock.
+      setWasLocked(error instanceof LockedError);
       showToast(t('pdf.outcome.notSent'), 'amber');
     }
   }
@@ -56,6 +66,7 @@ export default function PdfPreviewScreen({ route: { params } }) {
 
   const footer = (
     <>
+      {wasLocked && <Message tone="amber" text={t('pdf.locked')} />}
       <Text variant="caption" muted centered>
         {t('pdf.warning')}
       </Text>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import BandLimits from './BandLimits';
 import DeleteAllSheet from './DeleteAllSheet';
+import { GAIN_CREDIT } from '../../clinical/expectedGain';
 import { CREDITS } from '../../clinical/lms';
 import NoLockNotice from '../../components/settings/NoLockNotice';
 import ReferenceChoice from '../../components/settings/ReferenceChoice';
@@ -20,12 +21,12 @@ import { appInfo } from '../../services/appInfo';
 import { authenticate } from '../../services/deviceLock';
 import { useActions, useSettings, useStoreSelector } from '../../store/hooks';
 
-export default function SettingsScreen() {
+export default function SettingsScreen({ navigation }) {
   const { t } = useTranslation();
   const { saveSettings } = useActions();
   const showToast = useShowToast();
   const settings = useSettings();
-  const { hasUnreadableCopies } = useStoreSelector((state) => state.health);
+  const hasUnreadableCopies = useStoreSelector((state) => state.unreadableCopies.length > 0);
   const [isErasing, setErasing] = useState(false);
 
   const save = (fields) =>
@@ -70,6 +71,13 @@ export default function SettingsScreen() {
             ]}
           />
           <Button
+            testID="clear-out"
+            kind="tile"
+            icon="archive-outline"
+            label={t('clearOut.title')}
+            onPress={() => navigation.navigate('ClearOut')}
+          />
+          <Button
             testID="delete-all"
             kind="tile"
             danger
@@ -80,7 +88,7 @@ export default function SettingsScreen() {
         </Field>
         <Field label={t('settings.about')}>
           <Text variant="caption" muted>
-            {t('settings.credits', { credits: CREDITS.UKWHO.join('; ') })}
+            {t('settings.credits', { credits: [...CREDITS.UKWHO, GAIN_CREDIT].join('; ') })}
           </Text>
           <Text variant="caption" muted>
             {t('settings.version', { version: appInfo.version })}

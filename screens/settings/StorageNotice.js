@@ -6,16 +6,18 @@ import Message from '../../components/ui/Message';
 import Notice from '../../components/ui/Notice';
 import useAnnouncement from '../../components/ui/useAnnouncement';
 import useAsyncAction from '../../components/ui/useAsyncAction';
+import { dateTimeText } from '../../format/dates';
+import { localTimestamp } from '../../services/clock';
 import { useActions, useSettings, useStoreSelector } from '../../store/hooks';
 
 /** What the launch could not read, and the ways forward. It cannot be dismissed while saving is off. */
 export default function StorageNotice({ style, onDeleteAll }) {
   const { t } = useTranslation();
-  const { dismissNotice } = useActions();
-  const { fault, reset, copies } = useStoreSelector((state) => state.health);
-  const { setAsideSeen } = useSettings();
+  const { dismissNotices } = useActions();
+  const { fault } = useStoreSelector((state) => state.health);
+  const { notices } = useSettings();
   const { run, failure } = useAsyncAction();
-  const causes = fault ? [fault] : [...(copies > setAsideSeen ? ['setAside'] : []), ...reset];
+  const causes = fault ? [{ cause: fault }] : notices;
   const live = useAnnouncement(causes.length > 0 && t('storage.title'));
   if (causes.length === 0) return null;
   return (
@@ -26,7 +28,9 @@ export default function StorageNotice({ style, onDeleteAll }) {
       {...live}
       tone={fault ? 'red' : 'amber'}
       title={t('storage.title')}
-      lines={causes.map((cause) => t(`storage.${cause}`))}
+      lines={causes.map(({ cause, at }) =>
+        t(`storage.${cause}`, { time: at && dateTimeText(localTimestamp(at)) }),
+      )}
     >
       <Message text={failure} />
       <Inline>
@@ -35,7 +39,7 @@ export default function StorageNotice({ style, onDeleteAll }) {
             testID="notice-dismiss"
             kind="tile"
             label={t('storage.dismiss')}
-            onPress={() => run(dismissNotice)}
+            onPress={() => run(dismissNotices)}
           />
         )}
         <Button

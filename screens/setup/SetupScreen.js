@@ -10,7 +10,7 @@ import Notice from '../../components/ui/Notice';
 import Screen from '../../components/ui/Screen';
 import ScrollBody from '../../components/ui/ScrollBody';
 import Text from '../../components/ui/Text';
-import { useActions, useSettings } from '../../store/hooks';
+import { useActions, useSettings, useStoreSelector } from '../../store/hooks';
 import { space } from '../../theme';
 import DeleteAllSheet from '../settings/DeleteAllSheet';
 import StorageNotice from '../settings/StorageNotice';
@@ -19,6 +19,7 @@ export default function SetupScreen() {
   const { t } = useTranslation();
   const { finishSetup } = useActions();
   const [chartRef, setChartRef] = useState(useSettings().chartRef);
+  const { hasOnlyKey } = useStoreSelector((state) => state.health);
   const [isErasing, setErasing] = useState(false);
   return (
     <Screen
@@ -33,6 +34,7 @@ export default function SetupScreen() {
     >
       <ScrollBody contentStyle={styles.content}>
         <StorageNotice onDeleteAll={() => setErasing(true)} />
+        {hasOnlyKey && <Notice testID="no-earlier-records" lines={[t('setup.noEarlierRecords')]} />}
         <View style={styles.welcome}>
           <Text variant="headline" heading={1} centered>
             {t('setup.headline')}

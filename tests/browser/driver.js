@@ -30,6 +30,14 @@ export async function browserDriver(page, secrets) {
   const setClock = async (wallClock) =>
     page.clock.setSystemTime(await page.evaluate((text) => Date.parse(text), wallClock));
 
+  const spareNames = () =>
+    page.evaluate(async () => {
+      const resultOf = (request) =>
+        new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+      const database = await resultOf(indexedDB.open('keyval-store'));
+      return resultOf(database.transaction('keyval').objectStore('keyval').getAllKeys());
+    });
+
   async function restart() {
     await page.reload();
     await page.getByRole('heading').first().waitFor();
@@ -64,7 +72,18 @@ export async function browserDriver(page, secrets) {
         .evaluateAll((nodes) => nodes.map((node) => getComputedStyle(node).color));
       return inks.map(hex).includes(COLOURS.green);
     },
-    storedKeys: () => page.evaluate(() => Object.keys(localStorage)),
+    storedKeys: async () => [
+      ...(await page.evaluate(() => Object.keys(localStorage))),
+      ...(await spareNames()),
+    ],
+    async dropDatabase() {
+      // Spares are written just after a save.
+      await page.waitForTimeout(500);
+      await page.evaluate(() => {
+        for (const name of Object.keys(localStorage))
+          if (name.startsWith('growth.')) localStorage.removeItem(name);
+      });
+    },
 
     tap: (id, text) => one(id, text).tap(),
     // Both clicks in one task, before the first can disable the button.

@@ -36,7 +36,7 @@ const CASES = {
     shows: ['No weighed feeds yet', 'Not enough data to project'],
   },
   typical: {
-    baby: BABIES[3],
+    baby: BABIES[4],
     shows: [
       'Within the usual 15–30 mL',
       'Breast total 46 g · Typical',

@@ -13,6 +13,7 @@ export const BABIES = [
       [23, 2010],
     ],
   },
+  { mrn: 'MR-10233', born: ago(200), weights: [[12, 3520]] },
   { mrn: 'MR-20417', born: ago(181), weights: SIX_MONTHS },
   {
     mrn: 'MR-31088',
@@ -120,7 +121,13 @@ export async function tour(app, inspect) {
   await visit('which weight');
   await visit('qr', 'sheet-close', 'back', 'open-qr');
   await visit('settings', 'back', 'open-settings');
-  await visit('delete all', 'delete-all');
+  await visit('clear out', 'clear-out');
+  await visit('clear out, confirming', 'clear-out-unexported', 'clear-out-delete');
+  await visit('delete all', 'confirm-cancel', 'back', 'delete-all');
+
+  await app.dropDatabase();
+  await app.restart();
+  await visit('restored');
 
   await app.page.evaluate(() => localStorage.removeItem('records-key'));
   await app.restart();

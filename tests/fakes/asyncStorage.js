@@ -11,6 +11,10 @@ export const disk = {
     this.values = new Map();
     this.unreadable = new Set();
   },
+  /** As Android does when it cannot open the database, and iOS when its manifest is corrupt. */
+  drop() {
+    this.values = new Map();
+  },
 };
 
 // Android runs a batch as one transaction. iOS does each key by itself and carries on after an error.

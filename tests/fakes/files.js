@@ -2,62 +2,105 @@ import { randomUUID } from 'node:crypto';
 
 import { Platform } from 'react-native';
 
+import { interruptions } from './interruptions';
+
 const CACHE = 'file:///cache';
+const DOCUMENTS = 'file:///documents';
 export const PICKED_FOLDER = 'file:///picked';
 
+const isSpare = (uri) => uri.includes('/spares/');
+
+/**
+ * `picker` and `printer` are 'answers', 'fails' or 'waits', which lasts until `answer` is called. In
+ * Expo Go the printer writes where the app cannot read.
+ */
 export const files = {
   contents: new Map(),
   reset() {
     Object.assign(this, {
       contents: new Map(),
+      modified: new Map(),
+      folders: new Set(),
       printed: [],
-      picksFolder: true,
-      printFails: false,
+      picker: 'answers',
+      printer: 'answers',
+      answer: null,
+      isExpoGo: false,
       writeFails: false,
+      readFails: false,
     });
   },
-  temporary() {
-    return [...this.contents.keys()].filter((uri) => uri.startsWith(CACHE));
-  },
+  pdfs: () => [...files.contents.keys()].filter((uri) => !isSpare(uri)),
+  temporary: () => files.pdfs().filter((uri) => uri.startsWith(CACHE)),
+  spares: () => [...files.contents.keys()].filter(isSpare),
+  spareOf: (name) => files.spares().find((uri) => uri.endsWith(`/${name}`)),
 };
 
+const join = (parts) => parts.map((part) => part.uri ?? part).join('/');
+const waitForAnswer = () => new Promise((resolve) => (files.answer = resolve));
+
 class File {
-  constructor(uri) {
-    this.uri = uri;
+  constructor(...parts) {
+    this.uri = join(parts);
   }
   get name() {
     return this.uri.split('/').at(-1);
   }
+  get exists() {
+    return files.contents.has(this.uri);
+  }
+  get modificationTime() {
+    return files.modified.get(this.uri);
+  }
   rename(name) {
     const uri = this.uri.replace(/[^/]+$/, name);
-    if (files.contents.has(uri)) throw new Error('Destination already exists');
-    files.contents.set(uri, files.contents.get(this.uri));
-    this.delete();
+    if (files.contents.has(uri) || !this.exists) throw new Error('Unable to move');
+    interruptions.write(() => {
+      files.contents.set(uri, files.contents.get(this.uri)).delete(this.uri);
+      files.modified.set(uri, this.modificationTime);
+    });
     this.uri = uri;
   }
-  async bytes() {
+  async text() {
+    if (files.readFails || !this.exists) throw new Error('Unable to read');
     return files.contents.get(this.uri);
   }
-  write(bytes) {
+  // Not atomic: one that fails leaves the file cut short.
+  write(content, { encoding } = {}) {
+    if (!files.folders.has(this.uri.replace(/\/[^/]+$/, ''))) throw new Error('No such directory');
+    const text = encoding === 'base64' ? Buffer.from(content, 'base64').toString() : content;
+    if (!interruptions.isDead) files.contents.set(this.uri, text.slice(0, 10));
     if (files.writeFails) throw new Error('No space left on device');
-    files.contents.set(this.uri, bytes);
+    files.modified.set(this.uri, Date.now());
+    interruptions.write(() => files.contents.set(this.uri, text), { needsSpace: true });
   }
   delete() {
-    if (!files.contents.delete(this.uri)) throw new Error('File does not exist');
+    if (!this.exists) throw new Error('File does not exist');
+    interruptions.write(() => files.contents.delete(this.uri));
   }
 }
 
 class Directory {
   static async pickDirectoryAsync() {
-    if (files.picksFolder) return new Directory(PICKED_FOLDER);
+    if (files.picker === 'waits') await waitForAnswer();
+    if (files.picker !== 'fails') return new Directory(PICKED_FOLDER);
     const code = Platform.OS === 'ios' ? 'ERR_FILE_PICKING_CANCELLED' : 'ERR_PICKER_CANCELLED';
     throw Object.assign(new Error('The picker was cancelled'), { code });
   }
   constructor(...parts) {
-    this.uri = parts.join('/');
+    this.uri = join(parts);
   }
   get exists() {
-    return this.list().length > 0;
+    return files.folders.has(this.uri);
+  }
+  create({ idempotent } = {}) {
+    if (this.exists && !idempotent) throw new Error('It already exists');
+    files.folders.add(this.uri);
+  }
+  delete() {
+    if (!this.exists) throw new Error('Directory does not exist');
+    this.list().forEach((file) => file.delete());
+    files.folders.delete(this.uri);
   }
   list() {
     return [...files.contents.keys()]
@@ -65,21 +108,29 @@ class Directory {
       .map((uri) => new File(uri));
   }
   createFile(name) {
+    files.folders.add(this.uri);
     files.contents.set(`${this.uri}/${name}`, '');
-    return new File(`${this.uri}/${name}`);
+    return new File(this, name);
   }
 }
 
-export const fileSystemLibrary = { File, Directory, Paths: { cache: CACHE } };
+export const fileSystemLibrary = { File, Directory, Paths: { cache: CACHE, document: DOCUMENTS } };
 
 // The "PDF" holds its HTML. The file exists before rendering, so a failure leaves it behind.
 export const printLibrary = {
   async printToFileAsync(options) {
-    const uri = `${CACHE}/Print/${randomUUID()}.pdf`;
-    files.contents.set(uri, options.html);
+    const uri = `${files.isExpoGo ? 'file:///hidden' : CACHE}/Print/${randomUUID()}.pdf`;
+    function write() {
+      if (files.isExpoGo) return;
+      files.folders.add(`${CACHE}/Print`);
+      files.contents.set(uri, options.html);
+    }
+    write();
     files.printed.push(options);
-    if (files.printFails) throw new Error('Failed to render');
-    return { uri, numberOfPages: 1 };
+    if (files.printer === 'waits') await waitForAnswer().then(write);
+    if (files.printer === 'fails') throw new Error('Failed to render');
+    const base64 = options.base64 ? Buffer.from(options.html).toString('base64') : undefined;
+    return { uri, numberOfPages: 1, base64 };
   },
 };
 

@@ -2,6 +2,8 @@ import { Share } from 'react-native';
 
 import { appState } from './appState';
 import { disk } from './asyncStorage';
+import { backButton } from './backButton';
+import { decryption } from './crypto';
 import { files } from './files';
 import { interruptions } from './interruptions';
 import { owner } from './owner';
@@ -13,7 +15,18 @@ import { sealStore } from '../support/sealing';
 
 /** A phone with nothing on it. */
 export function resetPhone() {
-  for (const part of [appState, disk, display, files, interruptions, keychain, owner, shareSheet])
+  for (const part of [
+    appState,
+    backButton,
+    decryption,
+    disk,
+    display,
+    files,
+    interruptions,
+    keychain,
+    owner,
+    shareSheet,
+  ])
     part.reset();
   region.code = 'US';
   Share.share = reactNativeShare;

@@ -7,6 +7,8 @@ export const display = {
       appLevel: null,
       isSecure: false,
       switcherBlur: 0,
+      switcherObservers: 0,
+      refusesRead: false,
       seenKeys: new Set(),
     });
   },
@@ -17,7 +19,11 @@ export const display = {
 
 // iOS sets the whole screen's level. Android overrides it for the app's window until told to stop.
 export const brightnessLibrary = {
-  getBrightnessAsync: async () => display.level(),
+  async getBrightnessAsync() {
+    if (display.refusesRead && Platform.OS === 'android')
+      throw new Error('SettingNotFoundException');
+    return display.level();
+  },
   async setBrightnessAsync(level) {
     display[Platform.OS === 'ios' ? 'systemLevel' : 'appLevel'] = level;
   },
@@ -34,5 +40,6 @@ export const captureLibrary = {
   async enableAppSwitcherProtectionAsync(blur = 0.5) {
     if (Platform.OS !== 'ios') throw new Error('Not available on Android');
     display.switcherBlur = blur;
+    display.switcherObservers += 1;
   },
 };

@@ -6,7 +6,9 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import App from '../../App';
 import { appState } from '../fakes/appState';
 import { disk } from '../fakes/asyncStorage';
+import { passMinutes } from '../fakes/clocks';
 import { confirmDialog, datePickedIn } from '../fakes/datePicker';
+import { files } from '../fakes/files';
 import { interruptions } from '../fakes/interruptions';
 import { installRecords, resetPhone } from '../fakes/phone';
 import { keychain } from '../fakes/secureStore';
@@ -95,7 +97,12 @@ function driver() {
     hasGreen: async (id) =>
       all(id)[0].findAll(({ props }) => StyleSheet.flatten(props.style)?.color === COLOURS.green)
         .length > 0,
-    storedKeys: async () => [...disk.values.keys(), ...keychain.items.keys()],
+    storedKeys: async () => [
+      ...disk.values.keys(),
+      ...keychain.items.keys(),
+      ...files.contents.keys(),
+    ],
+    dropDatabase: async () => disk.drop(),
 
     tap: (id, text) => perform(() => fireEvent.press(one(id, text))),
     doubleTap: (id) =>
@@ -156,10 +163,10 @@ function driver() {
       await restart();
     },
     /** Leaves the app for some minutes, during which its timers do not run. */
-    async stayAway(minutes) {
+    async stayAway(minutes, clocks) {
       if (Platform.OS === 'ios') await perform(() => appState.set('inactive'));
       await perform(() => appState.set('background'));
-      jest.setSystemTime(Date.now() + minutes * 60_000);
+      passMinutes(minutes, clocks);
       await perform(() => appState.set('active'));
     },
   };

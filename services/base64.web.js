@@ -1,5 +1,5 @@
 // expo-crypto's web version builds base64 a byte at a time, which stalls a save on a large store.
-export async function sealedText(sealed) {
+export async function toBase64(sealed) {
   const blob = new Blob([await sealed.combined('bytes')]);
   const reader = new FileReader();
   return new Promise((resolve, reject) => {

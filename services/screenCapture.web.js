@@ -1,2 +1,0 @@
-// A browser cannot block screenshots.
-export const preventScreenCapture = async () => {};

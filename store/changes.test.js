@@ -1,0 +1,205 @@
+import { exportStatusOf } from './exportStatus';
+import { byLastActivity, findRecords, inactiveSince } from './selectors';
+import { interruptions } from '../tests/fakes/interruptions';
+import { installRecords } from '../tests/fakes/phone';
+import { atAge, babyWith, feedsAt } from '../tests/support/examples';
+import { caseloadOf, recordsOf } from '../tests/support/records';
+import {
+  launch,
+  onPhoneWithRecords,
+  plainTextOf,
+  problemOf,
+  RECORDS,
+  reopened,
+  snapshot,
+} from '../tests/support/stores';
+
+onPhoneWithRecords();
+
+test('changes that overlap are applied in turn, and checked against each other', async () => {
+  const { actions } = await launch();
+  const outcomes = await Promise.all(
+    [
+      actions.savePatient(babyWith({ id: 'first', mrn: 'C-300' })),
+      actions.savePatient(babyWith({ id: 'second', mrn: 'c-300' })),
+      actions.savePatient(babyWith({ birthAt: atAge(5) })),
+      actions.deletePatients(['other']),
+      actions.saveWeight({ ...RECORDS.weights[1], id: 'late' }),
+    ].map(problemOf),
+  );
+  expect(outcomes).toEqual(['saved', 'mrnTaken', 'entryBeforeBirth', 'saved', 'patientGone']);
+});
+
+describe('size', () => {
+  test('2,000 patients, 10,000 weights and 6,000 feeds fit', async () => {
+    const records = recordsOf(caseloadOf(2000, '2026-06-20T10:00'));
+    installRecords(records);
+    const { actions } = await launch();
+    await actions.savePatient(babyWith());
+    await actions.saveWeight(RECORDS.weights[0]);
+    await actions.saveFeed(RECORDS.feeds[0]);
+    const { patients, weights, feeds } = await reopened();
+    expect([patients.length, weights.length, feeds.length]).toEqual([2001, 10_001, 6001]);
+  });
+
+  test('a save that would pass 1.9 MB is refused and loses nothing, and deleting still works', async () => {
+    const weights = Array.from({ length: 6900 }, (_, index) => ({
+      ...RECORDS.weights[0],
+      id: `w${index}`,
+      note: 'x'.repeat(115),
+    }));
+    installRecords({ ...RECORDS, weights });
+    const { actions } = await launch();
+    const before = snapshot();
+    expect(await problemOf(actions.saveWeight({ ...weights[0], id: 'new' }))).toBe('storeFull');
+    expect(snapshot()).toEqual(before);
+    await actions.deleteEntry('w1');
+    expect((await reopened()).weights).toHaveLength(6899);
+  });
+});
+
+test('a search puts a full match first, then the most recently added', async () => {
+  installRecords({
+    patients: ['A-1', 'A-10', 'B-2', 'XA-1'].map((mrn) => babyWith({ id: mrn, mrn })),
+  });
+  const { records, patients } = await reopened();
+  expect(findRecords(records, patients, ' a1').map(({ patient }) => patient.mrn)).toEqual([
+    'A-1',
+    'XA-1',
+    'A-10',
+  ]);
+});
+
+test('an entry in the birth minute is saved, and one before it is not', async () => {
+  const { actions } = await launch();
+  const outcomes = [0, -1 / 1440].flatMap((day) => [
+    actions.saveWeight({ ...RECORDS.weights[0], measuredAt: atAge(day) }),
+    actions.saveFeed({ ...RECORDS.feeds[0], measuredAt: atAge(day) }),
+  ]);
+  expect(await Promise.all(outcomes.map(problemOf))).toEqual([
+    'saved',
+    'saved',
+    'entryBeforeBirth',
+    'entryBeforeBirth',
+  ]);
+});
+
+test('only a patient’s own entries stand in the way of their birth time', async () => {
+  const { actions } = await launch();
+  expect(await problemOf(actions.savePatient(babyWith({ birthAt: atAge(1.5) })))).toBe('saved');
+});
+
+describe('drafts', () => {
+  const [draft] = RECORDS.drafts;
+  const feed = { ...feedsAt([[3, 3300, 3340]])[0], id: 'new' };
+
+  test('a new feed clears one with its pre weight, and an edited feed does not', async () => {
+    const { actions, getState } = await launch();
+    await actions.saveFeed({ ...feed, id: 'f0' });
+    expect(getState().drafts).toEqual([draft]);
+    await actions.saveFeed(feed);
+    expect((await reopened()).drafts).toEqual([]);
+  });
+
+  test('none is stored that a launch would refuse, or whose patient or feed has moved on', async () => {
+    const { actions, getState } = await launch();
+    await actions.saveDrafts([
+      { ...draft, preG: NaN },
+      { ...draft, patientId: 'nobody' },
+      { ...draft, id: 'f0' },
+    ]);
+    expect(getState().drafts).toEqual([]);
+  });
+
+  test('unchanged ones are not written again', async () => {
+    const { actions, getState } = await launch();
+    interruptions.isFull = true;
+    expect(await problemOf(actions.saveDrafts([...getState().drafts]))).toBe('saved');
+  });
+
+  test('a corrected post weight can carry the next feed or draft with it', async () => {
+    const { actions } = await launch();
+    await actions.saveFeed({ ...feed, preG: 3238 });
+    for (const nextId of ['new', 'draft'])
+      await actions.saveFeed({ ...RECORDS.feeds[0], postG: 3240, nextId });
+    const { feeds, drafts } = await reopened();
+    expect(feeds).toEqual([
+      { ...RECORDS.feeds[0], postG: 3240, transferG: 30 },
+      { ...feed, preG: 3240, transferG: 100 },
+    ]);
+    expect(drafts).toEqual([{ ...draft, preG: 3240 }]);
+  });
+});
+
+test('a change rebuilds its own patient’s record alone, and puts it first within the minute', async () => {
+  const { actions, getState } = await launch();
+  const before = getState().records;
+  for (const patientId of ['baby', 'other', 'baby']) {
+    await actions.saveWeight({
+      id: `${getState().weights.length}`,
+      patientId,
+      measuredAt: atAge(4),
+      weightG: 3200,
+    });
+    expect(byLastActivity(getState().records)[0].patient.id).toBe(patientId);
+  }
+  const { records } = getState();
+  await actions.deleteEntry('w0');
+  expect(getState().records.get('other')).toBe(records.get('other'));
+  expect(getState().records.get('baby').feeds).toBe(before.get('baby').feeds);
+  expect(getState().records).toEqual((await reopened()).records);
+});
+
+describe('the last export', () => {
+  const statusIn = ({ records }) => exportStatusOf(records.get('baby'));
+
+  test.each([
+    ['a new weight', (a) => a.saveWeight({ ...RECORDS.weights[0], id: 'new' }), 'outdated'],
+    ['an edited weight', (a) => a.saveWeight({ ...RECORDS.weights[0], weightG: 3151 }), 'outdated'],
+    ['an edited feed', (a) => a.saveFeed({ ...RECORDS.feeds[0], side: 'right' }), 'outdated'],
+    ['a deleted feed', (a) => a.deleteEntry('f0'), 'outdated'],
+    ['an edited patient', (a) => a.savePatient(babyWith({ note: '35+2' })), 'outdated'],
+    ['another patient’s weight', (a) => a.deleteEntry('w-other'), 'current'],
+  ])('after %s, in the same minute', async (_name, change, status) => {
+    const { actions, getState } = await launch();
+    await actions.markExported(getState().records.get('baby'));
+    await change(actions);
+    const state = await reopened();
+    expect([statusIn(state), state.patients[0].exportedAt]).toEqual([status, atAge(4)]);
+  });
+
+  test('is out of date at once if the record changed while the share sheet was open', async () => {
+    const { actions, getState } = await launch();
+    const printed = getState().records.get('baby');
+    await actions.deleteEntry('w0');
+    await actions.markExported(printed);
+    expect(statusIn(getState())).toBe('outdated');
+  });
+});
+
+describe('clearing out', () => {
+  test('lists patients with nothing since a time, and marks one whose feed is unsaved', async () => {
+    const { records, drafts } = await reopened();
+    const listed = (day, waiting) =>
+      inactiveSince(records, waiting, Date.parse(atAge(day))).map(({ patient, exportStatus }) => [
+        patient.id,
+        exportStatus,
+      ]);
+    expect(listed(1.999, drafts)).toEqual([['other', 'none']]);
+    expect(listed(2, drafts)[1]).toEqual(['baby', 'none']);
+    expect(listed(2, [{ ...drafts[0], postG: 3340 }])[1]).toEqual(['baby', 'unsavedFeed']);
+  });
+
+  test('removes 1,000 patients with all their records as one change', async () => {
+    const records = recordsOf(caseloadOf(2000, '2026-06-20T10:00'));
+    installRecords(records);
+    const { actions, subscribe } = await launch();
+    const listener = jest.fn();
+    subscribe(listener);
+    await actions.deletePatients(records.patients.slice(0, 1000).map(({ id }) => id));
+    expect(listener).toHaveBeenCalledTimes(1);
+    expect(JSON.parse(plainTextOf('growth.patients')).deleting).toEqual([]);
+    const { patients, weights, feeds } = await reopened();
+    expect([patients.length, weights.length, feeds.length]).toEqual([1000, 5000, 3000]);
+  });
+});

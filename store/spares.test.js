@@ -1,0 +1,248 @@
+import { Platform } from 'react-native';
+
+import { disk } from '../tests/fakes/asyncStorage';
+import { decryption } from '../tests/fakes/crypto';
+import { files } from '../tests/fakes/files';
+import { interruptions } from '../tests/fakes/interruptions';
+import { storedKey } from '../tests/fakes/phone';
+import { keychain } from '../tests/fakes/secureStore';
+import { atAge, babyWith } from '../tests/support/examples';
+import {
+  causesIn,
+  keysLike,
+  launch,
+  onPhoneWithRecords,
+  plainTextOfSpares,
+  problemOf,
+  RECORDS,
+  reopened,
+  replace,
+  snapshot,
+  writeSpares,
+} from '../tests/support/stores';
+
+const { patients, weights, feeds } = RECORDS;
+const NEW_WEIGHT = { ...weights[0], id: 'new' };
+const NAMES = ['patients', 'weights', 'feeds'];
+
+const spareTexts = () => NAMES.map((name) => files.contents.get(files.spareOf(name)));
+const storedTexts = () => NAMES.map((name) => disk.values.get(`growth.${name}`));
+
+async function launchWithSpares() {
+  const store = await launch();
+  await writeSpares();
+  return store;
+}
+
+onPhoneWithRecords();
+
+describe('writing', () => {
+  test('a launch writes spares that are missing or stale, and leaves the others', async () => {
+    await launchWithSpares();
+    expect(spareTexts()).toEqual(storedTexts());
+    replace('feeds', { format: 1, data: [] });
+    jest.setSystemTime(new Date(atAge(5)));
+    await launchWithSpares();
+    expect(spareTexts()).toEqual(storedTexts());
+    expect(files.modified.get(files.spareOf('patients'))).toBe(Date.parse(atAge(4)));
+  });
+
+  test('they lie where no backup reaches, and nothing in them is readable', async () => {
+    await launchWithSpares();
+    for (const uri of files.spares())
+      expect(uri).toMatch(Platform.OS === 'ios' ? '/cache/' : '/documents/');
+    const written = [...files.contents].map(
+      ([uri, text]) => uri + text + Buffer.from(text, 'base64').toString('latin1'),
+    );
+    expect(written.join()).not.toMatch(/A-100|2026-06|:3150|:3238/);
+  });
+
+  test('a save is confirmed before its spare is written, and even if that fails', async () => {
+    const { actions } = await launchWithSpares();
+    const before = spareTexts();
+    await actions.saveWeight(NEW_WEIGHT);
+    expect(spareTexts()).toEqual(before);
+    files.writeFails = true;
+    await writeSpares();
+    expect([spareTexts(), files.spares().length]).toEqual([before, 3]);
+
+    files.writeFails = false;
+    await actions.saveFeed(feeds[0]);
+    await writeSpares();
+    expect(spareTexts()).toEqual(storedTexts());
+  });
+
+  test('a deletion is confirmed only once no spare holds the record', async () => {
+    const { actions, getState } = await launchWithSpares();
+    files.writeFails = true;
+    expect(await problemOf(actions.deleteEntry('w-other'))).toBe('writeFailed');
+    expect(getState().weights).toEqual(weights);
+    files.writeFails = false;
+    await writeSpares();
+    expect(plainTextOfSpares()).toContain('w-other');
+
+    await actions.deleteEntry('w-other');
+    await actions.deletePatients(['baby']);
+    expect(plainTextOfSpares()).not.toMatch(/w-other|A-100|3150|3238/);
+  });
+
+  test('a phone that can hold no spare can still delete', async () => {
+    files.writeFails = true;
+    const { actions } = await launchWithSpares();
+    expect(await problemOf(actions.deletePatients(['baby']))).toBe('saved');
+  });
+
+  test('a spare left under its temporary name survives a second interrupted write', async () => {
+    const { actions } = await launchWithSpares();
+    for (const skip of [2, 1]) {
+      await actions.saveWeight(NEW_WEIGHT);
+      interruptions.plan(skip, 'kill');
+      await writeSpares();
+      interruptions.reset();
+    }
+    disk.drop();
+    expect((await reopened()).weights).toEqual(weights);
+  });
+
+  test.each([false, true])(
+    'deleting all data leaves no file (the disk is full: %s)',
+    async (isFull) => {
+      const { actions } = await launchWithSpares();
+      await actions.saveWeight(NEW_WEIGHT);
+      interruptions.isFull = isFull;
+      expect(await actions.deleteAllData()).toEqual({ isFinished: true });
+      interruptions.reset();
+      await writeSpares();
+      expect(snapshot()).toEqual([new Map(), new Map(), new Map()]);
+    },
+  );
+
+  test('on a full disk, a key that is gone commits the deletion whatever the keystore says', async () => {
+    const { actions, getState } = await launch();
+    interruptions.isFull = true;
+    interruptions.plan(0, 'fail');
+    expect(await problemOf(actions.deleteAllData())).toBe('writeFailed');
+    interruptions.plan(0, 'failLate');
+    await actions.deleteAllData();
+    expect(getState().patients).toEqual([]);
+  });
+});
+
+describe('restoring', () => {
+  beforeEach(launchWithSpares);
+
+  test.each([
+    ['the database is dropped', () => disk.drop(), ['restored', 'settings', 'drafts']],
+    ['a collection is gone', () => disk.values.delete('growth.weights'), ['restored']],
+    ['a collection is corrupt', () => disk.values.set('growth.patients', 'garbled'), ['restored']],
+    ['patients fail to decrypt twice', () => (decryption.failures = { patients: 2 }), ['restored']],
+  ])(
+    '%s: the spare serves, under a notice with its time, and the key is kept',
+    async (_name, damage, causes) => {
+      const key = storedKey();
+      damage();
+      jest.setSystemTime(new Date(atAge(9)));
+      await (await launch()).actions.finishSetup('WHO');
+      const state = await reopened();
+      expect(state).toMatchObject({ patients, weights, feeds, health: { fault: null } });
+      expect(state.patients).toEqual(patients);
+      expect([causesIn(state), state.settings.notices[0].at]).toEqual([
+        causes,
+        Date.parse(atAge(4)),
+      ]);
+      expect(storedKey()).toEqual(key);
+      expect(keysLike('unreadable')).toHaveLength(_name.includes('corrupt') ? 1 : 0);
+    },
+  );
+
+  test.each([
+    ['its key is gone', 'missingKey', () => keychain.items.clear()],
+    ['it cannot be read', 'readFailed', () => (files.readFails = true)],
+    [
+      'nothing decrypts for a while',
+      'missingKey',
+      () => (decryption.failures = { patients: 2, weights: 2, feeds: 2 }),
+    ],
+  ])('a spare is left alone if %s', async (_name, fault, damage) => {
+    disk.drop();
+    damage();
+    const before = snapshot();
+    expect((await launchWithSpares()).getState().health).toEqual({ fault, hasOnlyKey: false });
+    expect(snapshot()).toEqual(before);
+  });
+
+  test('with one spare lost too, the rest are restored and marked as incomplete', async () => {
+    disk.drop();
+    files.contents.delete(files.spareOf('feeds'));
+    interruptions.plan(2, 'kill');
+    await launch();
+    interruptions.reset();
+    const state = await reopened();
+    expect(state).toMatchObject({
+      patients: [{ hasGaps: true }, {}],
+      weights,
+      feeds: [],
+      health: { fault: null },
+    });
+    expect(causesIn(state)).toContain('setAside');
+  });
+
+  test('a spare that does not open is copied before it is replaced', async () => {
+    disk.drop();
+    decryption.failures = { weights: 2 };
+    expect((await launchWithSpares()).getState().weights).toEqual([]);
+    expect((await reopened()).weights).toEqual(weights);
+  });
+});
+
+describe('a copy that opens again', () => {
+  test('brings back the patients, and the records that they orphaned', async () => {
+    decryption.failures = { patients: 2 };
+    const { actions, getState } = await launch();
+    expect(getState().patients).toEqual([]);
+    await actions.savePatient(babyWith({ id: 'new', mrn: 'C-300' }));
+    await actions.dismissNotices();
+
+    const state = await reopened();
+    expect(state).toMatchObject({
+      patients: [{ id: 'new' }, ...patients],
+      weights,
+      feeds,
+      unreadableCopies: [],
+    });
+    expect([causesIn(state), keysLike('unreadable')]).toEqual([['recovered'], []]);
+    await (await launch()).actions.deleteEntry('w0');
+    expect((await reopened()).weights).toEqual([weights[1]]);
+  });
+
+  test('fills the gap in a history, except for patients deleted since', async () => {
+    decryption.failures = { weights: 2 };
+    const { actions, getState } = await launch();
+    await actions.deletePatients(['other']);
+    expect(getState().patients).toMatchObject([{ hasGaps: true }]);
+    const state = await reopened();
+    expect([state.patients, state.weights, keysLike('aside')]).toEqual([
+      [patients[0]],
+      [weights[0]],
+      [],
+    ]);
+  });
+
+  test('leaves the mark on a history that still has a gap', async () => {
+    decryption.failures = { weights: 2, feeds: 4 };
+    replace('feeds', { format: 1, data: [...feeds, { ...feeds[0], id: 'bad', preG: 0 }] });
+    await launch();
+    expect((await reopened()).patients.map(({ hasGaps }) => hasGaps)).toEqual([true, true]);
+    expect((await reopened()).patients.map(({ hasGaps }) => hasGaps)).toEqual([true, undefined]);
+  });
+
+  test('adds what the spare lacked, but no entry deleted or edited since', async () => {
+    await (await launchWithSpares()).actions.saveWeight(NEW_WEIGHT);
+    decryption.failures = { weights: 2 };
+    const { actions } = await launch();
+    const edited = { ...weights[1], weightG: 3300 };
+    await actions.deleteEntry('w0');
+    await actions.saveWeight(edited);
+    expect((await reopened()).weights).toEqual([edited, NEW_WEIGHT]);
+  });
+});

@@ -1,0 +1,6 @@
+/** Lets minutes pass with no timer running. `wall` is what the phone's clock shows of them. */
+export function passMinutes(minutes, { wall = minutes, monotonic = minutes } = {}) {
+  const monotonicNow = performance.now.bind(performance);
+  performance.now = () => monotonicNow() + monotonic * 60_000;
+  jest.setSystemTime(Date.now() + wall * 60_000);
+}
