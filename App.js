@@ -1,6 +1,5 @@
 import './i18n';
 
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { loadAsync } from 'expo-font';
 import { hide } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -25,7 +24,7 @@ import { fontFiles } from './theme/fontFiles';
 
 async function start() {
   // The system's font will do if the app's own fail to load.
-  const fonts = loadAsync({ ...fontFiles, ...Ionicons.font }).catch(() => {});
+  const fonts = loadAsync(fontFiles).catch(() => {});
   const [store] = await Promise.all([createStore(), fonts]);
   return { store, lock: createAppLock(() => isLockEnabled(store.getState())) };
 }

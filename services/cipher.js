@@ -23,8 +23,8 @@ export async function createKey() {
 export const destroyKey = () => keystore.remove();
 
 /** AES-GCM, as base64 of nonce, ciphertext and tag. The name is bound in, so values cannot swap. */
-export async function seal(key, name, text) {
-  const sealed = await aesEncryptAsync(bytesOf(text), key, { additionalData: bytesOf(name) });
+export async function seal(key, name, bytes) {
+  const sealed = await aesEncryptAsync(bytes, key, { additionalData: bytesOf(name) });
   return toBase64(sealed);
 }
 

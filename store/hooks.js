@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { createContext, use, useSyncExternalStore } from 'react';
+import { createContext, use, useMemo, useSyncExternalStore } from 'react';
 
 import { draftOf } from '../clinical/feedDraft';
 
@@ -34,6 +34,12 @@ export const useSettings = () => useStoreSelector((state) => state.settings);
 
 /** A patient's { patient, weights, feeds }, if there is such a patient. */
 export const useRecord = (patientId) => useStoreSelector((state) => state.records.get(patientId));
+
+/** A record as it was when first asked for. A form's own save then need not redraw it as it closes. */
+export function useRecordSnapshot(patientId) {
+  const getState = useGetState();
+  return useMemo(() => getState().records.get(patientId), [getState, patientId]);
+}
 
 export const useDraft = (patientId) =>
   useStoreSelector((state) => draftOf(state.drafts, patientId));

@@ -5,4 +5,5 @@ export const fontFiles = {
   [fonts.semiBold]: require('../assets/fonts/PlusJakartaSans-SemiBold.ttf'),
   [fonts.bold]: require('../assets/fonts/PlusJakartaSans-Bold.ttf'),
   [fonts.serif]: require('../assets/fonts/Lora-Bold.ttf'),
+  [fonts.icons]: require('@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf'),
 };

@@ -3,6 +3,7 @@ export const fonts = {
   semiBold: 'PlusJakartaSans-SemiBold',
   bold: 'PlusJakartaSans-Bold',
   serif: 'Lora-Bold',
+  icons: 'ionicons',
   // Print engines cannot see the app's own fonts.
   print: 'Helvetica, Arial, sans-serif',
 };

@@ -1,4 +1,4 @@
-import { useMemo, useSyncExternalStore } from 'react';
+import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -111,13 +111,9 @@ function Legend() {
 export default function GrowthChart({ patient, assessments }) {
   const { t } = useTranslation();
   const size = useChartSize(0.9);
-  // The controller holds the zoom, so it must outlive a render.
-  const controller = useMemo(
-    () => createChartController({ patient, assessments, size }),
-    [patient, assessments, size],
-  );
+  const controller = createChartController({ patient, assessments, size });
   const left = (useWindowDimensions().width - size.width) / 2;
-  const gesture = useMemo(() => gestureOf(controller, left), [controller, left]);
+  const gesture = gestureOf(controller, left);
   const { chartRef, isCharted } = assessments.at(-1);
   const isCorrected = ageCorrectionOf(patient) > 0;
   const notes = [

@@ -1,13 +1,9 @@
-import { useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
 
-import { space } from '../../theme';
-import useContentWidth from '../ui/useContentWidth';
+import { sizes, space } from '../../theme';
 
-/** The size of a chart that fills a card. */
+/** The size of a chart that fills a card, known before layout so that nothing is drawn twice. */
 export default function useChartSize(heightPerWidth) {
-  const width = useContentWidth() - 2 * space.xs;
-  return useMemo(
-    () => ({ width, height: Math.round(width * heightPerWidth) }),
-    [width, heightPerWidth],
-  );
+  const width = Math.min(useWindowDimensions().width, sizes.column) - 2 * (space.gutter + space.xs);
+  return { width, height: Math.round(width * heightPerWidth) };
 }

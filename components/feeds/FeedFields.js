@@ -11,7 +11,7 @@ const SIDE_OPTIONS = SIDES.map((side) => ({
   testID: `feed-side-${side}`,
 }));
 
-function FeedWeightField({ name, isTyping, onTypingChange, onChange, onBlur, ...field }) {
+function FeedWeightField({ name, value, isTyping, wasRefused, onTypingChange, onChange, onBlur }) {
   return (
     <GramsField
       testID={`feed-${name}`}
@@ -21,7 +21,7 @@ function FeedWeightField({ name, isTyping, onTypingChange, onChange, onBlur, ...
       isTyping={isTyping}
       onChange={(text) => {
         onTypingChange(name);
-        onChange(text);
+        onChange(name, text);
       }}
       onFocus={() => onTypingChange(name)}
       onBlur={() => {
@@ -29,28 +29,19 @@ function FeedWeightField({ name, isTyping, onTypingChange, onChange, onBlur, ...
         onTypingChange((current) => (current === name ? null : current));
         onBlur?.();
       }}
-      {...field}
+      value={value}
+      error={wasRefused}
     />
   );
 }
 
 /** The two weighings. `typing` names the one in use. */
-export function FeedWeightFields({ pre, post, warning, typing, onTypingChange }) {
+export function FeedWeightFields({ pre, post, warning, typing, ...shared }) {
   return (
     <Field warning={warning}>
       <FieldRow>
-        <FeedWeightField
-          name="pre"
-          isTyping={typing === 'pre'}
-          onTypingChange={onTypingChange}
-          {...pre}
-        />
-        <FeedWeightField
-          name="post"
-          isTyping={typing === 'post'}
-          onTypingChange={onTypingChange}
-          {...post}
-        />
+        <FeedWeightField name="pre" value={pre} isTyping={typing === 'pre'} {...shared} />
+        <FeedWeightField name="post" value={post} isTyping={typing === 'post'} {...shared} />
       </FieldRow>
     </Field>
   );

@@ -19,7 +19,8 @@ export default function FeedRow({ feed, onEdit, onDelete }) {
     <SwipeRow
       testID="feed-row"
       recordId={id}
-      actions={{ edit, delete: () => onDelete(id) }}
+      onEdit={edit}
+      onDelete={() => onDelete(id)}
       onPress={edit}
     >
       <Inline>

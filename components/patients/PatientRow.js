@@ -13,7 +13,7 @@ import {
 import { t } from '../../i18n';
 import { colors, space } from '../../theme';
 import Badge from '../ui/Badge';
-import IconTile from '../ui/IconTile';
+import { IconTile } from '../ui/Icon';
 import Inline from '../ui/Inline';
 import RowCard from '../ui/RowCard';
 import SwipeRow from '../ui/SwipeRow';
@@ -39,14 +39,12 @@ function PatientSummary({ patient, latest, hasWaitingFeed, now }) {
             {gramsText(latest.weightG)}
           </Text>
         </Inline>
-        <Inline spread>
-          <Text variant="caption" muted>
-            {sexAndAgeText(patient, now)}
-          </Text>
-          <Text variant="caption" muted>
-            {t('patient.weighed', { ago: agoText(latest.measuredAt, now) })}
-          </Text>
-        </Inline>
+        <Text variant="caption" muted>
+          {joinParts(
+            sexAndAgeText(patient, now),
+            t('patient.weighed', { ago: agoText(latest.measuredAt, now) }),
+          )}
+        </Text>
         {!latest.isNewborn && (
           <Text variant="tag" figures>
             {joinParts(describePercentile(latest).label, rateText(latest))}
@@ -67,7 +65,7 @@ export default function PatientRow({ onSelect, onDelete, ...summary }) {
   const { id } = summary.patient;
   const row = { testID: 'patient-row', across: true, onPress: () => onSelect(id) };
   return onDelete ? (
-    <SwipeRow recordId={id} actions={{ delete: () => onDelete(id) }} {...row}>
+    <SwipeRow recordId={id} onDelete={() => onDelete(id)} {...row}>
       <PatientSummary {...summary} />
     </SwipeRow>
   ) : (

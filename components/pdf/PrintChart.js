@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CHART_SHAPE } from '../../format/summaryHtml';
@@ -8,7 +7,7 @@ import ChartDrawing from '../chart/ChartDrawing';
 import useChartSize from '../chart/useChartSize';
 
 /** The chart fitted to all data. `ref` is the view to capture for the PDF. */
-export default memo(function PrintChart({ chart, ref }) {
+export default function PrintChart({ chart, ref }) {
   const size = useChartSize(CHART_SHAPE);
   const { layout } = createChartController({ ...chart, size }).getSnapshot();
   return (
@@ -22,7 +21,7 @@ export default memo(function PrintChart({ chart, ref }) {
       <ChartDrawing layout={layout} size={size} fontFamily={fonts.print} />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   paper: { alignSelf: 'center', backgroundColor: colors.card },

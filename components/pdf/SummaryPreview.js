@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { joinParts } from '../../format/quantities';
@@ -11,30 +10,35 @@ const Small = (props) => <Text variant="caption" muted {...props} />;
 
 const colorOf = (tone) => (tone === 'neutral' ? undefined : tones[tone]?.text);
 
+/** One text with a line for each cell, which is far quicker to draw than a text for each. */
+function TableRow({ columns, cells, total }) {
+  const [first, ...lines] = cells.map(({ main, tone, sub, subTone, needsHeading }, column) => ({
+    text: joinParts(needsHeading ? `${columns[column]} ${main}` : main, sub),
+    color: colorOf(sub && subTone) ?? colorOf(tone),
+  }));
+  if (total) lines.push({ text: total.text, color: colorOf(total.tone) });
+  return (
+    <Text variant="caption" figures style={styles.row}>
+      <Text variant="tag">{first.text}</Text>
+      {lines.map(({ text, color }, index) =>
+        color ? (
+          <Text key={index} variant="caption" color={color}>{`\n${text}`}</Text>
+        ) : (
+          `\n${text}`
+        ),
+      )}
+    </Text>
+  );
+}
+
 function Table({ title, columns, rows, notes }) {
   return (
     <View style={styles.section}>
       <Text variant="label" heading={3}>
         {title}
       </Text>
-      {rows.map(({ cells, total }, index) => (
-        <View key={index} accessible style={styles.row}>
-          {cells.map(({ main, tone, sub, subTone, needsHeading }, column) => (
-            <Text
-              key={column}
-              variant={column === 0 ? 'tag' : 'caption'}
-              color={colorOf(sub && subTone) ?? colorOf(tone)}
-              figures
-            >
-              {joinParts(needsHeading ? `${columns[column]} ${main}` : main, sub)}
-            </Text>
-          ))}
-          {total && (
-            <Text variant="tag" color={colorOf(total.tone)}>
-              {total.text}
-            </Text>
-          )}
-        </View>
+      {rows.map((row, index) => (
+        <TableRow key={index} columns={columns} {...row} />
       ))}
       {notes.map((note) => (
         <Small key={note}>{note}</Small>
@@ -44,7 +48,7 @@ function Table({ title, columns, rows, notes }) {
 }
 
 /** The summary at a size a phone can read, with its chart as the child. */
-export default memo(function SummaryPreview({ summary, children }) {
+export default function SummaryPreview({ summary, children }) {
   return (
     <Card compact testID="pdf-preview" style={styles.page}>
       <View>
@@ -73,7 +77,7 @@ export default memo(function SummaryPreview({ summary, children }) {
       <Small>{summary.footer.join(' ')}</Small>
     </Card>
   );
-});
+}
 
 const styles = StyleSheet.create({
   page: { gap: space.md },

@@ -1,32 +1,32 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import Icon from './Icon';
 import Text from './Text';
 import { radii, space, tones } from '../../theme';
 
-function Badge({ tone, label, icon = tones[tone].icon }) {
-  const { text, tint } = tones[tone];
+export default function Badge({ tone, label, icon }) {
+  const color = tones[tone].text;
   return (
-    <View style={[styles.badge, { backgroundColor: tint }]}>
-      <Icon name={icon} size={15} color={text} />
-      <Text variant="tag" color={text}>
+    <View style={styles[tone]}>
+      <Icon name={icon ?? tones[tone].icon} size={15} color={color} />
+      <Text variant="tag" color={color}>
         {label}
       </Text>
     </View>
   );
 }
 
-export default memo(Badge);
-
-const styles = StyleSheet.create({
-  badge: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    maxWidth: '100%',
-    gap: space.xs,
-    paddingHorizontal: space.sm,
-    paddingVertical: 3,
-    borderRadius: radii.tile,
-  },
+const badgeOf = ({ tint }) => ({
+  flexDirection: 'row',
+  alignItems: 'center',
+  maxWidth: '100%',
+  gap: space.xs,
+  paddingHorizontal: space.sm,
+  paddingVertical: 3,
+  borderRadius: radii.tile,
+  backgroundColor: tint,
 });
+
+const styles = StyleSheet.create(
+  Object.fromEntries(Object.entries(tones).map(([name, tone]) => [name, badgeOf(tone)])),
+);

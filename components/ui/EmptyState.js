@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import Card from './Card';
-import IconTile from './IconTile';
+import { IconTile } from './Icon';
 import Text from './Text';
 import { space } from '../../theme';
 

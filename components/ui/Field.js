@@ -28,8 +28,8 @@ export default function Field({
   useEffect(() => (isActive ? keepVisible(view.current) : undefined), [isActive, keepVisible]);
 
   useEffect(() => {
-    if (error || warning) scrollIntoView(view.current);
-  }, [error, warning, scrollIntoView]);
+    if (!isActive && (error || warning)) scrollIntoView(view.current);
+  }, [isActive, error, warning, scrollIntoView]);
 
   return (
     <View ref={view} collapsable={false} style={[styles.field, style]}>

@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
 import Button from './Button';
-import IconTile from './IconTile';
+import { IconTile } from './Icon';
 import Screen from './Screen';
 import Text from './Text';
 import { space } from '../../theme';

@@ -25,9 +25,9 @@ export default function RowList({ scrollToTopKey, pinnedTitle, ...rest }) {
         keyboardShouldPersistTaps="handled"
         // A browser would count any scroll as a drag, even one that a search causes.
         keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-        initialNumToRender={7}
-        maxToRenderPerBatch={6}
-        windowSize={isScrolled ? 3 : 2}
+        initialNumToRender={6}
+        maxToRenderPerBatch={isScrolled ? 6 : 1}
+        windowSize={isScrolled ? 3 : 1}
         onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > SCROLLED_FROM)}
         contentContainerStyle={styles.content}
         {...rest}

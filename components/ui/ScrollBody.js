@@ -1,4 +1,4 @@
-import { createContext, useImperativeHandle, useMemo, useRef } from 'react';
+import { createContext, useImperativeHandle, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { space } from '../../theme';
@@ -17,22 +17,19 @@ export default function ScrollBody({ ref, children, contentStyle }) {
     scrollToTop: () => scroller.current.scrollTo({ y: 0, animated: false }),
   }));
 
-  const scrolling = useMemo(() => {
-    const scrollIntoView = (view) =>
-      view?.measureLayout(content.current, (_x, y, _width, height) => {
-        const { top, height: room } = viewport.current;
-        const wanted = Math.min(y, Math.max(top, y + height + space.sm - room));
-        if (room > 0 && wanted !== top) scroller.current?.scrollTo({ y: wanted, animated: false });
-      });
-    const keepVisible = (view) => {
-      activeView.current = view;
-      scrollIntoView(view);
-      return () => {
-        if (activeView.current === view) activeView.current = null;
-      };
+  const scrollIntoView = (view) =>
+    view?.measureLayout(content.current, (_x, y, _width, height) => {
+      const { top, height: room } = viewport.current;
+      const wanted = Math.min(y, Math.max(top, y + height + space.sm - room));
+      if (room > 0 && wanted !== top) scroller.current?.scrollTo({ y: wanted, animated: false });
+    });
+  const keepVisible = (view) => {
+    activeView.current = view;
+    scrollIntoView(view);
+    return () => {
+      if (activeView.current === view) activeView.current = null;
     };
-    return { scrollIntoView, keepVisible };
-  }, []);
+  };
 
   return (
     <ScrollView
@@ -43,16 +40,18 @@ export default function ScrollBody({ ref, children, contentStyle }) {
       onScroll={({ nativeEvent }) => (viewport.current.top = nativeEvent.contentOffset.y)}
       onLayout={({ nativeEvent }) => {
         viewport.current.height = nativeEvent.layout.height;
-        scrolling.scrollIntoView(activeView.current);
+        scrollIntoView(activeView.current);
       }}
     >
       <View
         ref={content}
         collapsable={false}
-        onLayout={() => scrolling.scrollIntoView(activeView.current)}
+        onLayout={() => scrollIntoView(activeView.current)}
         style={[styles.content, contentStyle]}
       >
-        <ScrollIntoViewContext value={scrolling}>{children}</ScrollIntoViewContext>
+        <ScrollIntoViewContext value={{ scrollIntoView, keepVisible }}>
+          {children}
+        </ScrollIntoViewContext>
       </View>
     </ScrollView>
   );

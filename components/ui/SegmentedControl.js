@@ -1,34 +1,78 @@
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import Text from './Text';
 import Touchable from './Touchable';
 import { selectionHaptic } from '../../services/haptics';
 import { colors, radii, space } from '../../theme';
 
+const SLIDE_MS = 190;
+const AT_REST = [{ translateX: 0 }, { translateY: 0 }, { scaleX: 1 }];
+
+/** Starts the thumb over the tab it came from. Only transforms move, so it runs off the JS thread. */
+function slideBetween(from, to) {
+  const transform = [
+    { translateX: from.x + from.width / 2 - (to.x + to.width / 2) },
+    { translateY: from.y - to.y },
+    { scaleX: from.width / to.width },
+  ];
+  return {
+    animationName: { from: { transform }, to: { transform: AT_REST } },
+    animationDuration: SLIDE_MS,
+    animationTimingFunction: 'ease-out',
+  };
+}
+
+function Segment({ value, label, testID, isSelected, slide, onLayout, onSelect }) {
+  return (
+    <Touchable
+      testID={testID}
+      role="tab"
+      repeatable
+      aria-selected={isSelected}
+      style={[
+        styles.segment,
+        !isSelected && styles.unselected,
+        isSelected && !slide && styles.selected,
+      ]}
+      onLayout={({ nativeEvent }) => onLayout(value, nativeEvent.layout)}
+      onPress={() => onSelect(value)}
+    >
+      {slide && <Animated.View testID="tab-thumb" style={[styles.thumb, styles.selected, slide]} />}
+      <Text variant="tag" color={isSelected ? colors.accentStrong : colors.secondary}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
 /** Tabs sized to their labels. Each option is { value, label, testID }. */
 export default function SegmentedControl({ label, options, value, onChange }) {
+  const layouts = useRef({});
+  const [slide, setSlide] = useState(null);
+  const isMotionReduced = useReducedMotion();
+
+  function select(next) {
+    if (next === value) return;
+    selectionHaptic();
+    const [from, to] = [layouts.current[value], layouts.current[next]];
+    setSlide(from && to && !isMotionReduced ? slideBetween(from, to) : null);
+    onChange(next);
+  }
+
   return (
     <View role="tablist" aria-label={label} style={styles.track}>
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={option.value}
-            testID={option.testID}
-            role="tab"
-            aria-selected={isSelected}
-            style={[styles.segment, isSelected && styles.thumb]}
-            onPress={() => {
-              selectionHaptic();
-              onChange(option.value);
-            }}
-          >
-            <Text variant="tag" color={isSelected ? colors.accentStrong : colors.secondary}>
-              {option.label}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {options.map((option) => (
+        <Segment
+          key={option.value}
+          {...option}
+          isSelected={option.value === value}
+          slide={option.value === value ? slide : null}
+          onLayout={(name, layout) => (layouts.current[name] = layout)}
+          onSelect={select}
+        />
+      ))}
     </View>
   );
 }
@@ -46,7 +90,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: space.xs,
-    borderRadius: radii.tile,
   },
-  thumb: { backgroundColor: colors.accentSoft },
+  // The thumb slides under the other labels.
+  unselected: { zIndex: 1 },
+  selected: { borderRadius: radii.tile, backgroundColor: colors.accentSoft },
+  thumb: { ...StyleSheet.absoluteFill, zIndex: -1 },
 });

@@ -1,94 +1,102 @@
-import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useRef, useState } from 'react';
+import { LayoutAnimation, StyleSheet, View } from 'react-native';
 
 import Icon from './Icon';
 import RowCard from './RowCard';
 import Text from './Text';
 import Touchable from './Touchable';
-import useContentWidth from './useContentWidth';
-import { colors, radii, shadows, space, tones } from '../../theme';
+import { t } from '../../i18n';
+import { colors, radii, space, tones } from '../../theme';
 
 const ACTION_WIDTH = 84;
+const SLOP = 10;
 
-const LOOKS = {
-  edit: { icon: 'create-outline', fill: colors.accent },
-  delete: { icon: 'trash-outline', fill: tones.red.text },
-};
+const ACTIONS = [
+  { name: 'edit', label: t('action.edit'), icon: 'create-outline', fill: colors.accent },
+  { name: 'delete', label: t('action.delete'), icon: 'trash-outline', fill: tones.red.text },
+];
 
-function Action({ name, onRun }) {
-  const { t } = useTranslation();
-  return (
-    <Touchable
-      style={[styles.action, { backgroundColor: LOOKS[name].fill }]}
-      onPress={() => onRun(name)}
-    >
-      <Icon name={LOOKS[name].icon} color={colors.onFill} />
-      <Text variant="tag" color={colors.onFill} maxFontSizeMultiplier={1.4}>
-        {t(`action.${name}`)}
-      </Text>
-    </Touchable>
-  );
-}
+const pointOf = ({ nativeEvent }) => nativeEvent.changedTouches?.[0] ?? nativeEvent;
 
 /**
- * A row with actions to its right. A screen reader gets them as the row's own actions, and the
- * screen that the row opens has them as buttons. It is a snapping scroll view, which costs a fraction
- * of a gesture-driven row to build.
+ * A row that slides left to show Edit and Delete, whichever it has a handler for. A screen reader gets
+ * them as the row's own actions. It uses the plain responder system: a scroll view or a gesture
+ * handler for each row made lists slow to build.
  */
-export default function SwipeRow({ recordId, actions, onPress, ...rest }) {
-  const { t } = useTranslation();
-  const width = useContentWidth();
-  const scroller = useRef(null);
-  const [isOpen, setOpen] = useState(false);
-  const names = Object.keys(actions);
-  const actionsWidth = names.length * ACTION_WIDTH;
-  const close = () => scroller.current.scrollTo({ x: 0 });
+export default function SwipeRow({ recordId, onEdit, onDelete, onPress, ...rest }) {
+  const handlers = { edit: onEdit, delete: onDelete };
+  const actions = ACTIONS.filter(({ name }) => handlers[name]);
+  const width = actions.length * ACTION_WIDTH;
+  // A row that is handed another record must not stay open on it.
+  const [slide, setSlide] = useState({ recordId, offset: 0 });
+  const offset = slide.recordId === recordId ? slide.offset : 0;
+  const touch = useRef(null);
 
-  // A row handed another record must not stay open on it.
-  useEffect(() => {
-    const row = scroller.current;
-    if (isOpen) return () => row.scrollTo({ x: 0, animated: false });
-  }, [recordId, isOpen]);
-
-  function run(name) {
-    close();
-    actions[name]?.();
+  function settle(to) {
+    LayoutAnimation.easeInEaseOut();
+    setSlide({ recordId, offset: to });
   }
+  function run(name) {
+    settle(0);
+    handlers[name]?.();
+  }
+  const release = () =>
+    settle(offset > (touch.current.offset > 0 ? width - 2 * SLOP : 2 * SLOP) ? width : 0);
 
   return (
-    <ScrollView
-      ref={scroller}
-      horizontal
-      // A browser snaps by page and ignores the offsets; a phone needs them to stay open.
-      pagingEnabled
-      snapToOffsets={[0, actionsWidth]}
-      decelerationRate="fast"
-      bounces={false}
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      scrollEventThrottle={16}
-      onScroll={({ nativeEvent }) => setOpen(nativeEvent.contentOffset.x > 0)}
+    <View
       style={styles.track}
+      onStartShouldSetResponderCapture={(event) => {
+        const { pageX, pageY } = pointOf(event);
+        touch.current = { pageX, pageY, offset };
+        return false;
+      }}
+      onMoveShouldSetResponderCapture={(event) => {
+        if (!touch.current) return false;
+        const { pageX, pageY } = pointOf(event);
+        return (
+          Math.abs(pageX - touch.current.pageX) >
+          Math.max(SLOP, 2 * Math.abs(pageY - touch.current.pageY))
+        );
+      }}
+      onResponderGrant={() => true}
+      onResponderMove={(event) => {
+        const dragged = touch.current.offset + touch.current.pageX - pointOf(event).pageX;
+        setSlide({ recordId, offset: Math.min(Math.max(dragged, 0), width) });
+      }}
+      onResponderRelease={release}
+      onResponderTerminate={release}
     >
+      {offset > 0 && (
+        <View style={[styles.actions, { width }]}>
+          {actions.map(({ name, label, icon, fill }) => (
+            <Touchable
+              key={name}
+              style={[styles.action, { backgroundColor: fill }]}
+              onPress={() => run(name)}
+            >
+              <Icon name={icon} color={colors.onFill} />
+              <Text variant="tag" color={colors.onFill} maxFontSizeMultiplier={1.4}>
+                {label}
+              </Text>
+            </Touchable>
+          ))}
+        </View>
+      )}
       <RowCard
-        style={[styles.card, { width }]}
-        accessibilityActions={names.map((name) => ({ name, label: t(`action.${name}`) }))}
+        style={offset > 0 && { left: -offset }}
+        accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
         onAccessibilityAction={({ nativeEvent }) => run(nativeEvent.actionName)}
-        onPress={isOpen ? close : onPress}
+        onPress={offset > 0 ? () => settle(0) : onPress}
         {...rest}
       />
-      <View style={[styles.actions, { width: actionsWidth }]}>
-        {isOpen && names.map((name) => <Action key={name} name={name} onRun={run} />)}
-      </View>
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  track: { flexGrow: 0, marginBottom: space.row, borderRadius: radii.row, boxShadow: shadows.row },
-  card: { flexGrow: 1 },
-  actions: { flexGrow: 1, flexDirection: 'row' },
+  track: { marginBottom: space.row, touchAction: 'pan-y' },
+  actions: { position: 'absolute', top: 0, right: 0, bottom: 0, flexDirection: 'row' },
   action: {
     flex: 1,
     marginLeft: space.sm,

@@ -23,10 +23,11 @@ export const useShowToast = () => use(ShowToastContext);
 
 export function ToastContextProvider({ children }) {
   const [toast, setToast] = useState(null);
-  const [showToast] = useState(() => (text, tone) => {
+  function showToast(text, tone) {
     if (!tone) successHaptic();
-    setToast({ text, tone: tone ?? 'neutral' });
-  });
+    const dismiss = () => setToast((shown) => (shown?.dismiss === dismiss ? null : shown));
+    setToast({ text, tone: tone ?? 'neutral', dismiss });
+  }
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -43,7 +44,9 @@ export function ToastContextProvider({ children }) {
   );
 }
 
-function ToastCard({ text, tone, isLeaving }) {
+function ToastCard({ text, tone, isLeaving, dismiss }) {
+  // It belongs to the screen that first shows it, and would mislead on the next.
+  useEffect(() => dismiss, [dismiss]);
   const { text: color, icon } = tones[tone];
   const fade = isLeaving ? FADE_OUT : FADE_IN;
   return (
@@ -69,9 +72,12 @@ export function ToastSlot() {
   );
 }
 
-const FADE_IN = { animationName: { from: { opacity: 0 } }, animationDuration: FADE_MS };
+const FADE_IN = {
+  animationName: { from: { opacity: 0 }, to: { opacity: 1 } },
+  animationDuration: FADE_MS,
+};
 const FADE_OUT = {
-  animationName: { to: { opacity: 0 } },
+  animationName: { from: { opacity: 1 }, to: { opacity: 0 } },
   animationDuration: FADE_MS,
   animationFillMode: 'forwards',
 };

@@ -14,7 +14,8 @@ export default function WeightRow({ assessment, onEdit, onDelete }) {
     <SwipeRow
       testID="weight-row"
       recordId={id}
-      actions={isBirth ? { edit } : { edit, delete: () => onDelete(id) }}
+      onEdit={edit}
+      onDelete={isBirth ? undefined : () => onDelete(id)}
       onPress={edit}
     >
       <Inline spread>

@@ -28,14 +28,14 @@ import { mrnText } from '../../format/patients';
 import { problemText } from '../../format/problems';
 import { now, useNow } from '../../services/clock';
 import { newId } from '../../services/ids';
-import { useActions, useRecord } from '../../store/hooks';
+import { useActions, useRecordSnapshot } from '../../store/hooks';
 import useFeedPreview from '../entries/useFeedPreview';
 import PatientSearch from '../patientList/PatientSearch';
 
 /** Asks which weight to use, when the patient chosen already has a different one waiting. */
 function WeightConflictSheet({ state, send }) {
   const { t } = useTranslation();
-  const { patient } = useRecord(state.conflictId);
+  const { patient } = useRecordSnapshot(state.conflictId);
   const thisMinute = useNow();
   const waiting = draftOf(state.drafts, patient.id);
   const weights = {
@@ -68,7 +68,7 @@ export default function CalculatorScreen({ navigation, route }) {
   const { saveFeed } = useActions();
   const showToast = useShowToast();
   const thisMinute = useNow();
-  const linked = useRecord(linkedId);
+  const linked = useRecordSnapshot(linkedId);
   const { state, hasFailed, send } = useFeedDraft(
     linkedId,
     continueWith && continuationsOf(linked, thisMinute)?.[continueWith],
@@ -77,7 +77,7 @@ export default function CalculatorScreen({ navigation, route }) {
   const [wasRefused, setRefused] = useState(false);
 
   const { patientId } = state;
-  const record = useRecord(patientId);
+  const record = useRecordSnapshot(patientId);
   const patient = record?.patient;
   const birthAt = patient?.birthAt;
   const draft = currentDraft(state);
@@ -85,21 +85,17 @@ export default function CalculatorScreen({ navigation, route }) {
   const preview = useFeedPreview({ id: draft?.id, values, record });
   const continuations = record && !draft && !linkedId && continuationsOf(record, thisMinute);
 
-  const problems = {
-    pre: parseWeight(values.pre),
-    post: parseWeight(values.post),
-    note: parseNote(values.note),
-  };
-  const weightField = (name) => ({
-    value: values[name],
-    error: wasRefused ? problemText(problems[name]) : undefined,
-    onChange: (text) => send(`${name}Typed`, { text }),
-    onBlur: () => send('fieldLeft'),
-  });
+  const noteError = problemText(parseNote(values.note));
+  const typeWeight = (name, text) => send(`${name}Typed`, { text });
+  const leaveWeight = () => send('fieldLeft');
 
   async function save() {
     const time = validateEntryTime(values.at ?? now(), { birthAt, now: now() });
-    if ([time, ...Object.values(problems)].some(({ problem }) => problem)) {
+    if (
+      [time, parseWeight(values.pre), parseWeight(values.post), parseNote(values.note)].some(
+        ({ problem }) => problem,
+      )
+    ) {
       Keyboard.dismiss();
       return setRefused(true);
     }
@@ -170,15 +166,17 @@ export default function CalculatorScreen({ navigation, route }) {
           <ContinueButtons onPress={(name) => send('sittingContinued', continuations[name])} />
         )}
         <FeedWeightFields
-          pre={weightField('pre')}
-          post={weightField('post')}
+          pre={values.pre}
+          post={values.post}
+          wasRefused={wasRefused}
+          onChange={typeWeight}
+          onBlur={leaveWeight}
           warning={preview.warning}
           typing={preview.typing}
           onTypingChange={preview.setTyping}
         />
         <DraftNotice
-          patientId={patientId}
-          hasDraft={draft !== undefined}
+          draft={draft}
           notice={state.notice}
           hasFailed={hasFailed}
           onDiscard={discard}
@@ -196,7 +194,7 @@ export default function CalculatorScreen({ navigation, route }) {
           testID="feed-note"
           value={values.note}
           onChange={(text) => send('noteTyped', { text })}
-          error={problemText(problems.note)}
+          error={noteError}
         />
       </ScrollBody>
     </Screen>

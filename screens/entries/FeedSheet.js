@@ -47,8 +47,10 @@ function FeedForm({ form, record, entry, onSave, onDelete }) {
     <>
       <ScrollBody>
         <FeedWeightFields
-          pre={pre}
-          post={post}
+          pre={pre.value}
+          post={post.value}
+          wasRefused={Boolean(pre.error ?? post.error)}
+          onChange={(name, text) => ({ pre, post })[name].onChange(text)}
           warning={preview.warning}
           typing={preview.typing}
           onTypingChange={preview.setTyping}

@@ -7,6 +7,7 @@ import { expectedGrams, previewWeight } from '../../clinical/assessment';
 import { mayBeUnfinished, parseWeight } from '../../clinical/input/numbers';
 import { parseNote } from '../../clinical/input/text';
 import { validateEntryTime } from '../../clinical/input/times';
+import { elapsed } from '../../clinical/time';
 import BodyWeightField from '../../components/forms/BodyWeightField';
 import NoteField from '../../components/forms/NoteField';
 import SaveButton from '../../components/forms/SaveButton';
@@ -17,6 +18,7 @@ import { SheetFooter } from '../../components/ui/Sheet';
 import Text from '../../components/ui/Text';
 import { useShowToast } from '../../components/ui/Toast';
 import WeightResult from '../../components/weights/WeightResult';
+import { isAgeInWeeks } from '../../format/dates';
 import { mrnText, sexAndAgeText } from '../../format/patients';
 import { problemText } from '../../format/problems';
 import { joinParts } from '../../format/quantities';
@@ -84,7 +86,7 @@ function WeightForm({ form, id, record, entry, onSave, onDelete }) {
           error={problemText(time)}
         />
         <NoteField testID="weight-note" {...note} />
-        {shown?.isNewborn && (
+        {!isAgeInWeeks(elapsed(birthAt, time.value ?? thisMinute)) && (
           <Text variant="caption" muted>
             {t('percentile.earlyLoss')}
           </Text>

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import PrintChart from '../../components/pdf/PrintChart';
@@ -21,7 +21,8 @@ import { newId } from '../../services/ids';
 import { savePdf, sharePdf } from '../../services/pdfExport';
 import { useActions, useRecord, useSettings } from '../../store/hooks';
 
-const CONFIRMED = ['sent', 'saved'];
+// These outcomes do not confirm that the PDF went anywhere.
+const OUTCOME_TONES = { handedOver: 'neutral', printed: 'neutral' };
 
 export default function PdfPreviewScreen({ route: { params } }) {
   const { t } = useTranslation();
@@ -32,17 +33,11 @@ export default function PdfPreviewScreen({ route: { params } }) {
   const [wasLocked, setWasLocked] = useState(false);
   const settings = useSettings();
   const thisMinute = useNow();
-  const summary = useMemo(
-    () => summaryOf({ patient, weights, feeds, settings, now: thisMinute }),
-    [patient, weights, feeds, settings, thisMinute],
-  );
+  const summary = summaryOf({ patient, weights, feeds, settings, now: thisMinute });
 
   const scroller = useRef(null);
   const chart = useRef(null);
-  const buildHtml = useCallback(
-    async () => summaryHtml(summary, await captureChart(chart.current)),
-    [summary],
-  );
+  const buildHtml = async () => summaryHtml(summary, await captureChart(chart.current));
 
   const { run, busy } = useAsyncAction();
   async function send(deliver, onReady) {
@@ -52,7 +47,7 @@ export default function PdfPreviewScreen({ route: { params } }) {
       scroller.current.scrollToTop();
       const name = pdfFileName(now(), newId().slice(0, 4));
       const outcome = await deliver({ html: await buildHtml(), name, onReady });
-      showToast(t(`pdf.outcome.${outcome}`), CONFIRMED.includes(outcome) ? undefined : 'neutral');
+      showToast(t(`pdf.outcome.${outcome}`), OUTCOME_TONES[outcome]);
       // If this is not stored, the PDF only goes on reading as out of date.
       markExported(record).catch(() => {});
     } catch (error) {

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState, StyleSheet, View } from 'react-native';
+import { AppState, StyleSheet, useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import Card from '../../components/ui/Card';
@@ -9,10 +9,9 @@ import Notice from '../../components/ui/Notice';
 import Screen from '../../components/ui/Screen';
 import ScrollBody from '../../components/ui/ScrollBody';
 import Text from '../../components/ui/Text';
-import useContentWidth from '../../components/ui/useContentWidth';
 import { appInfo } from '../../services/appInfo';
 import { raiseBrightness, restoreBrightness } from '../../services/brightness';
-import { colors, space } from '../../theme';
+import { colors, sizes, space } from '../../theme';
 
 function useFullBrightness() {
   useEffect(() => {
@@ -31,7 +30,7 @@ function useFullBrightness() {
 export default function FamilyQrScreen() {
   const { t } = useTranslation();
   useFullBrightness();
-  const size = useContentWidth() - 2 * space.xxl;
+  const size = Math.min(useWindowDimensions().width, sizes.column) - 2 * (space.gutter + space.xxl);
   return (
     <Screen header={<Header title={t('qr.title')} />}>
       <ScrollBody>
