@@ -11,57 +11,65 @@ import { dateTimeText } from '../../format/dates';
 import { now } from '../../services/clock';
 import { colors } from '../../theme';
 
-/** Each turn of the wheel applies at once, so Save with the wheel open takes what it shows. */
-export default function DateTimeField({ value, original, earliest, required, onChange, ...field }) {
+/** Each turn applies at once, so Save with the wheel open takes what it shows. */
+function Wheel({ value, original, earliest, required, onChange, onClose }) {
   const { t } = useTranslation();
-  // While the wheel is open: the time it opened on, and the value to go back to once it has turned.
-  const [wheel, setWheel] = useState(null);
+  const [valueOnOpening] = useState(value);
+  const [start] = useState(() => value ?? now());
+  const [hasTurned, setTurned] = useState(false);
+  const picker = fixedOffsetPicker(start, earliest);
 
-  function open() {
-    Keyboard.dismiss();
-    const start = value ?? now();
-    setWheel({ start, before: value, picker: fixedOffsetPicker(start, earliest) });
-  }
   function turn(_event, date) {
-    const wallClock = wheel.picker.wallClockOfDate(date);
-    setWheel({ ...wheel, hasTurned: true });
-    onChange(timestampOfPick(wallClock, { value: wheel.start, original, earliest }));
+    setTurned(true);
+    onChange(timestampOfPick(picker.wallClockOfDate(date), { value: start, original, earliest }));
   }
   function cancel() {
-    if (wheel.hasTurned) onChange(wheel.before);
-    setWheel(null);
+    if (hasTurned) onChange(valueOnOpening);
+    onClose();
   }
   function done() {
-    if (required && !value) onChange(wheel.start);
-    setWheel(null);
+    if (required && !value) onChange(start);
+    onClose();
+  }
+
+  return (
+    <>
+      <DateTimePicker
+        mode="datetime"
+        display="spinner"
+        themeVariant="light"
+        textColor={colors.text}
+        value={picker.dateOfClock(value ?? start)}
+        {...picker.zone}
+        {...picker.bounds}
+        onValueChange={turn}
+      />
+      <Inline spread>
+        <Button kind="text" label={t('action.cancel')} onPress={cancel} />
+        <Button kind="text" label={t('action.done')} onPress={done} />
+      </Inline>
+    </>
+  );
+}
+
+export default function DateTimeField({ value, original, earliest, required, onChange, ...field }) {
+  const { t } = useTranslation();
+  const [isOpen, setOpen] = useState(false);
+
+  function toggle() {
+    Keyboard.dismiss();
+    setOpen(!isOpen);
   }
 
   return (
     <PickerField
       icon="calendar-outline"
       text={value ? dateTimeText(value) : t(required ? 'entry.choose' : 'entry.now')}
-      isActive={Boolean(wheel)}
-      onPress={wheel ? () => setWheel(null) : open}
+      isActive={isOpen}
+      onPress={toggle}
       {...field}
     >
-      {wheel && (
-        <>
-          <DateTimePicker
-            mode="datetime"
-            display="spinner"
-            themeVariant="light"
-            textColor={colors.text}
-            value={wheel.picker.dateOfClock(value ?? wheel.start)}
-            {...wheel.picker.zone}
-            {...wheel.picker.bounds}
-            onValueChange={turn}
-          />
-          <Inline spread>
-            <Button kind="text" label={t('action.cancel')} onPress={cancel} />
-            <Button kind="text" label={t('action.done')} onPress={done} />
-          </Inline>
-        </>
-      )}
+      {isOpen && <Wheel {...{ value, original, earliest, required, onChange }} onClose={toggle} />}
     </PickerField>
   );
 }
