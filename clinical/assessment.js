@@ -20,6 +20,7 @@ export function historyOf(patient, weights, chartRef) {
   const entries = [birth, ...sortByTime(weights, birthAt)];
   const correction = ageCorrectionOf(patient);
   const reference = { chartRef, sex };
+  const birthScore = scoreOf(birth, reference, correction);
   const firstFromDueDate = entries.find(({ age }) => age >= correction);
   const isFarOverBirth = (entry) =>
     entry.age < WEEK && entry.weightG > birthWeightG && changeBetween(birth, entry).isSurprising;
@@ -30,9 +31,11 @@ export function historyOf(patient, weights, chartRef) {
     hasGaps,
     correction,
     entries,
-    baseline: firstFromDueDate && scoreOf(firstFromDueDate, reference, correction),
-    isBirthWeightDoubtful:
-      Boolean(scoreOf(birth, reference, correction)?.needsCheck) || entries.some(isFarOverBirth),
+    baseline:
+      firstFromDueDate === birth
+        ? birthScore
+        : firstFromDueDate && scoreOf(firstFromDueDate, reference, correction),
+    isBirthWeightDoubtful: Boolean(birthScore?.needsCheck) || entries.some(isFarOverBirth),
   };
 }
 

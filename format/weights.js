@@ -56,6 +56,20 @@ export const checkLabels = ({ checks }) => checks.map((name) => t(`check.${name}
 export const rowCheckLabels = (assessment) =>
   assessment.isBirth && assessment.score?.needsCheck ? [t('check.entry')] : checkLabels(assessment);
 
+/** What a row and a callout say of a weight: its first flag, checks, change and percentile. */
+export function describeVerdict(assessment) {
+  const [flag] = assessment.flags;
+  const { label, second } = describePercentile(assessment);
+  return {
+    isNewborn: assessment.isNewborn,
+    percentile: joinParts(label, second),
+    flag: flag && flagLabel(flag),
+    checks: joinParts(...rowCheckLabels(assessment)) || undefined,
+    change: describeChange(assessment).label,
+    changeTone: assessment.changeTone,
+  };
+}
+
 // How a flag's figures are printed. Any other is printed as it is.
 const FIGURE_FORMATS = {
   underG: gramsText,

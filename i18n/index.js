@@ -15,4 +15,11 @@ i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
-export const t = i18n.t;
+const fixedTexts = new Map();
+
+/** There is one language, so a text with no values is looked up once. Rows ask for many. */
+export function t(key, values) {
+  if (values) return i18n.t(key, values);
+  if (!fixedTexts.has(key)) fixedTexts.set(key, i18n.t(key));
+  return fixedTexts.get(key);
+}

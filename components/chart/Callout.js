@@ -4,7 +4,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { clamp } from './ageWindow';
 import { ageText } from '../../format/dates';
 import { gramsText, joinParts } from '../../format/quantities';
-import { describeChange, describePercentile, flagLabel } from '../../format/weights';
+import { describeVerdict } from '../../format/weights';
 import { colors, radii, shadows, space } from '../../theme';
 import Text from '../ui/Text';
 import useAnnouncement from '../ui/useAnnouncement';
@@ -16,13 +16,9 @@ const CLEARANCE = 18;
 /** Opens on the roomier side of its mark, and never past the chart's edges. */
 export default function Callout({ mark: { assessment, x, y }, size }) {
   const headline = joinParts(gramsText(assessment.weightG), ageText(assessment.age));
+  const verdict = describeVerdict(assessment);
   const live = useAnnouncement(
-    joinParts(
-      headline,
-      ...assessment.flags.map(flagLabel),
-      describeChange(assessment).label,
-      describePercentile(assessment).label,
-    ),
+    joinParts(headline, verdict.flag, verdict.checks, verdict.change, verdict.percentile),
   );
   const place = {
     left: clamp(x - WIDTH / 2, 0, size.width - WIDTH),
@@ -39,7 +35,7 @@ export default function Callout({ mark: { assessment, x, y }, size }) {
       <Text variant="label" figures>
         {headline}
       </Text>
-      <WeightVerdict assessment={assessment} />
+      <WeightVerdict {...verdict} />
     </Animated.View>
   );
 }

@@ -1,13 +1,14 @@
 import WeightVerdict from './WeightVerdict';
 import { ageText, dateTimeText } from '../../format/dates';
 import { gramsText, joinParts, poundsText } from '../../format/quantities';
-import { stepText } from '../../format/weights';
+import { describeVerdict, stepText } from '../../format/weights';
 import Inline from '../ui/Inline';
 import SwipeRow from '../ui/SwipeRow';
 import Text from '../ui/Text';
 
 export default function WeightRow({ assessment, onEdit, onDelete }) {
   const { id, isBirth, weightG, measuredAt, age, note } = assessment;
+  const { isNewborn, percentile, flag, checks, change, changeTone } = describeVerdict(assessment);
   const step = stepText(assessment);
   const edit = () => onEdit(id);
   return (
@@ -29,7 +30,15 @@ export default function WeightRow({ assessment, onEdit, onDelete }) {
           </Text>
         )}
       </Inline>
-      <WeightVerdict assessment={assessment} percentileTestID="weight-percentile" />
+      <WeightVerdict
+        isNewborn={isNewborn}
+        percentile={percentile}
+        flag={flag}
+        checks={checks}
+        change={change}
+        changeTone={changeTone}
+        percentileTestID="weight-percentile"
+      />
       <Text variant="caption" muted>
         {joinParts(dateTimeText(measuredAt), ageText(age))}
       </Text>

@@ -1,33 +1,32 @@
-import { joinParts } from '../../format/quantities';
-import {
-  describeChange,
-  describePercentile,
-  flagLabel,
-  rowCheckLabels,
-} from '../../format/weights';
 import Badge from '../ui/Badge';
 import Inline from '../ui/Inline';
 import Text from '../ui/Text';
 
-/** A weight's first flag, checks, change from birth and percentile, in the order that suits its age. */
-export default function WeightVerdict({ assessment, percentileTestID }) {
-  const { isNewborn, flags } = assessment;
-  const change = describeChange(assessment);
-  const { label, second } = describePercentile(assessment);
-  const alerts = [...flags.slice(0, 1).map(flagLabel), ...rowCheckLabels(assessment)];
-  const percentile = (
+/**
+ * Draws a describeVerdict in the order that suits the age. It takes plain strings, so that a save
+ * redraws only the rows that read differently.
+ */
+export default function WeightVerdict({
+  isNewborn,
+  percentile,
+  flag,
+  checks,
+  change,
+  changeTone,
+  percentileTestID,
+}) {
+  const percentileText = (
     <Text testID={percentileTestID} variant="tag" figures>
-      {joinParts(label, second)}
+      {percentile}
     </Text>
   );
   return (
     <Inline>
-      {!isNewborn && percentile}
-      {alerts.map((alert) => (
-        <Badge key={alert} tone="amber" label={alert} />
-      ))}
-      <Badge tone={change.tone} label={change.label} />
-      {isNewborn && percentile}
+      {!isNewborn && percentileText}
+      {flag && <Badge tone="amber" label={flag} />}
+      {checks && <Badge tone="amber" label={checks} />}
+      <Badge tone={changeTone} label={change} />
+      {isNewborn && percentileText}
     </Inline>
   );
 }

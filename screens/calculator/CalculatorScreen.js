@@ -2,21 +2,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import DraftNotice from './DraftNotice';
+import { CalculatorFields, CalculatorFooter, FeedFormContext } from './CalculatorForm';
 import useFeedDraft from './useFeedDraft';
 import { currentDraft, draftOf, takenAtOf } from '../../clinical/feedDraft';
 import { feedOfValues } from '../../clinical/input/feed';
 import { parseWeight } from '../../clinical/input/numbers';
 import { parseNote } from '../../clinical/input/text';
-import { EARLIEST_BIRTH, validateEntryTime } from '../../clinical/input/times';
+import { validateEntryTime } from '../../clinical/input/times';
 import { continuationsOf } from '../../clinical/transfer';
 import ContinueButtons from '../../components/feeds/ContinueButtons';
-import { FeedWeightFields, SideField } from '../../components/feeds/FeedFields';
-import FeedResult from '../../components/feeds/FeedResult';
-import NoteField from '../../components/forms/NoteField';
-import SaveButton from '../../components/forms/SaveButton';
 import ConfirmSheet from '../../components/ui/ConfirmSheet';
-import DateTimeField from '../../components/ui/DateTimeField';
 import Header from '../../components/ui/Header';
 import PickerField from '../../components/ui/PickerField';
 import Screen from '../../components/ui/Screen';
@@ -25,7 +20,6 @@ import Sheet from '../../components/ui/Sheet';
 import { useShowToast } from '../../components/ui/Toast';
 import { draftTimeText, draftWeightText } from '../../format/feeds';
 import { mrnText } from '../../format/patients';
-import { problemText } from '../../format/problems';
 import { now, useNow } from '../../services/clock';
 import { newId } from '../../services/ids';
 import { useActions, useRecordSnapshot } from '../../store/hooks';
@@ -61,6 +55,37 @@ function WeightConflictSheet({ state, send }) {
   );
 }
 
+function CalculatorLayout({ record, isLinked, hasDraft, sheet, send, onPickPatient }) {
+  const { t } = useTranslation();
+  const thisMinute = useNow();
+  const patient = record?.patient;
+  const continuations = record && !hasDraft && !isLinked && continuationsOf(record, thisMinute);
+  return (
+    <Screen
+      header={<Header title={t('feed.calculator')} subtitle={patient && mrnText(patient)} />}
+      footer={<CalculatorFooter hasPatient={patient !== undefined} />}
+      sheet={sheet}
+    >
+      <ScrollBody>
+        {!isLinked && (
+          <PickerField
+            testID="feed-patient"
+            icon="person-outline"
+            optional
+            label={t('feed.patient')}
+            text={patient ? mrnText(patient) : t('feed.choosePatient')}
+            onPress={onPickPatient}
+          />
+        )}
+        {continuations && (
+          <ContinueButtons onPress={(name) => send('sittingContinued', continuations[name])} />
+        )}
+        <CalculatorFields birthAt={patient?.birthAt} send={send} />
+      </ScrollBody>
+    </Screen>
+  );
+}
+
 /** Linked to a patient by its route, or bare until one is picked. */
 export default function CalculatorScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -83,11 +108,6 @@ export default function CalculatorScreen({ navigation, route }) {
   const draft = currentDraft(state);
   const values = { ...state.values, at: state.values.at ?? takenAtOf(state) };
   const preview = useFeedPreview({ id: draft?.id, values, record });
-  const continuations = record && !draft && !linkedId && continuationsOf(record, thisMinute);
-
-  const noteError = problemText(parseNote(values.note));
-  const typeWeight = (name, text) => send(`${name}Typed`, { text });
-  const leaveWeight = () => send('fieldLeft');
 
   async function save() {
     const time = validateEntryTime(values.at ?? now(), { birthAt, now: now() });
@@ -125,18 +145,6 @@ export default function CalculatorScreen({ navigation, route }) {
     setRefused(false);
   }
 
-  const footer = (
-    <>
-      <FeedResult result={preview.result} />
-      <SaveButton
-        testID="feed-save"
-        label={t(patient ? 'feed.save' : 'feed.saveTo')}
-        onSave={save}
-        showWarning={preview.showWarning}
-      />
-    </>
-  );
-
   const sheet = isPicking ? (
     <Sheet height={Infinity} title={t('feed.choosePatient')} onClose={() => setPicking(false)}>
       <PatientSearch searchTestID="picker-search" onSelect={pick} />
@@ -145,58 +153,26 @@ export default function CalculatorScreen({ navigation, route }) {
     state.conflictId && <WeightConflictSheet state={state} send={send} />
   );
 
+  const form = {
+    values,
+    draft,
+    notice: state.notice,
+    hasFailed,
+    wasRefused,
+    preview,
+    discard,
+    save,
+  };
   return (
-    <Screen
-      header={<Header title={t('feed.calculator')} subtitle={patient && mrnText(patient)} />}
-      footer={footer}
-      sheet={sheet}
-    >
-      <ScrollBody>
-        {!linkedId && (
-          <PickerField
-            testID="feed-patient"
-            icon="person-outline"
-            optional
-            label={t('feed.patient')}
-            text={patient ? mrnText(patient) : t('feed.choosePatient')}
-            onPress={() => setPicking(true)}
-          />
-        )}
-        {continuations && (
-          <ContinueButtons onPress={(name) => send('sittingContinued', continuations[name])} />
-        )}
-        <FeedWeightFields
-          pre={values.pre}
-          post={values.post}
-          wasRefused={wasRefused}
-          onChange={typeWeight}
-          onBlur={leaveWeight}
-          warning={preview.warning}
-          typing={preview.typing}
-          onTypingChange={preview.setTyping}
-        />
-        <DraftNotice
-          draft={draft}
-          notice={state.notice}
-          hasFailed={hasFailed}
-          onDiscard={discard}
-        />
-        <SideField value={values.side} onChange={(side) => send('sideChosen', { side })} />
-        <DateTimeField
-          testID="feed-at"
-          label={t('feed.time')}
-          earliest={birthAt ?? EARLIEST_BIRTH}
-          value={values.at}
-          onChange={(at) => send('timeChosen', { at, birthAt })}
-          error={preview.timeError}
-        />
-        <NoteField
-          testID="feed-note"
-          value={values.note}
-          onChange={(text) => send('noteTyped', { text })}
-          error={noteError}
-        />
-      </ScrollBody>
-    </Screen>
+    <FeedFormContext value={form}>
+      <CalculatorLayout
+        record={record}
+        isLinked={linkedId !== undefined}
+        hasDraft={draft !== undefined}
+        sheet={sheet}
+        send={send}
+        onPickPatient={() => setPicking(true)}
+      />
+    </FeedFormContext>
   );
 }

@@ -83,7 +83,7 @@ function TabList({ record, assessments, settings, tab, onTabChange, onEdit, onDe
     <RowList
       pinnedTitle={mrnText(patient)}
       scrollToTopKey={`${weights.at(-1)?.id} ${feeds.at(-1)?.id}`}
-      initialNumToRender={4}
+
       data={[...rows].reverse()}
       renderItem={({ item }) =>
         item.transfer ? (

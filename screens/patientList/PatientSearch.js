@@ -90,6 +90,7 @@ export default function PatientSearch({ searchTestID, header, onSelect, onDelete
       <RowList
         scrollToTopKey={`${query} ${isFiltered} ${patients.at(-1)?.id}`}
         data={isFiltered ? flagged : findRecords(records, patients, query)}
+        isSearchable
         keyExtractor={keyOf}
         ListHeaderComponent={header}
         ListEmptyComponent={
