@@ -70,14 +70,16 @@ function lapse(state, now) {
 /** Puts a patient's own draft, or an empty form, on screen. */
 function show({ drafts }, patientId, now) {
   const draft = draftOf(drafts, patientId);
-  const notice = draft && !patientId ? 'leftOver' : undefined;
+  const notice = draft && (!patientId || draft.isLeftOver) ? 'leftOver' : undefined;
   return lapse({ drafts, patientId, values: valuesOfFeed(draft), notice }, now);
 }
 
-/** The weight in a field, unless it is invalid or seems to lack a digit beside the one expected. */
+/** The weight in a field, unless it is invalid or seems to have a digit too few or too many. */
 function finishedWeight(text, expectedG, isTyping) {
   const grams = parseWeight(text).value;
-  if (!grams || expectedG < MIN_USUAL_WEIGHT_G || !mayBeUnfinished(grams, expectedG)) return grams;
+  if (!grams || expectedG < MIN_USUAL_WEIGHT_G) return grams;
+  const hasStrayDigit = grams - expectedG > Math.abs(expectedG - grams / 10);
+  if (!hasStrayDigit && !mayBeUnfinished(grams, expectedG)) return grams;
   const hasLostDigits = String(grams).length < String(expectedG ?? '').length;
   return isTyping || hasLostDigits ? undefined : grams;
 }
@@ -87,11 +89,14 @@ function keepPost(state, isTyping) {
   return postG ? updateDraft(state, 'postG', postG) : state;
 }
 
-function keepPre(state, isTyping, { id, now }) {
+function keepPre(typed, isTyping, { id, now }) {
+  const preG = finishedWeight(typed.values.pre, currentDraft(typed)?.preG, isTyping);
+  if (!preG) return typed;
+  // A post weight that she has erased and moved on from, perhaps a twin's, must not come back.
+  const state = typed.values.post.trim() === '' ? updateDraft(typed, 'postG', undefined) : typed;
   const draft = currentDraft(state);
-  const preG = finishedWeight(state.values.pre, draft?.preG, isTyping);
-  if (!preG) return state;
-  if (draft && isCorrection(draft, preG)) return updateDraft(state, 'preG', preG);
+  if (draft?.preG === preG) return state;
+  if (isWaiting(draft, now) && isCorrection(draft, preG)) return updateDraft(state, 'preG', preG);
 
   // A new weighing. What was left from earlier may be another baby's, so none of it carries over.
   const stale = state.notice === 'leftOver' ? valuesOfFeed() : { post: '', at: null };
@@ -101,9 +106,22 @@ function keepPre(state, isTyping, { id, now }) {
   return keepPost(keep({ ...next, notice: undefined }, weighing), false);
 }
 
+const leaveField = (state, event) => keepPost(keepPre(state, false, event), false);
+
 /** Hands the weight typed with no patient to one, in place of any draft of theirs. */
 const giveTo = (state, patientId, draft) =>
-  keep({ ...withoutDraft(state, undefined), patientId, conflictId: undefined }, draft);
+  keep(
+    { ...withoutDraft(state, undefined), patientId, conflictId: undefined },
+    { ...draft, isLeftOver: state.notice === 'leftOver' || undefined },
+  );
+
+/** With no pre weight typed, a post weight goes with the pre weight that the patient has waiting. */
+function resume(state, patientId, now) {
+  const shown = show(state, patientId, now);
+  const { post } = state.values;
+  const isForThisFeed = !currentDraft(state) && currentDraft(shown) && shown.values.post === '';
+  return isForThisFeed ? keepPost(withValues(shown, { post }), false) : shown;
+}
 
 function changePatient(state, { patientId, now }) {
   if (patientId === state.patientId) return state;
@@ -112,7 +130,8 @@ function changePatient(state, { patientId, now }) {
 
   const typed = currentDraft(state);
   const own = draftOf(state.drafts, patientId);
-  if (!typed) return own ? show(state, patientId, now) : { ...state, patientId, notice: undefined };
+  if (!typed && !own) return { ...state, patientId, notice: undefined };
+  if (!typed || state.values.pre.trim() === '') return resume(state, patientId, now);
   if (!isWaiting(own, now)) return giveTo(state, patientId, typed);
 
   const postG = own.postG ?? typed.postG;
@@ -125,7 +144,7 @@ function changePatient(state, { patientId, now }) {
 const EVENTS = {
   preTyped: (state, event) => keepPre(withValues(state, { pre: event.text }), true, event),
   postTyped: (state, { text }) => keepPost(withValues(state, { post: text }), true),
-  fieldLeft: (state, event) => keepPost(keepPre(state, false, event), false),
+  fieldLeft: leaveField,
   sideChosen: (state, { side }) =>
     updateDraft(withValues(state, { side }), 'side', side ?? undefined),
 
@@ -141,7 +160,7 @@ const EVENTS = {
     return problem ? next : updateDraft(next, 'note', value);
   },
 
-  patientChanged: changePatient,
+  patientChanged: (state, event) => changePatient(leaveField(state, event), event),
   // The question is gone if the typed weight has lapsed. If that weight is not chosen, it stays kept.
   waitingWeightChosen: (state, { now }) =>
     state.conflictId ? show(state, state.conflictId, now) : state,

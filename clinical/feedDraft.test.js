@@ -1,48 +1,6 @@
-import * as fc from 'fast-check';
-
-import {
-  currentDraft,
-  feedDraftReducer,
-  initialDraftState,
-  isSavedBy,
-  takenAtOf,
-} from './feedDraft';
-import { isValid } from '../store/collections';
-import { atAge, BIRTH_AT, SEEDED } from '../tests/support/examples';
-
-const minute = (count) => atAge(5 + count / 1440);
-
-/** A calculator whose `restart` keeps only what would be stored. */
-function calculator(patientId) {
-  let [clock, ids] = [0, 0];
-  const open = (drafts, id) => initialDraftState({ drafts, patientId: id, now: minute(clock) });
-  const self = {
-    state: open([], patientId),
-    send(type, fields) {
-      self.state = feedDraftReducer(self.state, {
-        type,
-        id: `d${(ids += 1)}`,
-        now: minute(clock),
-        ...fields,
-      });
-      return self;
-    },
-    pre: (...texts) => texts.reduce((_, text) => self.send('preTyped', { text }), self),
-    post: (...texts) => texts.reduce((_, text) => self.send('postTyped', { text }), self),
-    leave: () => self.send('fieldLeft'),
-    choose: (id) => self.send('patientChanged', { patientId: id }),
-    wait(minutes) {
-      clock += minutes;
-      return self;
-    },
-    restart(id) {
-      self.state = open(JSON.parse(JSON.stringify(self.state.drafts)), id);
-      return self;
-    },
-    draft: () => currentDraft(self.state),
-  };
-  return self;
-}
+import { isSavedBy, takenAtOf } from './feedDraft';
+import { calculator, minute } from '../tests/support/calculator';
+import { atAge, BIRTH_AT } from '../tests/support/examples';
 
 describe('time', () => {
   test('a pre weight lapses after 2 hours, with a notice, on screen or on opening', () => {
@@ -100,6 +58,20 @@ describe('half-edited fields', () => {
     expect(calculator('A').pre('7000', '1200').leave().draft().preG).toBe(1200);
   });
 
+  test('a stray fifth digit replaces nothing while it is typed', () => {
+    const slip = calculator('A').pre('1850').post('1872').wait(30).pre('18501').post('18721');
+    const kept = { preG: 1850, postG: 1872, takenAt: minute(0) };
+    expect([slip.draft(), slip.pre('1850').draft()]).toMatchObject([kept, kept]);
+    expect(calculator('A').pre('9980').post('10040').draft().postG).toBe(10_040);
+    expect(calculator('A').pre('1200', '12000').leave().draft().preG).toBe(12_000);
+  });
+
+  test('an erased post weight is kept while its field is in use, and gone once she moves on', () => {
+    const erased = calculator('B').pre('3270').post('3330', '333', '');
+    expect(erased.draft().postG).toBe(3330);
+    expect(erased.choose('A').choose('B').state.values).toMatchObject({ pre: '3270', post: '' });
+  });
+
   test('a real weight of three digits is kept once its field is left', () => {
     expect(calculator('A').pre('950').draft()).toBeUndefined();
     expect(calculator('A').pre('950').leave().post('958').draft()).toMatchObject({
@@ -135,6 +107,27 @@ describe('the bare calculator', () => {
       notice: undefined,
       values: { post: '', side: null },
     });
+  });
+
+  test('keeps that mark on a left-over feed that is given to a patient', () => {
+    const given = calculator().pre('3310').post('3380').restart().choose('B');
+    expect(given.restart('B').state.notice).toBe('leftOver');
+    expect(calculator().pre('3310').choose('B').restart('B').state.notice).toBeUndefined();
+  });
+
+  test('passes on nothing of a left-over feed that she has erased', () => {
+    const erased = () =>
+      calculator().pre('3310').post('3330').wait(7200).restart().pre('').post('');
+    const fresh = { id: expect.any(String), patientId: 'B', preG: 3270, takenAt: minute(7200) };
+    expect(erased().choose('B').pre('3270').draft()).toEqual(fresh);
+    expect(erased().pre('3270').choose('B').draft()).toEqual(fresh);
+  });
+
+  test('gives a post weight to a patient whose pre weight is waiting', () => {
+    expect(withWaiting('').post('3242').choose('A').draft().postG).toBe(3242);
+    expect(withWaiting('3240').post('3242').choose('A').draft().postG).toBe(3240);
+    const leftOver = withWaiting('').pre('3300').post('3342').restart().pre('');
+    expect(leftOver.choose('A').state.values.post).toBe('');
   });
 
   test('gives its weight to the first patient chosen, and to no other', () => {
@@ -186,91 +179,4 @@ test('saving clears a draft with the same pre weight, but never a twin’s', () 
     { preG: 3211 },
   ];
   expect(drafts.map((draft) => isSavedBy(draft, feed))).toEqual([true, true, false, false]);
-});
-
-// A weight's last digit says whose form it was typed in: 1 for A, 2 for B and 0 for no patient.
-const MARKS = { A: 1, B: 2, undefined: 0 };
-const owners = fc.constantFrom('A', 'B', undefined);
-const steps = fc.array(
-  fc.record({
-    kind: fc.constantFrom(
-      ...[
-        'pre',
-        'pre',
-        'post',
-        'post',
-        'choose',
-        'choose',
-        'backspace',
-        'garble',
-        'leave',
-        'wait',
-        'restart',
-      ],
-      ...['timePassed', 'discarded', 'saved', 'typedWeightChosen', 'waitingWeightChosen', 'note'],
-    ),
-    owner: owners,
-    tens: fc.integer({ min: 320, max: 345 }),
-    minutes: fc.integer({ min: -60, max: 200 }),
-    field: fc.constantFrom('pre', 'post'),
-  }),
-  { minLength: 10, maxLength: 40, size: 'max' },
-);
-
-function perform(app, { kind, owner, tens, minutes, field }) {
-  const { patientId, values } = app.state;
-  const actions = {
-    pre: () => app.pre(`${tens}${MARKS[patientId]}`),
-    post: () => app.post(`${tens}${MARKS[patientId]}`),
-    // Never down to three digits that could pass for a whole weight of another's.
-    backspace: () => app.draft() && app[field](values[field].slice(0, -1)),
-    garble: () => app[field]('3.4'),
-    choose: () => app.choose(owner),
-    leave: app.leave,
-    wait: () => app.wait(minutes),
-    restart: () => app.restart(owner),
-    note: () =>
-      app.send('noteTyped', { text: ' '.repeat(tens % 2) + 'x'.repeat(Math.max(0, minutes)) }),
-    saved: () => patientId && app.draft() && app.send('saved', { feed: app.draft() }),
-  };
-  (actions[kind] ?? (() => app.send(kind)))();
-}
-
-test('in 2,000 random consults no weight changes baby, no finished feed vanishes, and every draft loads', () => {
-  fc.assert(
-    fc.property(steps, (sequence) => {
-      const app = calculator();
-      for (const step of sequence) {
-        const before = app.state;
-        perform(app, step);
-        const { drafts, patientId, values } = app.state;
-
-        const shown = [values.pre, values.post].filter((text) => /^\d{4}$/.test(text)).map(Number);
-        const held = [
-          ...drafts.flatMap((d) => [d.preG, d.postG].map((g) => [d.patientId, g])),
-          ...shown.map((g) => [patientId, g]),
-        ];
-        const moved = held.filter(
-          ([owner, grams]) => grams && ![0, MARKS[owner]].includes(grams % 10),
-        );
-        const survives = (old) => drafts.some((d) => d.preG === old.preG && d.postG === old.postG);
-        // Only her own act on that feed, or choosing another weight in its place, may end it.
-        const isHerAct = (old) =>
-          (['pre', 'post', 'discarded', 'saved'].includes(step.kind) &&
-            old.patientId === before.patientId) ||
-          (step.kind === 'saved' && !old.patientId && old.preG === currentDraft(before)?.preG) ||
-          (step.kind === 'typedWeightChosen' && old.patientId === before.conflictId);
-        const vanished = before.drafts.filter(
-          (old) => old.postG && !survives(old) && !isHerAct(old),
-        );
-        const unloadable = JSON.parse(JSON.stringify(drafts)).filter(
-          (draft) => !isValid.drafts(draft),
-        );
-        const repeats = drafts.length - new Set(drafts.map((d) => d.patientId)).size;
-        if (moved.length + vanished.length + unloadable.length + repeats > 0)
-          expect({ moved, vanished, unloadable, repeats }).toEqual({});
-      }
-    }),
-    { ...SEEDED, numRuns: 2000 },
-  );
 });

@@ -1,5 +1,4 @@
 import { createContext, use } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import DraftNotice from './DraftNotice';
 import { parseNote } from '../../clinical/input/text';
@@ -10,12 +9,13 @@ import NoteField from '../../components/forms/NoteField';
 import SaveButton from '../../components/forms/SaveButton';
 import DateTimeField from '../../components/ui/DateTimeField';
 import { problemText } from '../../format/problems';
+import { t } from '../../i18n';
 
 /** What changes at each keystroke. It reaches the fields directly, so the screen around them holds still. */
 export const FeedFormContext = createContext(null);
 
-export function CalculatorFields({ birthAt, send }) {
-  const { t } = useTranslation();
+export function CalculatorFields({ patient, send }) {
+  const birthAt = patient?.birthAt;
   const { values, draft, notice, hasFailed, wasRefused, preview, discard } = use(FeedFormContext);
   const { pre, post, side, at, note } = values;
   const { warning, typing, setTyping, timeError } = preview;
@@ -34,6 +34,8 @@ export function CalculatorFields({ birthAt, send }) {
       <DraftNotice draft={draft} notice={notice} hasFailed={hasFailed} onDiscard={discard} />
       <SideField value={side} onChange={(chosen) => send('sideChosen', { side: chosen })} />
       <DateTimeField
+        // An open wheel remembers a time, which must not reach the next baby.
+        key={patient?.id}
         testID="feed-at"
         label={t('feed.time')}
         earliest={birthAt ?? EARLIEST_BIRTH}
@@ -52,7 +54,6 @@ export function CalculatorFields({ birthAt, send }) {
 }
 
 export function CalculatorFooter({ hasPatient }) {
-  const { t } = useTranslation();
   const { preview, save } = use(FeedFormContext);
   return (
     <>

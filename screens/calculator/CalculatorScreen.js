@@ -80,7 +80,7 @@ function CalculatorLayout({ record, isLinked, hasDraft, sheet, send, onPickPatie
         {continuations && (
           <ContinueButtons onPress={(name) => send('sittingContinued', continuations[name])} />
         )}
-        <CalculatorFields birthAt={patient?.birthAt} send={send} />
+        <CalculatorFields patient={patient} send={send} />
       </ScrollBody>
     </Screen>
   );
