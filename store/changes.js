@@ -39,6 +39,15 @@ const deleteAll = (data, ids) => ({
   ...sweepDeleted(data, ids),
 });
 
+/** An edit is timed, so that a copy that opens later can tell which version is the newer. */
+function putEntry(entries, entry, now) {
+  const index = entries.findIndex(({ id }) => id === entry.id);
+  const next = entries.slice();
+  if (index < 0) next.push(entry);
+  else next[index] = { ...entry, updatedAt: now };
+  return next;
+}
+
 const withTransfer = (feed) => ({ ...feed, transferG: feed.postG - feed.preG });
 
 /** A feed takes its draft's id, so a draft left behind by an interrupted save can be told apart. */
@@ -84,20 +93,21 @@ export const changes = {
     }),
   }),
 
-  saveWeight(data, weight) {
+  saveWeight(data, weight, now) {
     assertAfterBirth(ownerOf(data, weight), weight);
-    return { weights: upsertById(data.weights, weight) };
+    return { weights: putEntry(data.weights, weight, now) };
   },
 
   /** `nextId` names a later feed or draft whose pre weight is to follow this post weight. */
-  saveFeed(data, { nextId, ...feed }) {
+  saveFeed(data, { nextId, ...feed }, now) {
     assertAfterBirth(ownerOf(data, feed), feed);
-    const feeds = upsertById(data.feeds, withTransfer(feed));
+    const feeds = putEntry(data.feeds, withTransfer(feed), now);
     const isNew = feeds.length > data.feeds.length;
     const drafts = data.drafts.filter((draft) => !(isNew && isSavedBy(draft, feed)));
     const follow = (next) => ({ ...next, preG: feed.postG });
+    const nextFeed = nextId && feeds.find(({ id }) => id === nextId);
     return {
-      feeds: feeds.map((other) => (other.id === nextId ? withTransfer(follow(other)) : other)),
+      feeds: nextFeed ? putEntry(feeds, withTransfer(follow(nextFeed)), now) : feeds,
       ...changedDrafts(
         data,
         drafts.map((draft) => (draft.id === nextId ? follow(draft) : draft)),

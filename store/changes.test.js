@@ -124,8 +124,8 @@ describe('drafts', () => {
       await actions.saveFeed({ ...RECORDS.feeds[0], postG: 3240, nextId });
     const { feeds, drafts } = await reopened();
     expect(feeds).toEqual([
-      { ...RECORDS.feeds[0], postG: 3240, transferG: 30 },
-      { ...feed, preG: 3240, transferG: 100 },
+      { ...RECORDS.feeds[0], postG: 3240, transferG: 30, updatedAt: atAge(4) },
+      { ...feed, preG: 3240, transferG: 100, updatedAt: atAge(4) },
     ]);
     expect(drafts).toEqual([{ ...draft, preG: 3240 }]);
   });
@@ -186,8 +186,8 @@ describe('clearing out', () => {
         exportStatus,
       ]);
     expect(listed(1.999, drafts)).toEqual([['other', 'none']]);
-    expect(listed(2, drafts)[1]).toEqual(['baby', 'none']);
-    expect(listed(2, [{ ...drafts[0], postG: 3340 }])[1]).toEqual(['baby', 'unsavedFeed']);
+    expect(listed(2, [])[1]).toEqual(['baby', 'none']);
+    expect(listed(2, drafts)[1]).toEqual(['baby', 'unsavedFeed']);
   });
 
   test('removes 1,000 patients with all their records as one change', async () => {

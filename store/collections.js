@@ -24,7 +24,7 @@ export const EMPTY_DATA = {
     setupDone: false,
     disclaimerAccepted: false,
     lockEnabled: true,
-    // Damage found at a launch and not yet dismissed, each as { cause, at? }.
+    // Damage found at a launch and not yet dismissed, each as { cause, times? }.
     notices: [],
   },
 };
@@ -83,6 +83,6 @@ export const isValid = {
     [settings.setupDone, settings.disclaimerAccepted, settings.lockEnabled].every(isFlag) &&
     Array.isArray(settings.notices) &&
     settings.notices.every(
-      (notice) => isText(notice?.cause) && optional(notice.at, Number.isFinite),
+      (notice) => isText(notice?.cause) && Object.values(notice.times ?? {}).every(Number.isFinite),
     ),
 };

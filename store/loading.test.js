@@ -57,7 +57,7 @@ test.each([
   { goodBandMinG: 60.5 },
   { lockEnabled: 0 },
   { notices: [null] },
-  { notices: [{ cause: 'restored', at: 'noon' }] },
+  { notices: [{ cause: 'restored', times: { feeds: 'noon' } }] },
 ])('settings with %j are reset', async (data) => {
   replace('settings', { format: 1, data });
   expect(causesIn(await reopened())).toEqual(['settings']);
@@ -218,6 +218,9 @@ describe.each([
 test.each(['settings', 'drafts'])('absent %s are reset alone', (name) =>
   expectResetAlone(name, () => disk.values.delete(`growth.${name}`)),
 );
+
+test('drafts that are listed but gone are reset alone', () =>
+  expectResetAlone('drafts', () => disk.values.set('growth.drafts', null)));
 
 async function expectResetAlone(name, damage) {
   damage(name);

@@ -120,7 +120,7 @@ export function planLoad(found) {
   const damage = [
     restored.length > 0 && {
       cause: 'restored',
-      at: Math.max(...restored.map((name) => spares[name].savedAt)),
+      times: Object.fromEntries(restored.map((name) => [name, spares[name].savedAt])),
     },
     (lost.length > 0 || checked.hasRejected) && { cause: 'setAside' },
     checked.hasRecovered && { cause: 'recovered' },

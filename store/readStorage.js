@@ -17,12 +17,12 @@ async function open(key, name, text) {
   };
 }
 
-async function readValue(key, name) {
-  const text = await storage.get(name).catch(() => null);
-  return text === null
-    ? FAILED
-    : open(key, name.startsWith(UNREADABLE) ? sourceOf(name) : name, text);
-}
+// iOS goes on listing a value whose file is gone, and reads it as null.
+const readValue = (key, name) =>
+  storage.get(name).then(
+    (text) => text !== null && open(key, name.startsWith(UNREADABLE) ? sourceOf(name) : name, text),
+    () => FAILED,
+  );
 
 const readSpare = (key, name) =>
   spareFiles.read(name).then(

@@ -63,8 +63,8 @@ export function findRecords(records, patients, query) {
 }
 
 /** Patients with no activity since a time, oldest first, with whether all they have is in a PDF. */
-export function inactiveSince(records, drafts, time) {
-  const withDraft = new Set(drafts.filter(({ postG }) => postG).map(({ patientId }) => patientId));
+export function inactiveSince(records, waitingDrafts, time) {
+  const withDraft = new Set(waitingDrafts.map(({ patientId }) => patientId));
   return byLastActivity(records)
     .filter((record) => lastActivityOf(record) <= time)
     .map((record) => ({

@@ -16,11 +16,18 @@ function partition(records, isUsable) {
   return parts;
 }
 
-/** Adds those of `more` whose id is new. What has been in use since is the later version. */
-function withMissing(records, more) {
+const editTimeOf = (record) => Date.parse(record?.updatedAt) || 0;
+
+/** Adds those of `more` that are missing, or were edited later than the record in use. */
+function mergeRecords(records, more) {
   if (more.length === 0) return records;
-  const ids = new Set(records.map((record) => record?.id));
-  return records.concat(more.filter((record) => !ids.has(record?.id) && ids.add(record?.id)));
+  const others = new Map(more.map((record) => [record?.id, record]));
+  const merged = records.map((record) => {
+    const other = others.get(record?.id);
+    others.delete(record?.id);
+    return editTimeOf(other) > editTimeOf(record) ? other : record;
+  });
+  return [...merged, ...others.values()];
 }
 
 /** Everything that opened, with reopened copies merged in and committed deletions finished. */
@@ -28,7 +35,7 @@ function merge(sources, reopened) {
   const data = { ...EMPTY_DATA };
   for (const [name, source] of Object.entries(sources)) data[name] = source.data;
   for (const copy of reopened)
-    data[copy.collection] = withMissing(data[copy.collection], copy.data);
+    data[copy.collection] = mergeRecords(data[copy.collection], copy.data);
   data.deleting = [sources.patients, ...reopened].flatMap((source) => source?.deleting ?? []);
   return { ...data, ...sweepDeleted(data, data.deleting) };
 }
@@ -77,7 +84,7 @@ export function validateLoadedData(found) {
     // An orphan comes back with its patient.
     for (const list of lists.filter((listName) => sourceOf(listName) === name)) {
       const [returning, staying] = partition(data[list], isUsable);
-      data[name] = withMissing(data[name], returning);
+      data[name] = mergeRecords(data[name], returning);
       data[list] = staying;
     }
     hasRecovered ||= data[name].length + rejected.length > (sources[name]?.data.length ?? 0);

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { isWaiting } from '../../clinical/feedDraft';
 import { DAY } from '../../clinical/time';
 import Button from '../../components/ui/Button';
 import Chip from '../../components/ui/Chip';
@@ -76,7 +77,8 @@ export default function ClearOutScreen({ navigation }) {
   // The patients she is asked about, who stay named while they are being deleted.
   const [confirming, setConfirming] = useState(null);
 
-  const candidates = inactiveSince(records, drafts, openedAt - days * DAY);
+  const waiting = drafts.filter((draft) => isWaiting(draft, localTimestamp(openedAt)));
+  const candidates = inactiveSince(records, waiting, openedAt - days * DAY);
   const isUnexported = ({ exportStatus }) => exportStatus !== 'current';
   const isChosen = (candidate) =>
     choices[candidate.patient.id] ?? (includesUnexported || !isUnexported(candidate));

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import Button from '../../components/ui/Button';
 import Inline from '../../components/ui/Inline';
 import Message from '../../components/ui/Message';
@@ -7,12 +5,23 @@ import Notice from '../../components/ui/Notice';
 import useAnnouncement from '../../components/ui/useAnnouncement';
 import useAsyncAction from '../../components/ui/useAsyncAction';
 import { dateTimeText } from '../../format/dates';
+import { t } from '../../i18n';
 import { localTimestamp } from '../../services/clock';
 import { useActions, useSettings, useStoreSelector } from '../../store/hooks';
 
+/** One time, or each spare's own: the newest alone would hide a save that another spare missed. */
+function spareTimesText(times) {
+  const spares = Object.entries(times).map(([name, at]) => ({
+    name,
+    time: dateTimeText(localTimestamp(at)),
+  }));
+  return spares.every(({ time }) => time === spares[0].time)
+    ? spares[0]?.time
+    : spares.map(({ name, time }) => t(`storage.spare.${name}`, { time })).join('; ');
+}
+
 /** What the launch could not read, and the ways forward. It cannot be dismissed while saving is off. */
 export default function StorageNotice({ style, onDeleteAll }) {
-  const { t } = useTranslation();
   const { dismissNotices } = useActions();
   const { fault } = useStoreSelector((state) => state.health);
   const { notices } = useSettings();
@@ -28,8 +37,8 @@ export default function StorageNotice({ style, onDeleteAll }) {
       {...live}
       tone={fault ? 'red' : 'amber'}
       title={t('storage.title')}
-      lines={causes.map(({ cause, at }) =>
-        t(`storage.${cause}`, { time: at && dateTimeText(localTimestamp(at)) }),
+      lines={causes.map(({ cause, times }) =>
+        t(`storage.${cause}`, { time: times && spareTimesText(times) }),
       )}
     >
       <Message text={failure} />
