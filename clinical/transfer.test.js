@@ -106,6 +106,13 @@ describe('a sitting', () => {
     });
   });
 
+  test('never gives a total under nothing', () => {
+    expect(totalsOf([5, 3210, 3200, 'left'], [5.01, 3200, 3230, 'bottle'])[1]).toMatchObject({
+      breast: { sum: 'No measurable transfer', band: { label: 'Low', tone: 'amber' } },
+      withBottle: '0 breast + 30 bottle = 30 mL',
+    });
+  });
+
   test('of bottles alone has no band', () => {
     expect(totalsOf([5, 3210, 3230, 'bottle'], [5.01, 3230, 3240, 'bottle'])[1]).toEqual({
       withBottle: '0 breast + 30 bottle = 30 mL',

@@ -29,21 +29,22 @@ const sumText = (parts) => parts.map(wholeNumber).join(' + ').replaceAll('+ −'
 
 /** A sitting's breast total with its judgement, then the sum with any bottle. */
 export function describeTotal({ breastParts, breast, bottleG }) {
-  const breastG = breast?.grams ?? 0;
-  const grams = gramsText(breastG);
+  // A baby cannot take less than nothing, so a fall takes nothing from the other part.
+  const [breastMl, bottleMl] = [breast?.grams ?? 0, bottleG].map((g) => Math.max(0, g));
+  const grams = breastMl > 0 ? gramsText(breastMl) : t('transfer.none');
   return {
     breast: breast && {
       ...describeTransfer(breast),
       grams,
-      sum: breastParts.length > 1 ? `${sumText(breastParts)} = ${grams}` : grams,
+      sum: breastParts.length > 1 && breastMl > 0 ? `${sumText(breastParts)} = ${grams}` : grams,
     },
     withBottle:
       bottleG === undefined
         ? undefined
         : t('sitting.withBottle', {
-            breast: wholeNumber(breastG),
-            bottle: wholeNumber(bottleG),
-            total: wholeNumber(breastG + bottleG),
+            breast: wholeNumber(breastMl),
+            bottle: wholeNumber(bottleMl),
+            total: wholeNumber(breastMl + bottleMl),
           }),
   };
 }

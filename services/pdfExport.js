@@ -5,7 +5,14 @@ import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 
 import { isLockedOrDue, LockedError, LOCK_AFTER_SYSTEM_DIALOG, withSystemDialog } from './appLock';
-import { discardPdf, GRACE_PERIOD, keepPdf, printPdf, writeTemporaryPdf } from './temporaryPdfs';
+import {
+  discardPdf,
+  GRACE_PERIOD,
+  isPdfKept,
+  keepPdf,
+  printPdf,
+  writeTemporaryPdf,
+} from './temporaryPdfs';
 
 const MIME_TYPE = 'application/pdf';
 
@@ -23,6 +30,8 @@ async function shareOnIos(uri, name) {
   keepPdf(name, GRACE_PERIOD);
   const { action } = await Share.share({ url: uri });
   if (action !== Share.sharedAction) throw new Error('share dismissed');
+  // Locking takes the file from an open sheet, so this cannot count as an export.
+  if (isLockedOrDue()) throw new LockedError();
   discardPdf(name);
   return 'sent';
 }
@@ -30,8 +39,7 @@ async function shareOnIos(uri, name) {
 async function shareOnAndroid(uri, name) {
   keepPdf(name, LOCK_AFTER_SYSTEM_DIALOG);
   await withSystemDialog(() => shareAsync(uri, { mimeType: MIME_TYPE }));
-  // The file may be gone by now, so this cannot count as an export.
-  if (isLockedOrDue()) throw new LockedError();
+  if (!isPdfKept(name)) throw new LockedError();
   // Mail apps read the file after the share sheet has closed.
   keepPdf(name, GRACE_PERIOD, { isShared: true });
   return 'handedOver';

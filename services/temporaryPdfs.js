@@ -52,6 +52,8 @@ export function keepPdf(name, duration, { isShared = false } = {}) {
   setTimeout(sweep, duration);
 }
 
+export const isPdfKept = (name) => kept.get(name)?.until > nowMs();
+
 /** Returns the file's URI. */
 export function writeTemporaryPdf(name, base64) {
   const folder = pdfFolder();

@@ -1,4 +1,4 @@
-import { createContext, use, useEffect, useState } from 'react';
+import { createContext, use, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 const DOUBLE_TAP_MS = 450;
@@ -12,9 +12,13 @@ export const useBlockTaps = () => use(BlockContext);
 /** Wraps an onPress, so that the second tap of a double tap reaches nothing that the first brought up. */
 export function useGuardedPress(onPress) {
   const block = useBlockTaps();
+  const lastPressAt = useRef(-Infinity);
   return (event) => {
+    const { pageX, pageY, timestamp } = event?.nativeEvent ?? {};
+    // On a busy phone the second tap can land before the cover is drawn.
+    if (timestamp - lastPressAt.current < DOUBLE_TAP_MS) return;
+    lastPressAt.current = timestamp;
     // A keyboard or a screen reader presses without a position.
-    const { pageX, pageY } = event?.nativeEvent ?? {};
     if (pageX)
       block({ left: pageX - REACH, top: pageY - REACH, width: 2 * REACH, height: 2 * REACH });
     onPress();

@@ -13,16 +13,14 @@ export default function ScrollBody({ ref, children, contentStyle }) {
   const viewport = useRef({ top: 0, height: 0 });
   const activeView = useRef(null);
 
-  useImperativeHandle(ref, () => ({
-    scrollToTop: () => scroller.current.scrollTo({ y: 0, animated: false }),
-  }));
-
   const scrollIntoView = (view) =>
     view?.measureLayout(content.current, (_x, y, _width, height) => {
       const { top, height: room } = viewport.current;
       const wanted = Math.min(y, Math.max(top, y + height + space.sm - room));
       if (room > 0 && wanted !== top) scroller.current?.scrollTo({ y: wanted, animated: false });
     });
+  useImperativeHandle(ref, () => ({ scrollIntoView }));
+
   const keepVisible = (view) => {
     activeView.current = view;
     scrollIntoView(view);

@@ -44,7 +44,7 @@ export default function PdfPreviewScreen({ route: { params } }) {
     setWasLocked(false);
     try {
       // iOS can capture a view that is off screen as blank.
-      scroller.current.scrollToTop();
+      scroller.current.scrollIntoView(chart.current);
       const name = pdfFileName(now(), newId().slice(0, 4));
       const outcome = await deliver({ html: await buildHtml(), name, onReady });
       showToast(t(`pdf.outcome.${outcome}`), OUTCOME_TONES[outcome]);

@@ -176,10 +176,18 @@ describe('the PDF', () => {
       expect(files.temporary()).toEqual([]);
     });
 
-    test('does not count as exported if Android’s sheet answers when the app is due to lock', async () => {
+    test('is left for an Android mail app though the phone slept while the mail was written', async () => {
+      await app.perform(() => appState.set('background'));
+      passMinutes(2, { monotonic: 1.8 });
+      await app.perform(() => shareSheet.close('sent'));
+      await app.perform(() => appState.set('active'));
+      expect(files.temporary()).toHaveLength(isIos ? 0 : 1);
+    });
+
+    test('does not count as exported if the sheet answers when the app is due to lock', async () => {
       await app.perform(() => appState.set('background'));
       passMinutes(30);
-      await app.perform(() => shareSheet.close('cancelled'));
+      await app.perform(() => shareSheet.close('sent'));
       expect(files.temporary()).toEqual([]);
       await app.perform(() => appState.set('active'));
       await app.tap('back');
