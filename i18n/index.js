@@ -9,8 +9,10 @@ i18n.use(initReactI18next).init({
   lng: 'en',
   resources: { en: { translation: en } },
   initAsync: false,
-  // There is one namespace, and looking for another in every key is slow.
+  // There is one language and one namespace, and looking for another in every key is slow.
+  fallbackLng: false,
   nsSeparator: false,
+  keySeparator: '.',
   // React draws text as text, and the PDF escapes all that it writes.
   interpolation: { escapeValue: false },
 });

@@ -62,8 +62,8 @@ test('a search puts a full match first, then the most recently added', async () 
   installRecords({
     patients: ['A-1', 'A-10', 'B-2', 'XA-1'].map((mrn) => babyWith({ id: mrn, mrn })),
   });
-  const { records, patients } = await reopened();
-  expect(findRecords(records, patients, ' a1').map(({ patient }) => patient.mrn)).toEqual([
+  const { records } = await reopened();
+  expect(findRecords(records, ' a1').map(({ patient }) => patient.mrn)).toEqual([
     'A-1',
     'XA-1',
     'A-10',

@@ -44,21 +44,21 @@ export const needingAttention = memoizeByObject((records, chartRef) =>
   byLastActivity(records).filter((record) => needsAttention(latestWeightOf(record, chartRef))),
 );
 
-const searchKeys = memoizeByObject(
-  (patients) => new Map(patients.map(({ id, mrn }) => [id, searchKeyOf(mrn)])),
+const searchKeyOfRecord = memoizeByObject(({ patient }) => searchKeyOf(patient.mrn));
+const searchKeysOf = memoizeByObject((ordered) =>
+  ordered.map((record) => searchKeyOfRecord(record)),
 );
 
 /** Records whose MRN holds the query: a full match first, then by last activity. */
-export function findRecords(records, patients, query) {
+export function findRecords(records, query) {
+  const ordered = byLastActivity(records);
   const wanted = searchKeyOf(normalizeInput(query));
-  if (wanted === '') return byLastActivity(records);
-  const keys = searchKeys(patients);
+  if (wanted === '') return ordered;
   const exact = [];
   const partial = [];
-  for (const record of byLastActivity(records)) {
-    const key = keys.get(record.patient.id);
-    if (key.includes(wanted)) (key === wanted ? exact : partial).push(record);
-  }
+  searchKeysOf(ordered).forEach((key, index) => {
+    if (key.includes(wanted)) (key === wanted ? exact : partial).push(ordered[index]);
+  });
   return exact.concat(partial);
 }
 

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import Svg, { Circle, G, Path, Text } from 'react-native-svg';
 
 import ChartMarks from './ChartMarks';
+import { t } from '../../i18n';
 import { colors, type } from '../../theme';
 
 const BASELINE = 4;
@@ -14,7 +14,6 @@ export default function ChartDrawing({
   pointTestID,
   fontFamily = type.axis.fontFamily,
 }) {
-  const { t } = useTranslation();
   const { area, dueDate } = layout;
   return (
     <Svg {...size} aria-hidden>

@@ -1,5 +1,4 @@
 import { useSyncExternalStore } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
@@ -12,6 +11,7 @@ import useChartSize from './useChartSize';
 import { ageCorrectionOf } from '../../clinical/gestation';
 import { chartTitle, windowText } from '../../format/chart';
 import { percentileCaptions } from '../../format/weights';
+import { t } from '../../i18n';
 import { colors } from '../../theme';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
@@ -60,7 +60,6 @@ function Plot({ controller, size }) {
 
 /** Everything the gestures do, for one finger or a screen reader. */
 function Toolbar({ controller }) {
-  const { t } = useTranslation();
   const tools = [
     ['earlier', 'chevron-back', () => controller.step(-1)],
     ['later', 'chevron-forward', () => controller.step(1)],
@@ -91,7 +90,6 @@ function Toolbar({ controller }) {
 }
 
 function Legend() {
-  const { t } = useTranslation();
   return (
     <Inline>
       {MARK_TONES.map((tone) => (
@@ -109,7 +107,6 @@ function Legend() {
 }
 
 export default function GrowthChart({ patient, assessments }) {
-  const { t } = useTranslation();
   const size = useChartSize(0.9);
   const controller = createChartController({ patient, assessments, size });
   const left = (useWindowDimensions().width - size.width) / 2;

@@ -1,17 +1,16 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { expectedDays } from '../../clinical/expectedRange';
 import { ageText } from '../../format/dates';
 import { gramsRangeText, gramsText, joinParts } from '../../format/quantities';
 import { describeChange } from '../../format/weights';
+import { t } from '../../i18n';
 import { colors, radii, shadows, space, tones } from '../../theme';
 import Badge from '../ui/Badge';
 import Inline from '../ui/Inline';
 import Text from '../ui/Text';
 
 function JudgedWeight({ assessment, limits, position, isWarning, isLatest }) {
-  const { t } = useTranslation();
   const change = describeChange(assessment);
   const weightAt = t('range.weightAt', {
     weight: gramsText(assessment.weightG),
@@ -45,7 +44,6 @@ function highlightOf(weights) {
 }
 
 export default function RangeTable({ assessments }) {
-  const { t } = useTranslation();
   const latest = assessments.at(-1);
   const days = expectedDays(assessments);
   const judgedLatest = days

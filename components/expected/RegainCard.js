@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { describeRegain } from '../../format/regain';
+import { t } from '../../i18n';
 import { useNow } from '../../services/clock';
 import { tones } from '../../theme';
 import Badge from '../ui/Badge';
@@ -9,7 +8,6 @@ import Inline from '../ui/Inline';
 import Text from '../ui/Text';
 
 export default function RegainCard({ patient, assessments }) {
-  const { t } = useTranslation();
   const { outlook, detail, warning, target, tone } = describeRegain(patient, assessments, useNow());
   return (
     <Card testID="regain" compact>

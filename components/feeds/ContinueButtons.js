@@ -1,11 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
+import { t } from '../../i18n';
 import Button from '../ui/Button';
 import FieldRow from '../ui/FieldRow';
 
 /** The two ways to go on with a sitting. `onPress` is handed 'otherSide' or 'topUp'. */
 export default function ContinueButtons({ onPress }) {
-  const { t } = useTranslation();
   return (
     <FieldRow>
       <Button

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { SittingTotal, TransferBadges } from './TransferBadges';
 import { describeTransfer } from '../../format/feeds';
 import { joinParts } from '../../format/quantities';
+import { t } from '../../i18n';
 import Inline from '../ui/Inline';
 import Message from '../ui/Message';
 import ResultPanel from '../ui/ResultPanel';
@@ -11,7 +10,6 @@ import Text from '../ui/Text';
 
 /** The live result of the feed being typed. */
 export default function FeedResult({ result }) {
-  const { t } = useTranslation();
   const text = result && describeTransfer(result.transfer);
   return (
     <ResultPanel

@@ -1,19 +1,18 @@
-import { useTranslation } from 'react-i18next';
-
 import { SittingTotal, TransferBadges } from './TransferBadges';
 import { ageText, dateTimeText } from '../../format/dates';
 import { describeTransfer, weighingsText } from '../../format/feeds';
 import { joinParts } from '../../format/quantities';
+import { t } from '../../i18n';
 import Badge from '../ui/Badge';
 import Inline from '../ui/Inline';
 import SwipeRow from '../ui/SwipeRow';
 import Text from '../ui/Text';
 
-export default function FeedRow({ feed, onEdit, onDelete }) {
-  const { t } = useTranslation();
-  const { id, measuredAt, age, total, note } = feed;
-  const { label, verdict, band, usual, reweigh } = describeTransfer(feed.transfer);
-  const details = [weighingsText(feed), joinParts(dateTimeText(measuredAt), ageText(age)), usual];
+/** `entry` is an assessed feed. */
+export default function FeedRow({ entry, onEdit, onDelete }) {
+  const { id, measuredAt, age, total, note } = entry;
+  const { label, verdict, band, usual, reweigh } = describeTransfer(entry.transfer);
+  const details = [weighingsText(entry), joinParts(dateTimeText(measuredAt), ageText(age)), usual];
   const edit = () => onEdit(id);
   return (
     <SwipeRow

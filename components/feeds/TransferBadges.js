@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { describeTotal } from '../../format/feeds';
+import { t } from '../../i18n';
 import Badge from '../ui/Badge';
 import Inline from '../ui/Inline';
 import Text from '../ui/Text';
@@ -16,7 +15,6 @@ export function TransferBadges({ verdict, band }) {
 }
 
 export function SittingTotal({ total, centered }) {
-  const { t } = useTranslation();
   const { breast, withBottle } = describeTotal(total);
   return (
     <Inline centered={centered}>

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import GramsField from './GramsField';
 import { ouncesMayBeUnfinished, parsePoundsAndOunces } from '../../clinical/input/numbers';
 import { problemText } from '../../format/problems';
+import { t } from '../../i18n';
 import { colors, radii, space } from '../../theme';
 import Button from '../ui/Button';
 import Field from '../ui/Field';
@@ -18,7 +18,6 @@ const EMPTY = { pounds: '', ounces: '' };
  * is 'grams' while that field is in use, 'pounds' while the ounces may be still to come, or null.
  */
 export default function BodyWeightField({ typing, onTypingChange, onChange, error, ...grams }) {
-  const { t } = useTranslation();
   const [imperial, setImperial] = useState(null);
   const isUsed = imperial !== null && imperial.pounds + imperial.ounces !== '';
   const parsed = isUsed ? parsePoundsAndOunces(imperial.pounds, imperial.ounces) : {};

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { agoText, dateTimeText } from '../../format/dates';
 import { correctedAgeText, gestationText, mrnText, sexAndFullAgeText } from '../../format/patients';
 import { joinParts } from '../../format/quantities';
 import { describeAlerts } from '../../format/weights';
+import { t } from '../../i18n';
 import { useNow } from '../../services/clock';
 import { space } from '../../theme';
 import Card from '../ui/Card';
@@ -13,7 +13,6 @@ import AlertList from '../weights/AlertList';
 import WeightStats from '../weights/WeightStats';
 
 export default function PatientHeader({ patient, latest, exportStatus }) {
-  const { t } = useTranslation();
   const now = useNow();
   const correctedAge = correctedAgeText(patient, now);
   const born = t('patient.born', { time: dateTimeText(patient.birthAt) });

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { agoText } from '../../format/dates';
 import { sexAndAgeText } from '../../format/patients';
@@ -11,11 +11,9 @@ import {
   rateText,
 } from '../../format/weights';
 import { t } from '../../i18n';
-import { colors, space } from '../../theme';
+import { colors, sizes, space } from '../../theme';
 import Badge from '../ui/Badge';
 import { IconTile } from '../ui/Icon';
-import Inline from '../ui/Inline';
-import RowCard from '../ui/RowCard';
 import SwipeRow from '../ui/SwipeRow';
 import Text from '../ui/Text';
 
@@ -26,56 +24,55 @@ function alertsText(latest, { hasGaps }) {
   return joinParts(flags, ...checkLabels(latest), hasGaps && t('gaps.label'));
 }
 
-function PatientSummary({ patient, latest, hasWaitingFeed, now }) {
+/** A patient in a list. With `onDelete` it can be swiped; without, it stands on a white sheet. */
+export default function PatientRow({ patient, latest, hasWaitingFeed, now, onSelect, onDelete }) {
+  const { id, mrn, sex } = patient;
   const change = describeChange(latest);
   const alerts = alertsText(latest, patient);
   return (
-    <>
-      <IconTile name={`${patient.sex}-outline`} />
-      <View style={styles.lines}>
-        <Inline spread>
-          <Text variant="label">{patient.mrn}</Text>
-          <Text variant="label" figures>
-            {gramsText(latest.weightG)}
-          </Text>
-        </Inline>
-        <Text variant="caption" muted>
-          {joinParts(
-            sexAndAgeText(patient, now),
-            t('patient.weighed', { ago: agoText(latest.measuredAt, now) }),
-          )}
-        </Text>
-        {!latest.isNewborn && (
-          <Text variant="tag" figures>
-            {joinParts(describePercentile(latest).label, rateText(latest))}
-          </Text>
+    <SwipeRow
+      testID="patient-row"
+      recordId={id}
+      style={[styles.row, !onDelete && styles.outlined]}
+      onPress={() => onSelect(id)}
+      onDelete={onDelete && (() => onDelete(id))}
+    >
+      <IconTile name={`${sex}-outline`} style={styles.tile} />
+      <Text variant="label" style={styles.mrn}>
+        {mrn}
+      </Text>
+      <Text variant="label" figures>
+        {gramsText(latest.weightG)}
+      </Text>
+      <Text variant="caption" muted style={styles.line}>
+        {joinParts(
+          sexAndAgeText(patient, now),
+          t('patient.weighed', { ago: agoText(latest.measuredAt, now) }),
         )}
-        <Inline>
-          {alerts !== '' && <Badge tone="amber" label={alerts} />}
-          <Badge tone={change.tone} label={change.label} />
-          {hasWaitingFeed && <Badge tone="neutral" icon="time-outline" label={t('draft.badge')} />}
-        </Inline>
-      </View>
-    </>
-  );
-}
-
-/** A patient in a list. With `onDelete` it can be swiped; without, it stands on a white sheet. */
-export default function PatientRow({ onSelect, onDelete, ...summary }) {
-  const { id } = summary.patient;
-  const row = { testID: 'patient-row', across: true, onPress: () => onSelect(id) };
-  return onDelete ? (
-    <SwipeRow recordId={id} onDelete={() => onDelete(id)} {...row}>
-      <PatientSummary {...summary} />
+      </Text>
+      {!latest.isNewborn && (
+        <Text variant="tag" figures style={styles.line}>
+          {joinParts(describePercentile(latest).label, rateText(latest))}
+        </Text>
+      )}
+      {alerts !== '' && <Badge tone="amber" label={alerts} />}
+      <Badge tone={change.tone} label={change.label} />
+      {hasWaitingFeed && <Badge tone="neutral" icon="time-outline" label={t('draft.badge')} />}
     </SwipeRow>
-  ) : (
-    <RowCard style={styles.outlined} {...row}>
-      <PatientSummary {...summary} />
-    </RowCard>
   );
 }
 
 const styles = StyleSheet.create({
-  outlined: { marginBottom: space.row, borderWidth: 1, borderColor: colors.divider },
-  lines: { flex: 1, gap: space.xs },
+  // One wrapping row with no inner views, since a search redraws it at every keystroke.
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-start',
+    columnGap: space.sm,
+    paddingLeft: space.lg + sizes.target + space.md,
+  },
+  outlined: { borderWidth: 1, borderColor: colors.divider },
+  tile: { position: 'absolute', top: space.md, left: space.lg },
+  mrn: { flexGrow: 1 },
+  line: { width: '100%' },
 });

@@ -1,15 +1,14 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PAGE } from '../../format/summaryHtml';
+import { t } from '../../i18n';
 import { colors, space } from '../../theme';
 import useChartSize from '../chart/useChartSize';
 import Text from '../ui/Text';
 
 /** The HTML that a phone would print, scaled to fit. The browser's print dialog prints this frame. */
 export default function PrintedPage({ buildHtml }) {
-  const { t } = useTranslation();
   const [html, setHtml] = useState();
   const size = useChartSize(PAGE.height / PAGE.width);
 

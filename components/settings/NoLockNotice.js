@@ -1,14 +1,13 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 
+import { t } from '../../i18n';
 import { hasPasscode } from '../../services/deviceLock';
 import { keystore } from '../../services/keystore';
 import Notice from '../ui/Notice';
 
 /** Says why the app cannot lock, if it cannot. `phoneOnly` leaves a browser's standing limit unsaid. */
 export default function NoLockNotice({ phoneOnly, style }) {
-  const { t } = useTranslation();
   const [canLock, setCanLock] = useState(true);
 
   useEffect(() => {

@@ -1,10 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { CHART_REFS } from '../../clinical/lms';
+import { t } from '../../i18n';
 import RadioGroup from '../ui/RadioGroup';
 
 export default function ReferenceChoice({ testID, ...rest }) {
-  const { t } = useTranslation();
   const options = CHART_REFS.map((chartRef) => ({
     value: chartRef,
     label: t(`reference.${chartRef}.name`),

@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import Button from './Button';
 import Message from './Message';
 import ScrollBody from './ScrollBody';
 import Sheet, { SheetFooter } from './Sheet';
 import Text from './Text';
 import useAsyncAction from './useAsyncAction';
+import { t } from '../../i18n';
 
 /**
  * Asks before something is lost. It stays open, with the reason, if `onConfirm` rejects. An
@@ -22,7 +21,6 @@ export default function ConfirmSheet({
   onClose,
   children,
 }) {
-  const { t } = useTranslation();
   const { run, busy, failure } = useAsyncAction();
   const close = () => !busy && onClose();
 
@@ -54,7 +52,6 @@ export default function ConfirmSheet({
 }
 
 export function DiscardSheet({ onDiscard, onClose }) {
-  const { t } = useTranslation();
   return (
     <ConfirmSheet
       title={t('unsaved.title')}

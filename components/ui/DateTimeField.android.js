@@ -1,11 +1,11 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 
 import { fixedOffsetPicker, timestampOfPick } from './dateTimePicking';
 import PickerField from './PickerField';
 import { dateTimeText } from '../../format/dates';
+import { t } from '../../i18n';
 import { uses24HourClock } from '../../i18n/region';
 import { now } from '../../services/clock';
 
@@ -13,7 +13,6 @@ const MODES = ['date', 'time'];
 
 /** A date dialog, then a time dialog. They cannot bound the time of day, so the form checks it. */
 export default function DateTimeField({ value, original, earliest, required, onChange, ...field }) {
-  const { t } = useTranslation();
   // A dialog is a window of its own, which the lock could not cover.
   useEffect(() => {
     const subscription = AppState.addEventListener('change', () => {

@@ -1,6 +1,5 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import Button from './Button';
@@ -8,12 +7,12 @@ import { fixedOffsetPicker, timestampOfPick } from './dateTimePicking';
 import Inline from './Inline';
 import PickerField from './PickerField';
 import { dateTimeText } from '../../format/dates';
+import { t } from '../../i18n';
 import { now } from '../../services/clock';
 import { colors } from '../../theme';
 
 /** Each turn applies at once, so Save with the wheel open takes what it shows. */
 function Wheel({ value, original, earliest, required, onChange, onClose }) {
-  const { t } = useTranslation();
   const [valueOnOpening] = useState(value);
   const [start] = useState(() => value ?? now());
   const [hasTurned, setTurned] = useState(false);
@@ -53,7 +52,6 @@ function Wheel({ value, original, earliest, required, onChange, onClose }) {
 }
 
 export default function DateTimeField({ value, original, earliest, required, onChange, ...field }) {
-  const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
 
   function toggle() {

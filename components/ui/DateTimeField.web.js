@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { timestampOfPick } from './dateTimePicking';
 import Field, { boxStyle } from './Field';
 import { wallClockOf } from '../../clinical/time';
+import { t } from '../../i18n';
 import { useNow } from '../../services/clock';
 import { colors, sizes, type } from '../../theme';
 
@@ -18,7 +18,6 @@ export default function DateTimeField({
   onChange,
   ...field
 }) {
-  const { t } = useTranslation();
   const now = useNow();
   const [isActive, setActive] = useState(false);
 

@@ -1,11 +1,11 @@
 import { use, useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import Inline from './Inline';
 import Message from './Message';
 import { ScrollIntoViewContext } from './ScrollBody';
 import Text from './Text';
+import { t } from '../../i18n';
 import { colors, radii, sizes, space, tones } from '../../theme';
 
 /** A label, a control, and under it the error, else the warning, else the hint. */
@@ -20,7 +20,6 @@ export default function Field({
   style,
   children,
 }) {
-  const { t } = useTranslation();
   const view = useRef(null);
   const { scrollIntoView, keepVisible } = use(ScrollIntoViewContext);
   const note = optional ? t('action.optional') : aside;

@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import IconButton from './IconButton';
 import Inline from './Inline';
 import Text from './Text';
+import { t } from '../../i18n';
 import { sizes, space } from '../../theme';
 
 /** A back tile, then either a centred title or a toolbar of children. */
 export default function Header({ title, subtitle, children }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <View style={styles.bar}>

@@ -6,19 +6,11 @@ import { colors, space } from '../../theme';
 
 const SCROLLED_FROM = 16;
 
-// Measuring each row and working out a window costs more than drawing this many.
-const SHORT_LIST = 8;
-const DRAWN_WHOLE = {
-  disableVirtualization: true,
-  initialNumToRender: SHORT_LIST,
-  CellRendererComponent: ({ children }) => children,
-};
-
 /**
  * A virtualised list of cards. It returns to its top whenever `scrollToTopKey` changes, and shows its
  * `pinnedTitle` once its header starts to scroll away.
  */
-export default function RowList({ scrollToTopKey, pinnedTitle, isSearchable, data, ...rest }) {
+export default function RowList({ scrollToTopKey, pinnedTitle, ...rest }) {
   const list = useRef(null);
   const [isScrolled, setScrolled] = useState(false);
   const scrollToTop = useEffectEvent(
@@ -33,15 +25,12 @@ export default function RowList({ scrollToTopKey, pinnedTitle, isSearchable, dat
         keyboardShouldPersistTaps="handled"
         // A browser would count any scroll as a drag, even one that a search causes.
         keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-        initialNumToRender={6}
+        initialNumToRender={5}
         // At the top only the rows in view are built, which keeps a search or a save quick.
         maxToRenderPerBatch={isScrolled ? 6 : 2}
         windowSize={isScrolled ? 3 : 1}
         onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > SCROLLED_FROM)}
         contentContainerStyle={styles.content}
-        // A search would cross between the two kinds of list, and rebuild its rows, at a keystroke.
-        {...(data.length <= SHORT_LIST && !isSearchable && DRAWN_WHOLE)}
-        data={data}
         {...rest}
       />
       {pinnedTitle && isScrolled && (

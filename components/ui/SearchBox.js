@@ -1,13 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import Icon from './Icon';
 import IconButton from './IconButton';
 import PrivateInput from './PrivateInput';
+import { t } from '../../i18n';
 import { colors, radii, space } from '../../theme';
 
 export default function SearchBox({ label, value, onChange, testID }) {
-  const { t } = useTranslation();
   return (
     <View style={styles.box}>
       <Icon name="search-outline" color={colors.secondary} />

@@ -1,6 +1,5 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { useLayoutEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,6 +7,7 @@ import { useBlockTaps, useGuardedPress } from './DoubleTapGuard';
 import IconButton from './IconButton';
 import Text from './Text';
 import useBackButton from './useBackButton';
+import { t } from '../../i18n';
 import { colors, radii, sizes, space } from '../../theme';
 
 const HANDLE_HEIGHT = 20;
@@ -44,7 +44,6 @@ export default function Sheet({
   onClose,
   children,
 }) {
-  const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const screen = useWindowDimensions();
   const [room, setRoom] = useState(screen.height);

@@ -23,7 +23,7 @@ const pointOf = ({ nativeEvent }) => nativeEvent.changedTouches?.[0] ?? nativeEv
  * them as the row's own actions. It uses the plain responder system: a scroll view or a gesture
  * handler for each row made lists slow to build.
  */
-export default function SwipeRow({ recordId, onEdit, onDelete, onPress, ...rest }) {
+export default function SwipeRow({ recordId, onEdit, onDelete, onPress, style, ...rest }) {
   const handlers = { edit: onEdit, delete: onDelete };
   const actions = ACTIONS.filter(({ name }) => handlers[name]);
   const width = actions.length * ACTION_WIDTH;
@@ -52,7 +52,7 @@ export default function SwipeRow({ recordId, onEdit, onDelete, onPress, ...rest 
         return false;
       }}
       onMoveShouldSetResponderCapture={(event) => {
-        if (!touch.current) return false;
+        if (!touch.current || width === 0) return false;
         const { pageX, pageY } = pointOf(event);
         return (
           Math.abs(pageX - touch.current.pageX) >
@@ -84,7 +84,7 @@ export default function SwipeRow({ recordId, onEdit, onDelete, onPress, ...rest 
         </View>
       )}
       <RowCard
-        style={offset > 0 && { left: -offset }}
+        style={[style, offset > 0 && { left: -offset }]}
         accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
         onAccessibilityAction={({ nativeEvent }) => run(nativeEvent.actionName)}
         onPress={offset > 0 ? () => settle(0) : onPress}

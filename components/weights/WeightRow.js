@@ -6,10 +6,11 @@ import Inline from '../ui/Inline';
 import SwipeRow from '../ui/SwipeRow';
 import Text from '../ui/Text';
 
-export default function WeightRow({ assessment, onEdit, onDelete }) {
-  const { id, isBirth, weightG, measuredAt, age, note } = assessment;
-  const { isNewborn, percentile, flag, checks, change, changeTone } = describeVerdict(assessment);
-  const step = stepText(assessment);
+/** `entry` is an assessed weight. */
+export default function WeightRow({ entry, onEdit, onDelete }) {
+  const { id, isBirth, weightG, measuredAt, age, note } = entry;
+  const { isNewborn, percentile, flag, checks, change, changeTone } = describeVerdict(entry);
+  const step = stepText(entry);
   const edit = () => onEdit(id);
   return (
     <SwipeRow

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { gramsText, joinParts, poundsText, signed } from '../../format/quantities';
 import { describeChange, describePercentile } from '../../format/weights';
+import { t } from '../../i18n';
 import { tones } from '../../theme';
 import Badge from '../ui/Badge';
 import Inline from '../ui/Inline';
@@ -13,7 +12,6 @@ import Text from '../ui/Text';
  * percentile; from day 14, percentile and gain per day.
  */
 export default function WeightStats({ assessment, withWeight, note }) {
-  const { t } = useTranslation();
   const { weightG, isBirth, isNewborn, score, fromPrevious } = assessment;
   const change = describeChange(assessment);
   const percentile = describePercentile(assessment);

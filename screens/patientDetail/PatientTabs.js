@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { assessWeights } from '../../clinical/assessment';
@@ -17,14 +16,18 @@ import WeightRow from '../../components/weights/WeightRow';
 import { bandLimitsText } from '../../format/feeds';
 import { mrnText } from '../../format/patients';
 import { percentileCaptions } from '../../format/weights';
+import { t } from '../../i18n';
 import { exportStatusOf } from '../../store/exportStatus';
 import { useSettings } from '../../store/hooks';
+import { latestWeightOf } from '../../store/selectors';
 import { space } from '../../theme';
 
-const TAB_NAMES = ['chart', 'weights', 'expected', 'feeds'];
+function ChartTab({ record: { patient, weights }, settings: { chartRef } }) {
+  return <GrowthChart patient={patient} assessments={assessWeights(patient, weights, chartRef)} />;
+}
 
-function ExpectedRangeTab({ patient, assessments }) {
-  const { t } = useTranslation();
+function ExpectedRangeTab({ record: { patient, weights }, settings: { chartRef } }) {
+  const assessments = assessWeights(patient, weights, chartRef);
   return (
     <View style={styles.stack}>
       <RegainCard patient={patient} assessments={assessments} />
@@ -36,88 +39,85 @@ function ExpectedRangeTab({ patient, assessments }) {
   );
 }
 
-function WeightsCaption({ patient, chartRef }) {
+function WeightsCaption({ record, settings }) {
   return (
     <Text variant="caption" muted>
-      {percentileCaptions(chartRef, ageCorrectionOf(patient) > 0).join(' ')}
+      {percentileCaptions(settings.chartRef, ageCorrectionOf(record.patient) > 0).join(' ')}
     </Text>
   );
 }
 
-function FeedsCaption({ isEmpty, bands }) {
-  const { t } = useTranslation();
-  return isEmpty ? (
+function FeedsCaption({ record, settings }) {
+  return record.feeds.length === 0 ? (
     <EmptyState icon="water-outline" title={t('feeds.empty')} hint={t('feeds.emptyHint')} />
   ) : (
     <Text variant="caption" muted>
-      {bandLimitsText(bands)}
+      {bandLimitsText(settings)}
     </Text>
   );
 }
 
-function TabBar({ tab, onChange }) {
-  const { t } = useTranslation();
-  const options = TAB_NAMES.map((name) => ({
-    value: name,
-    label: t(`tab.${name}`),
-    testID: `tab-${name}`,
-  }));
-  return (
-    <SegmentedControl label={t('tab.label')} options={options} value={tab} onChange={onChange} />
-  );
-}
+/** A tab is a `Row` for each of its entries, if it has any, and then its `Content`. */
+const TABS = {
+  chart: { Content: ChartTab },
+  weights: {
+    entriesOf: ({ patient, weights }, { chartRef }) => assessWeights(patient, weights, chartRef),
+    Row: WeightRow,
+    Content: WeightsCaption,
+  },
+  expected: { Content: ExpectedRangeTab },
+  feeds: {
+    entriesOf: ({ patient, feeds }, settings) => assessFeeds(patient, feeds, settings),
+    Row: FeedRow,
+    Content: FeedsCaption,
+  },
+};
 
-function TabList({ record, assessments, settings, tab, onTabChange, onEdit, onDelete }) {
-  const { patient, weights, feeds } = record;
-  let rows = [];
-  if (tab === 'weights') rows = assessments;
-  if (tab === 'feeds') rows = assessFeeds(patient, feeds, settings);
-  const header = (
+const TAB_OPTIONS = Object.keys(TABS).map((name) => ({
+  value: name,
+  label: t(`tab.${name}`),
+  testID: `tab-${name}`,
+}));
+
+function Summary({ record, chartRef }) {
+  return (
     <PatientHeader
-      patient={patient}
-      latest={assessments.at(-1)}
+      patient={record.patient}
+      latest={latestWeightOf(record, chartRef)}
       exportStatus={exportStatusOf(record)}
-    />
-  );
-  return (
-    <RowList
-      pinnedTitle={mrnText(patient)}
-      scrollToTopKey={`${weights.at(-1)?.id} ${feeds.at(-1)?.id}`}
-
-      data={[...rows].reverse()}
-      renderItem={({ item }) =>
-        item.transfer ? (
-          <FeedRow feed={item} onEdit={onEdit} onDelete={onDelete} />
-        ) : (
-          <WeightRow assessment={item} onEdit={onEdit} onDelete={onDelete} />
-        )
-      }
-      ListHeaderComponent={
-        <View style={[styles.stack, styles.header]}>
-          {header}
-          <TabBar tab={tab} onChange={onTabChange} />
-        </View>
-      }
-      ListFooterComponent={
-        <>
-          {tab === 'chart' && <GrowthChart patient={patient} assessments={assessments} />}
-          {tab === 'weights' && <WeightsCaption patient={patient} chartRef={settings.chartRef} />}
-          {tab === 'expected' && <ExpectedRangeTab patient={patient} assessments={assessments} />}
-          {tab === 'feeds' && <FeedsCaption isEmpty={feeds.length === 0} bands={settings} />}
-        </>
-      }
     />
   );
 }
 
 /** The header and its four tabs. One list serves them all, so the header stays mounted and keeps focus. */
-export default function PatientTabs({ record, ...rest }) {
+export default function PatientTabs({ record, tab, onTabChange, onEdit, onDelete }) {
   const settings = useSettings();
-  const assessments = assessWeights(record.patient, record.weights, settings.chartRef);
-  return <TabList record={record} assessments={assessments} settings={settings} {...rest} />;
+  const { entriesOf, Row, Content } = TABS[tab];
+  return (
+    <RowList
+      pinnedTitle={mrnText(record.patient)}
+      scrollToTopKey={`${record.weights.at(-1)?.id} ${record.feeds.at(-1)?.id}`}
+      initialNumToRender={3}
+      data={entriesOf ? entriesOf(record, settings).reverse() : []}
+      renderItem={({ item }) => <Row entry={item} onEdit={onEdit} onDelete={onDelete} />}
+      ListHeaderComponent={
+        <>
+          <Summary record={record} chartRef={settings.chartRef} />
+          <SegmentedControl
+            label={t('tab.label')}
+            options={TAB_OPTIONS}
+            value={tab}
+            onChange={onTabChange}
+          />
+        </>
+      }
+      ListHeaderComponentStyle={styles.header}
+      ListFooterComponent={<Content record={record} settings={settings} />}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
   stack: { gap: space.row },
-  header: { marginBottom: space.row },
+  header: { gap: space.row, marginBottom: space.row },
 });

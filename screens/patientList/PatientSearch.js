@@ -43,6 +43,21 @@ function NoPatients({ isStoreEmpty, isFiltered }) {
   );
 }
 
+function AttentionChip({ records, chartRef, isOn, onChange }) {
+  const { t } = useTranslation();
+  return (
+    <Chip
+      testID="needs-attention"
+      role="checkbox"
+      icon="warning-outline"
+      label={t('patients.needsAttention', { total: needingAttention(records, chartRef).length })}
+      isSelected={isOn}
+      style={styles.chip}
+      onPress={() => onChange(!isOn)}
+    />
+  );
+}
+
 /** A search box over the list of patients. With `onDelete` it is the home list; without, a picker. */
 export default function PatientSearch({ searchTestID, header, onSelect, onDelete }) {
   const { t } = useTranslation();
@@ -58,9 +73,8 @@ export default function PatientSearch({ searchTestID, header, onSelect, onDelete
 
   // A search covers everyone, or a patient who is there would seem to be missing.
   const isFiltered = wantsFilter && query === '';
-  const flagged = onDelete && needingAttention(records, chartRef);
-  function toggleFilter() {
-    setWantsFilter(!isFiltered);
+  function filter(isOn) {
+    setWantsFilter(isOn);
     setQuery('');
   }
 
@@ -74,23 +88,19 @@ export default function PatientSearch({ searchTestID, header, onSelect, onDelete
             value={query}
             onChange={setQuery}
           />
-          {flagged && (
-            <Chip
-              testID="needs-attention"
-              role="checkbox"
-              icon="warning-outline"
-              label={t('patients.needsAttention', { total: flagged.length })}
-              isSelected={isFiltered}
-              style={styles.chip}
-              onPress={toggleFilter}
+          {onDelete && (
+            <AttentionChip
+              records={records}
+              chartRef={chartRef}
+              isOn={isFiltered}
+              onChange={filter}
             />
           )}
         </View>
       )}
       <RowList
         scrollToTopKey={`${query} ${isFiltered} ${patients.at(-1)?.id}`}
-        data={isFiltered ? flagged : findRecords(records, patients, query)}
-        isSearchable
+        data={isFiltered ? needingAttention(records, chartRef) : findRecords(records, query)}
         keyExtractor={keyOf}
         ListHeaderComponent={header}
         ListEmptyComponent={
