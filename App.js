@@ -5,13 +5,14 @@ import { hide } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import DoubleTapGuard from './components/ui/DoubleTapGuard';
+import MessageScreen from './components/ui/MessageScreen';
 import { ToastContextProvider } from './components/ui/Toast';
-import ErrorScreen from './navigation/ErrorScreen';
 import PrivacyGate from './navigation/PrivacyGate';
 import Routes from './navigation/Routes';
 import { createAppLock } from './services/appLock';
@@ -19,14 +20,26 @@ import { watchPdfs } from './services/temporaryPdfs';
 import { createStore } from './store/createStore';
 import { StoreContext } from './store/hooks';
 import { isLockEnabled } from './store/selectors';
-import { colors } from './theme';
-import { fontFiles } from './theme/fontFiles';
+import { colors, fontFiles } from './theme';
 
 async function start() {
   // The system's font will do if the app's own fail to load.
   const fonts = loadAsync(fontFiles).catch(() => {});
   const [store] = await Promise.all([createStore(), fonts]);
   return { store, lock: createAppLock(() => isLockEnabled(store.getState())) };
+}
+
+/** Shown when a screen throws. The error itself is not, since it could quote a record. */
+function ErrorScreen({ resetErrorBoundary }) {
+  const { t } = useTranslation();
+  return (
+    <MessageScreen
+      icon="refresh-outline"
+      title={t('crash.title')}
+      body={t('crash.body')}
+      action={{ testID: 'recover', label: t('crash.retry'), onPress: () => resetErrorBoundary() }}
+    />
+  );
 }
 
 export default function App() {

@@ -1,5 +1,5 @@
 import * as theme from '.';
-import { fontFiles } from './fontFiles';
+import { fontFiles } from './type';
 import { appSource } from '../tests/support/sources';
 
 const tokens = { ...theme };

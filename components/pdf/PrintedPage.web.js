@@ -33,7 +33,6 @@ export default function PrintedPage({ buildHtml }) {
             id="pdf-frame"
             data-testid="pdf-frame"
             title={t('pdf.page')}
-
             srcDoc={html}
             style={frameStyle}
           />

@@ -1,7 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
 import { joinParts } from '../../format/quantities';
-import { colors, space, tones } from '../../theme';
+import { CHART_SHAPE } from '../../format/summaryHtml';
+import { colors, fonts, space, tones } from '../../theme';
+import { createChartController } from '../chart/chartController';
+import ChartDrawing from '../chart/ChartDrawing';
+import useChartSize from '../chart/useChartSize';
 import Card from '../ui/Card';
 import Text from '../ui/Text';
 import AlertList from '../weights/AlertList';
@@ -47,8 +51,25 @@ function Table({ title, columns, rows, notes }) {
   );
 }
 
-/** The summary at a size a phone can read, with its chart as the child. */
-export default function SummaryPreview({ summary, children }) {
+/** The chart fitted to all data. */
+function PrintChart({ chart, ref }) {
+  const size = useChartSize(CHART_SHAPE);
+  const { layout } = createChartController({ ...chart, size }).getSnapshot();
+  return (
+    <View
+      ref={ref}
+      role="img"
+      aria-label={chart.title}
+      collapsable={false}
+      style={[styles.paper, size]}
+    >
+      <ChartDrawing layout={layout} size={size} fontFamily={fonts.print} />
+    </View>
+  );
+}
+
+/** The summary at a size a phone can read. `chartRef` is the view to capture for the PDF. */
+export default function SummaryPreview({ summary, chartRef }) {
   return (
     <Card compact testID="pdf-preview" style={styles.page}>
       <View>
@@ -59,7 +80,7 @@ export default function SummaryPreview({ summary, children }) {
       </View>
       <AlertList alerts={summary.alerts} />
       <Text variant="tag">{summary.chart.title}</Text>
-      {children}
+      <PrintChart ref={chartRef} chart={summary.chart} />
       <Small>{summary.chart.notes.join(' ')}</Small>
       <View style={styles.section}>
         {summary.facts.map(({ label, value }) => (
@@ -80,6 +101,7 @@ export default function SummaryPreview({ summary, children }) {
 }
 
 const styles = StyleSheet.create({
+  paper: { alignSelf: 'center', backgroundColor: colors.card },
   page: { gap: space.md },
   section: { gap: space.sm },
   fact: { flexDirection: 'row', gap: space.sm },

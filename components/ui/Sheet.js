@@ -37,7 +37,6 @@ export function SheetFooter({ children }) {
 export default function Sheet({
   title,
   subtitle,
-
   height,
   preventDrag,
   keepKeyboard,

@@ -1,18 +1,50 @@
 import { createContext, use } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import DraftNotice from './DraftNotice';
 import { parseNote } from '../../clinical/input/text';
 import { EARLIEST_BIRTH } from '../../clinical/input/times';
 import { FeedWeightFields, SideField } from '../../components/feeds/FeedFields';
 import FeedResult from '../../components/feeds/FeedResult';
 import NoteField from '../../components/forms/NoteField';
 import SaveButton from '../../components/forms/SaveButton';
+import Button from '../../components/ui/Button';
 import DateTimeField from '../../components/ui/DateTimeField';
+import Message from '../../components/ui/Message';
+import { draftText, draftTimeText } from '../../format/feeds';
 import { problemText } from '../../format/problems';
 import { t } from '../../i18n';
+import { useNow } from '../../services/clock';
+import { useStoreSelector } from '../../store/hooks';
+import { space } from '../../theme';
 
 /** What changes at each keystroke. It reaches the fields directly, so the screen around them holds still. */
 export const FeedFormContext = createContext(null);
+
+/** What is kept of the feed on screen. It says "kept" only once the store holds the pre weight. */
+function DraftNotice({ draft, notice, hasFailed, onDiscard }) {
+  const isStored = useStoreSelector(({ drafts }) => drafts.some(({ id }) => id === draft?.id));
+  const now = useNow();
+  let warning;
+  if (notice === 'lapsed') warning = t('draft.lapsed');
+  else if (draft && hasFailed) warning = t('draft.notKept');
+  else if (!isStored) return null;
+  else if (notice === 'leftOver')
+    warning = t('draft.leftOver', { time: draftTimeText(draft, now) });
+
+  return (
+    <View testID="feed-draft" style={styles.notice}>
+      <View style={styles.text}>
+        <Message
+          tone={warning ? 'amber' : 'neutral'}
+          text={warning ?? draftText(draft, now, 'kept')}
+        />
+      </View>
+      {draft && (
+        <Button testID="draft-discard" kind="tile" label={t('draft.discard')} onPress={onDiscard} />
+      )}
+    </View>
+  );
+}
 
 export function CalculatorFields({ patient, send }) {
   const birthAt = patient?.birthAt;
@@ -67,3 +99,8 @@ export function CalculatorFooter({ hasPatient }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  text: { flexGrow: 1, flexBasis: 170 },
+});

@@ -3,13 +3,18 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import DeletePatientSheet from './DeletePatientSheet';
-import FeedButtons from './FeedButtons';
 import PatientTabs from './PatientTabs';
+import { draftOf, isWaiting } from '../../clinical/feedDraft';
+import { continuationsOf } from '../../clinical/transfer';
+import ContinueButtons from '../../components/feeds/ContinueButtons';
 import Button from '../../components/ui/Button';
 import Header from '../../components/ui/Header';
 import IconButton from '../../components/ui/IconButton';
+import Message from '../../components/ui/Message';
 import Screen from '../../components/ui/Screen';
-import { useRecord, useRecordSnapshot } from '../../store/hooks';
+import { draftText } from '../../format/feeds';
+import { useNow } from '../../services/clock';
+import { useStateWhileFocused, useRecord, useRecordSnapshot } from '../../store/hooks';
 import DeleteEntrySheet from '../entries/DeleteEntrySheet';
 import FeedSheet from '../entries/FeedSheet';
 import WeightSheet from '../entries/WeightSheet';
@@ -53,6 +58,29 @@ function Toolbar({ onDelete, onEdit, onExport }) {
       />
       <Button testID="export-pdf" kind="tile" label={t('pdf.export')} onPress={onExport} />
     </Header>
+  );
+}
+
+function FeedButtons({ record }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const patientId = record.patient.id;
+  const draft = draftOf(useStateWhileFocused().drafts, patientId);
+  const now = useNow();
+  const hasDraft = isWaiting(draft, now);
+  const weigh = (continueWith) => navigation.navigate('Calculator', { patientId, continueWith });
+  return (
+    <>
+      {hasDraft && <Message tone="neutral" text={draftText(draft, now, 'waiting')} />}
+      {draft && !hasDraft && <Message tone="amber" text={t('draft.lapsed')} />}
+      {!hasDraft && continuationsOf(record, now) && <ContinueButtons onPress={weigh} />}
+      <Button
+        testID="feed-new"
+        icon={hasDraft ? 'time-outline' : 'add'}
+        label={t(hasDraft ? 'feeds.resume' : 'feeds.new')}
+        onPress={() => weigh()}
+      />
+    </>
   );
 }
 

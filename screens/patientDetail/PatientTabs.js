@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { assessWeights } from '../../clinical/assessment';
+import { assessWeight, assessWeights, historyOf } from '../../clinical/assessment';
 import { ageCorrectionOf } from '../../clinical/gestation';
 import { assessFeeds } from '../../clinical/transfer';
 import GrowthChart from '../../components/chart/GrowthChart';
@@ -57,12 +57,20 @@ function FeedsCaption({ record, settings }) {
   );
 }
 
+/** A long record assesses only the weights that come into view. */
+function AssessedWeightRow({ entry: { history, index }, onEdit, onDelete }) {
+  return <WeightRow entry={assessWeight(history, index)} onEdit={onEdit} onDelete={onDelete} />;
+}
+
 /** A tab is a `Row` for each of its entries, if it has any, and then its `Content`. */
 const TABS = {
   chart: { Content: ChartTab },
   weights: {
-    entriesOf: ({ patient, weights }, { chartRef }) => assessWeights(patient, weights, chartRef),
-    Row: WeightRow,
+    entriesOf(record, { chartRef }) {
+      const history = historyOf(record.patient, record.weights, chartRef);
+      return history.entries.map(({ id }, index) => ({ id, history, index }));
+    },
+    Row: AssessedWeightRow,
     Content: WeightsCaption,
   },
   expected: { Content: ExpectedRangeTab },
@@ -97,7 +105,10 @@ export default function PatientTabs({ record, tab, onTabChange, onEdit, onDelete
     <RowList
       pinnedTitle={mrnText(record.patient)}
       scrollToTopKey={`${record.weights.at(-1)?.id} ${record.feeds.at(-1)?.id}`}
-      initialNumToRender={3}
+      // A usual record is drawn whole, so that its first scroll meets no blank.
+      initialNumToRender={7}
+      // By id, so that a save builds one row and leaves the others as they are.
+      keyExtractor={({ id }) => id}
       data={entriesOf ? entriesOf(record, settings).reverse() : []}
       renderItem={({ item }) => <Row entry={item} onEdit={onEdit} onDelete={onDelete} />}
       ListHeaderComponent={

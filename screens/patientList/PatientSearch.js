@@ -14,9 +14,6 @@ import { useStateWhileFocused } from '../../store/hooks';
 import { findRecords, latestWeightOf, needingAttention } from '../../store/selectors';
 import { space } from '../../theme';
 
-// By position, so that a search refills the rows on screen instead of building new ones.
-const keyOf = (_record, index) => String(index);
-
 function NoPatients({ isStoreEmpty, isFiltered }) {
   const { t } = useTranslation();
   if (isStoreEmpty) {
@@ -101,7 +98,6 @@ export default function PatientSearch({ searchTestID, header, onSelect, onDelete
       <RowList
         scrollToTopKey={`${query} ${isFiltered} ${patients.at(-1)?.id}`}
         data={isFiltered ? needingAttention(records, chartRef) : findRecords(records, query)}
-        keyExtractor={keyOf}
         ListHeaderComponent={header}
         ListEmptyComponent={
           <NoPatients isStoreEmpty={patients.length === 0} isFiltered={isFiltered} />

@@ -1,7 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import PrintChart from '../../components/pdf/PrintChart';
 import PrintedPage from '../../components/pdf/PrintedPage';
 import SummaryPreview from '../../components/pdf/SummaryPreview';
 import Button from '../../components/ui/Button';
@@ -86,9 +85,7 @@ export default function PdfPreviewScreen({ route: { params } }) {
   return (
     <Screen header={<Header title={t('pdf.title')} />} footer={footer}>
       <ScrollBody ref={scroller}>
-        <SummaryPreview summary={summary}>
-          <PrintChart ref={chart} chart={summary.chart} />
-        </SummaryPreview>
+        <SummaryPreview summary={summary} chartRef={chart} />
         <PrintedPage buildHtml={buildHtml} />
       </ScrollBody>
     </Screen>

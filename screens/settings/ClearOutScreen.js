@@ -151,7 +151,6 @@ export default function ClearOutScreen({ navigation }) {
     >
       <RowList
         data={candidates}
-        keyExtractor={({ patient }) => patient.id}
         ListHeaderComponent={controls}
         ListEmptyComponent={
           <EmptyState
