@@ -25,6 +25,7 @@ test.each([
   [2.99, 3000, 'below', false],
   [3, 3059, 'below', true],
   [3, 3060, 'within', false],
+  [3, 3298, 'within', false],
   [3, 3299, 'above', false],
   [14.9, 3400, 'within', false],
   [14.9, 3571, 'above', false],

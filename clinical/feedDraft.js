@@ -78,7 +78,7 @@ function show({ drafts }, patientId, now) {
 function finishedWeight(text, expectedG, isTyping) {
   const grams = parseWeight(text).value;
   if (!grams || expectedG < MIN_USUAL_WEIGHT_G) return grams;
-  const hasStrayDigit = grams - expectedG > Math.abs(expectedG - grams / 10);
+  const hasStrayDigit = grams > expectedG * 5;
   if (!hasStrayDigit && !mayBeUnfinished(grams, expectedG)) return grams;
   const hasLostDigits = String(grams).length < String(expectedG ?? '').length;
   return isTyping || hasLostDigits ? undefined : grams;

@@ -62,6 +62,8 @@ describe('half-edited fields', () => {
     const slip = calculator('A').pre('1850').post('1872').wait(30).pre('18501').post('18721');
     const kept = { preG: 1850, postG: 1872, takenAt: minute(0) };
     expect([slip.draft(), slip.pre('1850').draft()]).toMatchObject([kept, kept]);
+    expect(calculator('A').pre('1000', '10001').draft().preG).toBe(1000);
+    expect(calculator('A').pre('1000', '5000').draft().preG).toBe(5000);
     expect(calculator('A').pre('9980').post('10040').draft().postG).toBe(10_040);
     expect(calculator('A').pre('1200', '12000').leave().draft().preG).toBe(12_000);
   });

@@ -1,5 +1,6 @@
 import { needsAttention } from './assessment';
 import { expectedGain } from './expectedGain';
+import { flagsOf as applyRules } from './flags';
 import { alertText, checkLabels, describeAlerts, flagLabel } from '../format/weights';
 import { assessmentsWith } from '../tests/support/examples';
 
@@ -139,4 +140,16 @@ test.each([
 ])('%j with %s is %s as a whole', (baby, weights, tone, attention) => {
   const latest = latestOf(baby, weights);
   expect([latest.tone, needsAttention(latest)]).toEqual([tone, attention]);
+});
+
+// No whole number of grams lies exactly on a centile line, so these scores are given.
+test.each([
+  [0, -4 / 3, true],
+  [-4 / 3, -2.2, false],
+  [4 / 3, 0, true],
+])('a fall from z = %d to %d is flagged: %s', (from, to, isFlagged) => {
+  const entries = assessmentsWith('60: 5000');
+  const history = { entries, sex: 'female', correction: 0, baseline: { z: from } };
+  const flags = applyRules({ ...entries[1], score: { z: to, percentile: 50 } }, history);
+  expect(flags.map(flagLabel).includes(FALL)).toBe(isFlagged);
 });

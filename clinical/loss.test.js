@@ -93,3 +93,7 @@ test('the 15% warning compares with the entry before it in time', () => {
   expect(warningOn(4601)).toContain('4,000 g');
   expect(warningOn(3399)).toContain('4,000 g, taken 10 days earlier');
 });
+
+test('a rate that rounds to nothing is not negative', () => {
+  expect(assessmentsWith([[10, 3399]])[1].fromPrevious.gramsPerDay).toBe(0);
+});

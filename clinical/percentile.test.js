@@ -139,3 +139,12 @@ describe('curves', () => {
     expect(curves[4].runs[0].at(-1)).toEqual([14, expect.closeTo(3870.2)]);
   });
 });
+
+test.each([
+  ['WHO', [3, 15, 50, 85, 97]],
+  ['UKWHO', [0.4, 2, 9, 25, 50, 75, 91, 98, 99.6]],
+])('%s draws its own centiles, unbroken from day 14', (chartRef, centiles) => {
+  const curves = curvesBetween(chartRef, 'male', 14, 16);
+  expect(curves.map(({ centile }) => centile)).toEqual(centiles);
+  expect(curves[0].runs.map((run) => run.map(([day]) => day))).toEqual([[14, 15, 16]]);
+});

@@ -1,5 +1,7 @@
+import { EMPTY_DATA } from './collections';
 import { exportStatusOf } from './exportStatus';
-import { byLastActivity, findRecords, inactiveSince } from './selectors';
+import { byLastActivity, findRecords, inactiveSince, isLockEnabled } from './selectors';
+import { disk } from '../tests/fakes/asyncStorage';
 import { interruptions } from '../tests/fakes/interruptions';
 import { installRecords } from '../tests/fakes/phone';
 import { atAge, babyWith, feedsAt } from '../tests/support/examples';
@@ -53,6 +55,11 @@ describe('size', () => {
     const before = snapshot();
     expect(await problemOf(actions.saveWeight({ ...weights[0], id: 'new' }))).toBe('storeFull');
     expect(snapshot()).toEqual(before);
+    const sameSize = {
+      ...weights[0],
+      note: 'x'.repeat(115 - ',"updatedAt":""'.length - atAge(4).length),
+    };
+    expect(await problemOf(actions.saveWeight(sameSize))).toBe('saved');
     await actions.deleteEntry('w1');
     expect((await reopened()).weights).toHaveLength(6899);
   });
@@ -201,5 +208,42 @@ describe('clearing out', () => {
     expect(JSON.parse(plainTextOf('growth.patients')).deleting).toEqual([]);
     const { patients, weights, feeds } = await reopened();
     expect([patients.length, weights.length, feeds.length]).toEqual([1000, 5000, 3000]);
+  });
+});
+
+test('before setup the lock is on only if there is a patient or a notice to guard', () => {
+  const empty = { ...EMPTY_DATA, health: { fault: null } };
+  const settings = { ...empty.settings, notices: [{ cause: 'setAside' }] };
+  const states = [empty, { ...empty, patients: RECORDS.patients }, { ...empty, settings }];
+  expect(states.map(isLockEnabled)).toEqual([false, true, true]);
+});
+
+test('deleting a weight leaves the stored patients untouched', async () => {
+  const before = disk.values.get('growth.patients');
+  await (await launch()).actions.deleteEntry('w0');
+  expect(disk.values.get('growth.patients')).toBe(before);
+});
+
+describe('deleting all data, cut short after its marker', () => {
+  async function cutShort() {
+    const { actions } = await launch();
+    interruptions.plan(1, 'kill');
+    expect(await actions.deleteAllData()).toEqual({ isFinished: false });
+    interruptions.reset();
+    return actions;
+  }
+
+  test('is finished by the next launch', async () => {
+    await cutShort();
+    await launch();
+    expect(snapshot()).toEqual([new Map(), new Map(), new Map()]);
+  });
+
+  test('is finished before a new save, which it then leaves alone', async () => {
+    const { finishSetup } = await cutShort();
+    interruptions.plan(0, 'fail');
+    expect(await problemOf(finishSetup('WHO'))).toBe('writeFailed');
+    await finishSetup('WHO');
+    expect(await reopened()).toMatchObject({ patients: [], settings: { setupDone: true } });
   });
 });

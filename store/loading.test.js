@@ -273,6 +273,11 @@ test('a passing failure to decrypt is not taken for corruption', async () => {
   });
 });
 
+test('a set-aside list can start with something that is no record at all', async () => {
+  replace('feeds', { format: 1, data: [7, ...RECORDS.feeds] });
+  expect(await reopened()).toMatchObject({ feeds: RECORDS.feeds, health: { fault: null } });
+});
+
 test('loading never consults the clock', async () => {
   const future = babyWith({ birthAt: '2099-01-01T00:00+00:00' });
   installRecords({ patients: [future] });

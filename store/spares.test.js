@@ -1,5 +1,7 @@
 import { Platform } from 'react-native';
 
+import { createSpares } from './spares';
+import { spareFiles } from '../services/spareFiles';
 import { disk } from '../tests/fakes/asyncStorage';
 import { decryption } from '../tests/fakes/crypto';
 import { files } from '../tests/fakes/files';
@@ -84,6 +86,16 @@ describe('writing', () => {
     await actions.deleteEntry('w-other');
     await actions.deletePatients(['baby']);
     expect(plainTextOfSpares()).not.toMatch(/w-other|A-100|3150|3238/);
+  });
+
+  test('a save made while its spare is being written gets a spare too', async () => {
+    const spares = createSpares();
+    jest
+      .spyOn(spareFiles, 'write')
+      .mockImplementationOnce(async () => spares.writeLater([['weights', 'second']]));
+    spares.writeLater([['weights', 'first']]);
+    await writeSpares();
+    expect(spareTexts()[1]).toBe('second');
   });
 
   test('a phone that can hold no spare can still delete', async () => {
@@ -233,6 +245,18 @@ describe('a copy that opens again', () => {
     await launch();
     expect((await reopened()).patients.map(({ hasGaps }) => hasGaps)).toEqual([true, true]);
     expect((await reopened()).patients.map(({ hasGaps }) => hasGaps)).toEqual([true, undefined]);
+  });
+
+  test('does not undo an export made since', async () => {
+    await (await launchWithSpares()).actions.savePatient(babyWith({ id: 'new', mrn: 'C-300' }));
+    decryption.failures = { patients: 2 };
+    const { actions, getState } = await launch();
+    await actions.markExported(getState().records.get('baby'));
+    expect((await reopened()).patients).toMatchObject([
+      { exportedAt: atAge(4) },
+      {},
+      { id: 'new' },
+    ]);
   });
 
   test('brings back an edit that the spare missed', async () => {

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
 import {
+  checkBandOrder,
   mayBeUnfinished,
   parseBandLimit,
   parseGestationDays,
@@ -242,4 +243,36 @@ describe('times', () => {
     expect(validateBirthTime(atAge(2), entries)).toEqual({ value: atAge(2) });
     expect(validateBirthTime('0026-06-01T09:00-04:00', entries).problem).toBe('birthYear');
   });
+});
+
+test.each(
+  'arab arabext deva beng guru gujr orya tamldec telu knda mlym thai laoo tibt mymr khmr'.split(
+    ' ',
+  ),
+)('digits in the %s script are read', (numberingSystem) => {
+  expect(parseWeight((3409).toLocaleString('en', { numberingSystem }))).toEqual({ value: 3409 });
+});
+
+test.each([
+  [999, 0, true],
+  [1000, 0, false],
+  [1000, 5500, false],
+  [1000, 5501, true],
+  [2000, 15_000, true],
+  [2001, 15_000, false],
+])('%i g, where %i g is expected, may lack a digit: %s', (grams, expectedG, mayLack) => {
+  expect(mayBeUnfinished(grams, expectedG)).toBe(mayLack);
+});
+
+test('equal band limits are refused', () => {
+  expect([checkBandOrder(59, 60), checkBandOrder(60, 60)]).toEqual([{}, { problem: 'bandOrder' }]);
+});
+
+test('the first minute of 2000 is the earliest birth', () => {
+  const problemAt = (at) =>
+    validateBirthTime(at, { weights: [], feeds: [], now: BIRTH_AT }).problem;
+  expect(['2000-01-01T00:00+00:00', '1999-12-31T23:59+00:00'].map(problemAt)).toEqual([
+    undefined,
+    'birthYear',
+  ]);
 });

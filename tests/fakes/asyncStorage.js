@@ -19,6 +19,7 @@ export const disk = {
 
 // Android runs a batch as one transaction. iOS does each key by itself and carries on after an error.
 async function batch(items, apply, options) {
+  if (items.length === 0) throw new Error('[AsyncStorage] Expected a non-empty array');
   if (Platform.OS === 'android') return interruptions.write(() => items.forEach(apply), options);
   const errors = [];
   for (const item of items) {

@@ -66,6 +66,7 @@ test.each([
   ['to just after the app was left', { wall: 1 }],
   ['on a phone that slept', { wall: 2, monotonic: 1 }],
   ['by less than the phone was awake', { wall: 1, monotonic: 2 }],
+  ['by 6 seconds, a minute after leaving', { wall: 0.9, monotonic: 1 }],
   ['by seconds', { wall: 4.95, monotonic: 5 }],
 ])('setting the clock back %s does not get round it', async (_name, clocks) => {
   await app.launch();

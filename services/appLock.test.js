@@ -1,0 +1,23 @@
+import { createAppLock } from './appLock';
+import { appState } from '../tests/fakes/appState';
+import { passMinutes } from '../tests/fakes/clocks';
+
+test.each([
+  [299_999, 299_999, false],
+  [300_000, 300_000, true],
+  [65_000, 60_000, false],
+  [65_001, 60_000, true],
+])(
+  '%i ms away by the phone’s clock, %i by the monotonic one, locks: %s',
+  (wall, monotonic, locks) => {
+    jest.useFakeTimers({ now: 0 });
+    appState.reset();
+    const lock = createAppLock(() => true);
+    lock.unlock();
+    appState.set('background');
+    passMinutes(monotonic / 60_000);
+    jest.setSystemTime(wall);
+    appState.set('active');
+    expect(lock.getSnapshot().isLocked).toBe(locks);
+  },
+);
