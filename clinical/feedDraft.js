@@ -79,24 +79,36 @@ function finishedWeight(text, expectedG, isTyping) {
   const grams = parseWeight(text).value;
   if (!grams || expectedG < MIN_USUAL_WEIGHT_G) return grams;
   const hasStrayDigit = grams > expectedG * 5;
-  if (!hasStrayDigit && !mayBeUnfinished(grams, expectedG)) return grams;
+  if (hasStrayDigit) return undefined;
+  if (!mayBeUnfinished(grams, expectedG)) return grams;
   const hasLostDigits = String(grams).length < String(expectedG ?? '').length;
   return isTyping || hasLostDigits ? undefined : grams;
 }
 
+const isErased = (text) => text.trim() === '';
+
 function keepPost(state, isTyping) {
   const postG = finishedWeight(state.values.post, currentDraft(state)?.preG, isTyping);
-  return postG ? updateDraft(state, 'postG', postG) : state;
+  return postG && !isErased(state.values.pre) ? updateDraft(state, 'postG', postG) : state;
 }
 
-function keepPre(typed, isTyping, { id, now }) {
-  const preG = finishedWeight(typed.values.pre, currentDraft(typed)?.preG, isTyping);
-  if (!preG) return typed;
-  // A post weight that she has erased and moved on from, perhaps a twin's, must not come back.
-  const state = typed.values.post.trim() === '' ? updateDraft(typed, 'postG', undefined) : typed;
+/** The draft with a corrected pre weight, or null if that weight is a new weighing. */
+function correctedDraft(state, preG, now) {
   const draft = currentDraft(state);
-  if (draft?.preG === preG) return state;
-  if (isWaiting(draft, now) && isCorrection(draft, preG)) return updateDraft(state, 'preG', preG);
+  if (!draft || !isCorrection(draft, preG)) return null;
+  if (!isErased(state.values.post)) return { ...draft, preG };
+  // An erased post weight, perhaps a twin's, must not come back, unless the feed would lapse without it.
+  const unfinished = { ...draft, preG, postG: undefined };
+  if (!hasLapsed(unfinished, now)) return unfinished;
+  return state.notice === 'leftOver' && preG !== draft.preG ? null : { ...draft, preG };
+}
+
+function keepPre(state, isTyping, { id, now }) {
+  const draft = currentDraft(state);
+  const preG = finishedWeight(state.values.pre, draft?.preG, isTyping);
+  if (!preG) return state;
+  const corrected = correctedDraft(state, preG, now);
+  if (corrected) return updateDraft(updateDraft(state, 'preG', preG), 'postG', corrected.postG);
 
   // A new weighing. What was left from earlier may be another baby's, so none of it carries over.
   const stale = state.notice === 'leftOver' ? valuesOfFeed() : { post: '', at: null };
@@ -119,7 +131,8 @@ const giveTo = (state, patientId, draft) =>
 function resume(state, patientId, now) {
   const shown = show(state, patientId, now);
   const { post } = state.values;
-  const isForThisFeed = !currentDraft(state) && currentDraft(shown) && shown.values.post === '';
+  const isNew = parseWeight(post).value !== currentDraft(state)?.postG;
+  const isForThisFeed = isNew && currentDraft(shown) && shown.values.post === '';
   return isForThisFeed ? keepPost(withValues(shown, { post }), false) : shown;
 }
 
@@ -131,7 +144,7 @@ function changePatient(state, { patientId, now }) {
   const typed = currentDraft(state);
   const own = draftOf(state.drafts, patientId);
   if (!typed && !own) return { ...state, patientId, notice: undefined };
-  if (!typed || state.values.pre.trim() === '') return resume(state, patientId, now);
+  if (!typed || isErased(state.values.pre)) return resume(state, patientId, now);
   if (!isWaiting(own, now)) return giveTo(state, patientId, typed);
 
   const postG = own.postG ?? typed.postG;

@@ -58,20 +58,29 @@ describe('half-edited fields', () => {
     expect(calculator('A').pre('7000', '1200').leave().draft().preG).toBe(1200);
   });
 
-  test('a stray fifth digit replaces nothing while it is typed', () => {
+  test('a stray fifth digit replaces nothing', () => {
     const slip = calculator('A').pre('1850').post('1872').wait(30).pre('18501').post('18721');
     const kept = { preG: 1850, postG: 1872, takenAt: minute(0) };
     expect([slip.draft(), slip.pre('1850').draft()]).toMatchObject([kept, kept]);
     expect(calculator('A').pre('1000', '10001').draft().preG).toBe(1000);
     expect(calculator('A').pre('1000', '5000').draft().preG).toBe(5000);
     expect(calculator('A').pre('9980').post('10040').draft().postG).toBe(10_040);
-    expect(calculator('A').pre('1200', '12000').leave().draft().preG).toBe(12_000);
+    expect(slip.pre('18500').leave().draft()).toMatchObject(kept);
   });
 
   test('an erased post weight is kept while its field is in use, and gone once she moves on', () => {
     const erased = calculator('B').pre('3270').post('3330', '333', '');
     expect(erased.draft().postG).toBe(3330);
     expect(erased.choose('A').choose('B').state.values).toMatchObject({ pre: '3270', post: '' });
+  });
+
+  test('erasing the post weight of a feed over 2 hours old loses neither it nor its time', () => {
+    const erased = calculator('A').pre('3210').post('3256').wait(150).post('').leave();
+    expect(erased.pre('3215').post('3260').draft()).toMatchObject({
+      preG: 3215,
+      postG: 3260,
+      takenAt: minute(0),
+    });
   });
 
   test('a real weight of three digits is kept once its field is left', () => {
@@ -130,6 +139,8 @@ describe('the bare calculator', () => {
     expect(withWaiting('3240').post('3242').choose('A').draft().postG).toBe(3240);
     const leftOver = withWaiting('').pre('3300').post('3342').restart().pre('');
     expect(leftOver.choose('A').state.values.post).toBe('');
+    const typedOver = withWaiting('').pre('4100').restart().pre('').post('3256').choose('A');
+    expect([typedOver.draft().postG, typedOver.restart().draft().postG]).toEqual([3256, undefined]);
   });
 
   test('gives its weight to the first patient chosen, and to no other', () => {

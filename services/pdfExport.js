@@ -32,6 +32,7 @@ async function shareOnIos(uri, name) {
   if (action !== Share.sharedAction) throw new Error('share dismissed');
   // Locking takes the file from an open sheet, so this cannot count as an export.
   if (isLockedOrDue()) throw new LockedError();
+  if (!isPdfKept(name)) throw new Error('file removed');
   discardPdf(name);
   return 'sent';
 }

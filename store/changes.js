@@ -18,6 +18,11 @@ function assertAfterBirth(patient, entry) {
   if (elapsed(patient.birthAt, entry.measuredAt) < 0) throw new StoreError('entryBeforeBirth');
 }
 
+// A launch would set such a record aside, after she had been told that it was saved.
+function assertValid(name, record) {
+  if (!isValid[name](record)) throw new StoreError('recordIncomplete');
+}
+
 /** The collections that hold any of these records, or anything of these patients, without it. */
 export function sweepDeleted(data, ids) {
   const swept = {};
@@ -72,6 +77,7 @@ export const changes = {
     if (problem) throw new StoreError(problem);
     const old = data.patients.find(({ id }) => id === fields.id);
     const patient = { createdAt: now, ...old, ...fields, updatedAt: now };
+    assertValid('patients', patient);
     for (const entry of [...data.weights, ...data.feeds]) {
       if (entry.patientId === patient.id) assertAfterBirth(patient, entry);
     }
@@ -94,12 +100,14 @@ export const changes = {
   }),
 
   saveWeight(data, weight, now) {
+    assertValid('weights', weight);
     assertAfterBirth(ownerOf(data, weight), weight);
     return { weights: putEntry(data.weights, weight, now) };
   },
 
   /** `nextId` names a later feed or draft whose pre weight is to follow this post weight. */
   saveFeed(data, { nextId, ...feed }, now) {
+    assertValid('feeds', feed);
     assertAfterBirth(ownerOf(data, feed), feed);
     const feeds = putEntry(data.feeds, withTransfer(feed), now);
     const isNew = feeds.length > data.feeds.length;

@@ -32,6 +32,16 @@ test('changes that overlap are applied in turn, and checked against each other',
   expect(outcomes).toEqual(['saved', 'mrnTaken', 'entryBeforeBirth', 'saved', 'patientGone']);
 });
 
+test('nothing is saved that a launch would set aside', async () => {
+  const { actions } = await launch();
+  const saves = [
+    actions.savePatient(babyWith({ sex: null })),
+    actions.saveWeight({ ...RECORDS.weights[0], measuredAt: null }),
+    actions.saveFeed({ ...RECORDS.feeds[0], postG: undefined }),
+  ];
+  expect(await Promise.all(saves.map(problemOf))).toEqual(Array(3).fill('recordIncomplete'));
+});
+
 describe('size', () => {
   test('2,000 patients, 10,000 weights and 6,000 feeds fit', async () => {
     const records = recordsOf(caseloadOf(2000, '2026-06-20T10:00'));

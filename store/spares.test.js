@@ -263,7 +263,9 @@ describe('a copy that opens again', () => {
     await (await launchWithSpares()).actions.saveWeight({ ...weights[0], weightG: 2950 });
     decryption.failures = { weights: 2 };
     await launch();
-    expect((await reopened()).weights.map(({ weightG }) => weightG)).toEqual([2950, 3333]);
+    const state = await reopened();
+    expect(state.weights.map(({ weightG }) => weightG)).toEqual([2950, 3333]);
+    expect(causesIn(state)).toContain('recovered');
   });
 
   test('adds what the spare lacked, but no entry deleted or edited since', async () => {

@@ -87,7 +87,10 @@ export function validateLoadedData(found) {
       data[name] = mergeRecords(data[name], returning);
       data[list] = staying;
     }
-    hasRecovered ||= data[name].length + rejected.length > (sources[name]?.data.length ?? 0);
+    if (reopened.length + lists.length > 0) {
+      const wereInUse = new Set(sources[name]?.data);
+      hasRecovered ||= data[name].some((record) => !wereInUse.has(record));
+    }
     patientIds ??= new Set(data.patients.map(({ id }) => id));
 
     allRejected.push(rejected);

@@ -22,34 +22,30 @@ import { t } from '../../i18n';
 import { now, useNow } from '../../services/clock';
 import { useSettings } from '../../store/hooks';
 
-/** The time chosen, or else when these grams were first typed, however much later they are saved. */
-export const measuredAtOf = ({ at, typedAt, grams }) =>
-  at ?? typedAt[parseWeight(grams).value] ?? null;
-
 /** What changes at each keystroke. It reaches the parts that show it, so the rest holds still. */
 const TypedWeightContext = createContext(null);
 
-function TypedWeightProvider({ control, id, record, children }) {
+export function TypedWeightProvider({ control, id, record, children }) {
   const { patient } = record;
   const { birthAt } = patient;
   const { chartRef } = useSettings();
   const thisMinute = useNow();
   const [typing, setTyping] = useState(null);
   const grams = useFormField(control, 'grams', parseWeight);
-  const typedAt = useFormField(control, 'typedAt');
-  const at = useFormField(control, 'at', (_chosen, values) =>
-    validateEntryTime(measuredAtOf(values) ?? now(), { birthAt, now: now() }),
+  const weightG = parseWeight(grams.value).value;
+  // Grams to the minute they were first typed, which is their time however much later they are saved.
+  const [typedAt, setTypedAt] = useState({});
+  const at = useFormField(control, 'at', (chosen) =>
+    validateEntryTime(chosen ?? typedAt[weightG] ?? now(), { birthAt, now: now() }),
   );
 
   function typeGrams(text) {
     const { value } = parseWeight(text);
-    if (text === '') typedAt.onChange({});
-    else if (value && !at.value) typedAt.onChange({ [value]: now(), ...typedAt.value });
+    if (value) setTypedAt({ [value]: now(), ...typedAt });
     grams.onChange(text);
   }
 
-  const weightG = parseWeight(grams.value).value;
-  const measuredAt = measuredAtOf({ at: at.value, typedAt: typedAt.value, grams: grams.value });
+  const measuredAt = at.value ?? typedAt[weightG] ?? null;
   const time = validateEntryTime(measuredAt ?? thisMinute, { birthAt, now: thisMinute });
   const preview =
     weightG && time.value
@@ -119,7 +115,7 @@ function EarlyLossCaption() {
 }
 
 function ResultAndSave({ patient, form, onSave }) {
-  const { result, needsOunces, hasHiddenWarning, setTyping } = use(TypedWeightContext);
+  const { result, measuredAt, needsOunces, hasHiddenWarning, setTyping } = use(TypedWeightContext);
   return (
     <>
       <WeightResult
@@ -131,18 +127,17 @@ function ResultAndSave({ patient, form, onSave }) {
         testID="weight-save"
         label={t('weight.save')}
         form={form}
-        onSave={onSave}
+        onSave={(values) => onSave({ ...values, at: measuredAt })}
         showWarning={hasHiddenWarning ? () => setTyping(null) : undefined}
       />
     </>
   );
 }
 
-export default function WeightForm({ form, id, record, entry, onSave, onDelete }) {
-  const { patient } = record;
+export default function WeightForm({ form, patient, entry, onSave, onDelete }) {
   const note = useFormField(form.control, 'note', parseNote);
   return (
-    <TypedWeightProvider control={form.control} id={id} record={record}>
+    <>
       <ScrollBody>
         <WeightField autoFocus={!entry} />
         <TimeField earliest={patient.birthAt} original={entry?.measuredAt} />
@@ -153,6 +148,6 @@ export default function WeightForm({ form, id, record, entry, onSave, onDelete }
       <SheetFooter>
         <ResultAndSave patient={patient} form={form} onSave={onSave} />
       </SheetFooter>
-    </TypedWeightProvider>
+    </>
   );
 }

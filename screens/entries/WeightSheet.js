@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import EntrySheet from './EntrySheet';
-import WeightForm, { measuredAtOf } from './WeightForm';
+import WeightForm, { TypedWeightProvider } from './WeightForm';
 import { parseWeight } from '../../clinical/input/numbers';
 import { parseNote } from '../../clinical/input/text';
 import { useShowToast } from '../../components/ui/Toast';
@@ -26,7 +26,6 @@ export default function WeightSheet({ record, entry, onClose }) {
     defaultValues: {
       grams: String(entry?.weightG ?? ''),
       at: entry?.measuredAt ?? null,
-      typedAt: {},
       note: entry?.note ?? '',
     },
   });
@@ -35,7 +34,7 @@ export default function WeightSheet({ record, entry, onClose }) {
     await saveWeight({
       id,
       patientId: patient.id,
-      measuredAt: measuredAtOf(values),
+      measuredAt: values.at,
       weightG: parseWeight(values.grams).value,
       note: parseNote(values.note).value,
     });
@@ -44,24 +43,25 @@ export default function WeightSheet({ record, entry, onClose }) {
   }
 
   return (
-    <EntrySheet
-      control={form.control}
-      entry={entry}
-      height={entry ? 740 : 690}
-      title={t(entry ? 'weight.edit' : 'weight.add')}
-      subtitle={joinParts(mrnText(patient), sexAndAgeText(patient, thisMinute))}
-      question={question}
-      setQuestion={setQuestion}
-      onClose={onClose}
-    >
-      <WeightForm
-        form={form}
-        id={id}
-        record={record}
+    <TypedWeightProvider control={form.control} id={id} record={record}>
+      <EntrySheet
+        control={form.control}
         entry={entry}
-        onSave={save}
-        onDelete={() => setQuestion('delete')}
-      />
-    </EntrySheet>
+        height={entry ? 740 : 690}
+        title={t(entry ? 'weight.edit' : 'weight.add')}
+        subtitle={joinParts(mrnText(patient), sexAndAgeText(patient, thisMinute))}
+        question={question}
+        setQuestion={setQuestion}
+        onClose={onClose}
+      >
+        <WeightForm
+          form={form}
+          patient={patient}
+          entry={entry}
+          onSave={save}
+          onDelete={() => setQuestion('delete')}
+        />
+      </EntrySheet>
+    </TypedWeightProvider>
   );
 }

@@ -184,6 +184,13 @@ describe('the PDF', () => {
       expect(files.temporary()).toHaveLength(isIos ? 0 : 1);
     });
 
+    test('does not count as exported if the lock took it before the sheet answered', async () => {
+      await app.stayAway(1, { wall: -1 });
+      await app.perform(() => shareSheet.close('sent'));
+      await app.tap('back');
+      await app.see('export-status', 'No PDF yet');
+    });
+
     test('does not count as exported if the sheet answers when the app is due to lock', async () => {
       await app.perform(() => appState.set('background'));
       passMinutes(30);

@@ -7,6 +7,7 @@ export const appSource = () =>
   FOLDERS.flatMap((folder) =>
     readdirSync(folder, { recursive: true }).map((file) => `${folder}/${file}`),
   )
+    .concat('App.js')
     .filter((file) => file.endsWith('.js') && !file.endsWith('.test.js'))
     .map((file) => readFileSync(file, 'utf8'))
     .join('\n');
