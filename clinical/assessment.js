@@ -1,26 +1,26 @@
 // The one place a weight is interpreted. Every screen and the PDF print these results.
-import { flagsOf } from './flags';
-import { ageCorrectionOf } from './gestation';
+import { getFlags } from './flags';
+import { getAgeCorrection } from './gestation';
 import { CHARTED_DAYS, lmsAt } from './lms';
 import { changeBetween, changeFromBirth, REGAIN_TARGET_DAY } from './loss';
-import { percentileOf } from './percentile';
+import { getPercentile } from './percentile';
 import { upsertById } from './records';
 import { DAY, sortByTime, WEEK } from './time';
 
 const isCharted = (age) => age < CHARTED_DAYS * DAY;
 
-function scoreOf({ age, weightG }, { chartRef, sex }, correction) {
-  return isCharted(age) ? percentileOf(chartRef, sex, (age - correction) / DAY, weightG) : null;
+function getScore({ age, weightG }, { chartRef, sex }, correction) {
+  return isCharted(age) ? getPercentile(chartRef, sex, (age - correction) / DAY, weightG) : null;
 }
 
 /** A baby's weights in time order, birth first, with what is needed to judge any of them. */
-export function historyOf(patient, weights, chartRef) {
+export function buildHistory(patient, weights, chartRef) {
   const { id, sex, birthAt, birthWeightG, hasGaps } = patient;
   const birth = { id, measuredAt: birthAt, weightG: birthWeightG, isBirth: true, age: 0 };
   const entries = [birth, ...sortByTime(weights, birthAt)];
-  const correction = ageCorrectionOf(patient);
+  const correction = getAgeCorrection(patient);
   const reference = { chartRef, sex };
-  const birthScore = scoreOf(birth, reference, correction);
+  const birthScore = getScore(birth, reference, correction);
   const firstFromDueDate = entries.find(({ age }) => age >= correction);
   const isFarOverBirth = (entry) =>
     entry.age < WEEK && entry.weightG > birthWeightG && changeBetween(birth, entry).isSurprising;
@@ -34,13 +34,13 @@ export function historyOf(patient, weights, chartRef) {
     baseline:
       firstFromDueDate === birth
         ? birthScore
-        : firstFromDueDate && scoreOf(firstFromDueDate, reference, correction),
+        : firstFromDueDate && getScore(firstFromDueDate, reference, correction),
     isBirthWeightDoubtful: Boolean(birthScore?.needsCheck) || entries.some(isFarOverBirth),
   };
 }
 
 /** `tone` is the weight's status as a whole, and `changeTone` that of its change from birth. */
-function tonesOf({ isBirth, isNewborn, fromBirth: { level }, flags, checks }, { hasGaps }) {
+function getTones({ isBirth, isNewborn, fromBirth: { level }, flags, checks }, { hasGaps }) {
   if (level !== 'green') return { tone: level, changeTone: level };
   if (flags.length > 0 || checks.length > 0) return { tone: 'amber', changeTone: 'neutral' };
   // Green says that nothing is wrong, and only about the newborn loss.
@@ -52,32 +52,32 @@ function tonesOf({ isBirth, isNewborn, fromBirth: { level }, flags, checks }, { 
 export function assessWeight(history, index = history.entries.length - 1) {
   const { entries, correction } = history;
   const entry = entries[index];
-  const score = scoreOf(entry, history, correction);
+  const score = getScore(entry, history, correction);
   const weight = {
     ...entry,
     chartRef: history.chartRef,
     isCharted: isCharted(entry.age),
     isNewborn: entry.age < REGAIN_TARGET_DAY * DAY,
     score,
-    uncorrectedScore: correction > 0 ? scoreOf(entry, history, 0) : null,
+    uncorrectedScore: correction > 0 ? getScore(entry, history, 0) : null,
     fromBirth: changeFromBirth(history.birthWeightG, entry.weightG),
     fromPrevious: index === 0 ? null : changeBetween(entries[index - 1], entry),
     checks: [],
   };
   if (score?.needsCheck && !entry.isBirth) weight.checks.push('entry');
   if (history.isBirthWeightDoubtful) weight.checks.push('birthWeight');
-  weight.flags = flagsOf(weight, history);
-  return Object.assign(weight, tonesOf(weight, history));
+  weight.flags = getFlags(weight, history);
+  return Object.assign(weight, getTones(weight, history));
 }
 
 export function assessWeights(patient, weights, chartRef) {
-  const history = historyOf(patient, weights, chartRef);
+  const history = buildHistory(patient, weights, chartRef);
   return history.entries.map((_, index) => assessWeight(history, index));
 }
 
 /** How a new or edited weight would be assessed if it were saved. */
 export function previewWeight({ patient, weights }, weight, chartRef) {
-  const history = historyOf(patient, upsertById(weights, weight), chartRef);
+  const history = buildHistory(patient, upsertById(weights, weight), chartRef);
   return assessWeight(
     history,
     history.entries.findIndex(({ id }) => id === weight.id),

@@ -1,6 +1,6 @@
 import { REGAIN_TARGET_DAY } from './loss';
 import { roundedRatio } from './rounding';
-import { DAY, dayOf, MINUTE } from './time';
+import { DAY, getWholeDays, MINUTE } from './time';
 
 export const LOW_IS_A_WARNING_FROM = 3 * DAY;
 
@@ -44,7 +44,7 @@ export function expectedDays(assessments) {
     day,
     limits: limitsAt(birthWeightG, day * DAY),
     weights: assessments
-      .filter(({ age }) => dayOf(age) === day)
+      .filter(({ age }) => getWholeDays(age) === day)
       .map((assessment) => judge(birthWeightG, assessment)),
   }));
 }

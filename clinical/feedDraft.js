@@ -5,7 +5,7 @@
 //   notice     'leftOver' or 'lapsed'
 //   conflictId a patient who was chosen, but has a different weight waiting
 // Every event carries `now`, and an `id` for any draft that it starts.
-import { feedOfValues, valuesOfFeed } from './input/feed';
+import { parseFeedValues, getFeedValues } from './input/feed';
 import { mayBeUnfinished, parseWeight, MIN_USUAL_WEIGHT_G } from './input/numbers';
 import { parseNote } from './input/text';
 import { validateEntryTime } from './input/times';
@@ -15,7 +15,8 @@ const LAPSES_AFTER = 2 * HOUR;
 const LARGEST_CORRECTION_G = 100;
 
 /** A patient's draft, or the bare calculator's when there is no patient. */
-export const draftOf = (drafts, patientId) => drafts.find((draft) => draft.patientId === patientId);
+export const findDraft = (drafts, patientId) =>
+  drafts.find((draft) => draft.patientId === patientId);
 
 /** A finished feed never lapses. */
 export const hasLapsed = (draft, now) =>
@@ -30,10 +31,10 @@ export const isSavedBy = (draft, feed) =>
 
 const isCorrection = (draft, preG) => Math.abs(preG - draft.preG) <= LARGEST_CORRECTION_G;
 
-export const currentDraft = ({ drafts, patientId }) => draftOf(drafts, patientId);
+export const currentDraft = ({ drafts, patientId }) => findDraft(drafts, patientId);
 
 /** When the pre weight on screen was taken, or null if it has not been kept. */
-export function takenAtOf(state) {
+export function getTakenAt(state) {
   const draft = currentDraft(state);
   const preG = parseWeight(state.values.pre).value;
   return draft && (!preG || isCorrection(draft, preG)) ? draft.takenAt : null;
@@ -59,7 +60,7 @@ function updateDraft(state, field, value) {
 
 function clear(state, notice) {
   const { drafts, patientId } = withoutDraft(state, state.patientId);
-  return { drafts, patientId, values: valuesOfFeed(), notice };
+  return { drafts, patientId, values: getFeedValues(), notice };
 }
 
 function lapse(state, now) {
@@ -69,9 +70,9 @@ function lapse(state, now) {
 
 /** Puts a patient's own draft, or an empty form, on screen. */
 function show({ drafts }, patientId, now) {
-  const draft = draftOf(drafts, patientId);
+  const draft = findDraft(drafts, patientId);
   const notice = draft && (!patientId || draft.isLeftOver) ? 'leftOver' : undefined;
-  return lapse({ drafts, patientId, values: valuesOfFeed(draft), notice }, now);
+  return lapse({ drafts, patientId, values: getFeedValues(draft), notice }, now);
 }
 
 /** The weight in a field, unless it is invalid or seems to have a digit too few or too many. */
@@ -111,9 +112,9 @@ function keepPre(state, isTyping, { id, now }) {
   if (corrected) return updateDraft(updateDraft(state, 'preG', preG), 'postG', corrected.postG);
 
   // A new weighing. What was left from earlier may be another baby's, so none of it carries over.
-  const stale = state.notice === 'leftOver' ? valuesOfFeed() : { post: '', at: null };
+  const stale = state.notice === 'leftOver' ? getFeedValues() : { post: '', at: null };
   const next = withValues(state, draft && { ...stale, pre: state.values.pre });
-  const { side, note, measuredAt } = feedOfValues(next.values);
+  const { side, note, measuredAt } = parseFeedValues(next.values);
   const weighing = { id: draft?.id ?? id, takenAt: now, measuredAt, preG, side, note };
   return keepPost(keep({ ...next, notice: undefined }, weighing), false);
 }
@@ -142,7 +143,7 @@ function changePatient(state, { patientId, now }) {
   if (state.patientId) return show(state, patientId, now);
 
   const typed = currentDraft(state);
-  const own = draftOf(state.drafts, patientId);
+  const own = findDraft(state.drafts, patientId);
   if (!typed && !own) return { ...state, patientId, notice: undefined };
   if (!typed || isErased(state.values.pre)) return resume(state, patientId, now);
   if (!isWaiting(own, now)) return giveTo(state, patientId, typed);
@@ -163,14 +164,14 @@ const EVENTS = {
 
   timeChosen(state, { at, birthAt, now }) {
     const next = withValues(state, { at });
-    const isValid = at === null || !validateEntryTime(at, { birthAt, now }).problem;
+    const isValid = at === null || !validateEntryTime(at, { birthAt, now }).error;
     return isValid ? updateDraft(next, 'measuredAt', at ?? undefined) : next;
   },
 
   noteTyped(state, { text }) {
     const next = withValues(state, { note: text });
-    const { problem, value } = parseNote(text);
-    return problem ? next : updateDraft(next, 'note', value);
+    const { error, value } = parseNote(text);
+    return error ? next : updateDraft(next, 'note', value);
   },
 
   patientChanged: (state, event) => changePatient(leaveField(state, event), event),

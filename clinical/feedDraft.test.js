@@ -1,4 +1,4 @@
-import { isSavedBy, takenAtOf } from './feedDraft';
+import { isSavedBy, getTakenAt } from './feedDraft';
 import { calculator, minute } from '../tests/support/calculator';
 import { atAge, BIRTH_AT } from '../tests/support/examples';
 
@@ -24,7 +24,7 @@ describe('time', () => {
   ])('changing 3210 to %s', (text, draft, post) => {
     const typed = calculator('A').pre('3210').post('3400').wait(30).pre(text);
     expect(typed.draft()).toEqual({ id: 'd1', patientId: 'A', ...draft });
-    expect([typed.state.values.post, takenAtOf(typed.state)]).toEqual([post, draft.takenAt]);
+    expect([typed.state.values.post, getTakenAt(typed.state)]).toEqual([post, draft.takenAt]);
   });
 
   test('a chosen time is kept only if it is valid', () => {

@@ -8,7 +8,7 @@ import { FULL_TERM } from './gestation';
 import { REGAIN_TARGET_DAY, SCALE_TOLERANCE_G, SHORTEST_TREND } from './loss';
 import { CENTILE_SPACE } from './percentile';
 import { roundedRatio } from './rounding';
-import { DAY, dayOf, HOUR, WEEK } from './time';
+import { DAY, getWholeDays, HOUR, WEEK } from './time';
 
 // Until then a weight may still be falling, so it is nothing to measure gain from.
 const LOSS_ENDS = 72 * HOUR;
@@ -30,12 +30,12 @@ function downSinceLast({ age, weightG }, { entries }) {
   const earlier = latestUpTo(entries, age - SHORTEST_TREND);
   const underG = earlier.weightG - weightG;
   if (earlier.age < LOSS_ENDS || underG <= SCALE_TOLERANCE_G) return null;
-  return { underG, day: dayOf(earlier.age), toleranceG: SCALE_TOLERANCE_G };
+  return { underG, day: getWholeDays(earlier.age), toleranceG: SCALE_TOLERANCE_G };
 }
 
 function belowBirthWeight({ isNewborn, age, weightG }, { birthWeightG }) {
   if (isNewborn || weightG >= birthWeightG) return null;
-  return { underG: birthWeightG - weightG, day: dayOf(age) };
+  return { underG: birthWeightG - weightG, day: getWholeDays(age) };
 }
 
 function belowExpectedRange({ isNewborn, age, weightG }, { birthWeightG }) {
@@ -64,7 +64,7 @@ function belowSecondCentile(weight, history) {
 }
 
 /** The weight to measure gain from. At a first consult it is birth weight, as if on day 14. */
-function gainStartOf({ age }, { entries, correction, birthWeightG }) {
+function getGainStart({ age }, { entries, correction, birthWeightG }) {
   const earliest = Math.max(LOSS_ENDS, correction - FULL_TERM + TERM_GAIN_FROM_PMA);
   const latest = age - SHORTEST_GAIN_INTERVAL;
   const earlier = latestUpTo(entries, latest);
@@ -75,7 +75,7 @@ function gainStartOf({ age }, { entries, correction, birthWeightG }) {
 
 function slowGain(weight, history) {
   const correctedDay = ({ age }) => (age - history.correction) / DAY;
-  const start = correctedDay(weight) <= GAIN_TABLE_DAYS && gainStartOf(weight, history);
+  const start = correctedDay(weight) <= GAIN_TABLE_DAYS && getGainStart(weight, history);
   if (!start || downSinceLast(weight, history)) return null;
   const gainG = weight.weightG - start.weightG;
   const { p5G, p50G } = expectedGain(history.sex, correctedDay(start), correctedDay(weight));
@@ -107,7 +107,7 @@ const RULES = Object.entries({
 });
 
 /** The flags that a weight raises, each as its name and figures. */
-export function flagsOf(weight, history) {
+export function getFlags(weight, history) {
   const flags = [];
   for (const [name, rule] of RULES) {
     const figures = rule(weight, history);

@@ -1,7 +1,7 @@
 import { needsAttention } from './assessment';
 import { expectedGain } from './expectedGain';
-import { flagsOf as applyRules } from './flags';
-import { alertText, checkLabels, describeAlerts, flagLabel } from '../format/weights';
+import { getFlags as applyRules } from './flags';
+import { formatAlert, checkLabels, describeAlerts, flagLabel } from '../format/weights';
 import { assessmentsWith } from '../tests/support/examples';
 
 const [DOWN, BELOW_BIRTH, BELOW_RANGE, FALL, SECOND, SLOW, FAST] = [
@@ -15,8 +15,8 @@ const [DOWN, BELOW_BIRTH, BELOW_RANGE, FALL, SECOND, SLOW, FAST] = [
 ];
 const girl = (birthWeightG = 3400, note = undefined) => ({ birthWeightG, note });
 const boy = (birthWeightG, note) => ({ sex: 'male', birthWeightG, note });
-const latestOf = (baby, weights) => assessmentsWith(weights, baby).at(-1);
-const flagsOf = (baby, weights) => latestOf(baby, weights).flags.map(flagLabel);
+const getLatest = (baby, weights) => assessmentsWith(weights, baby).at(-1);
+const getFlags = (baby, weights) => getLatest(baby, weights).flags.map(flagLabel);
 
 test.each([
   [girl(), '20h: 3170', [FAST]],
@@ -41,7 +41,7 @@ test.each([
   [girl(), '56: 5000; 84: 4400; 84.1: 4410', [DOWN, FALL]],
   [girl(), '4: 3100; 6: 3200; 6.1: 3180', []],
 ])('%j with %s is flagged %j', (baby, weights, flags) => {
-  expect(flagsOf(baby, weights)).toEqual(flags);
+  expect(getFlags(baby, weights)).toEqual(flags);
 });
 
 // Each row is a history just inside a rule, then one just outside it.
@@ -81,8 +81,8 @@ test.each([
   [SLOW, girl(1200, '29+0'), '35: 2200; 42: 2250', '34.999: 2200; 42: 2250'],
   [SLOW, girl(1200, '29+0'), '35: 1300', '34.999: 1300'],
 ])('%s: %j has it with %s but not with %s', (flag, baby, inside, outside) => {
-  expect(flagsOf(baby, inside)).toContain(flag);
-  expect(flagsOf(baby, outside)).not.toContain(flag);
+  expect(getFlags(baby, inside)).toContain(flag);
+  expect(getFlags(baby, outside)).not.toContain(flag);
 });
 
 test.each([
@@ -99,7 +99,7 @@ test.each([
   [boy(3346), '14: 3090', 'Centile fall: 50.0 to 9.0, 2.0 centile spaces; NICE NG75 limit 2'],
   [boy(3900), '42: 4200; 91: 4700', 'Below 2nd centile: 0.6; NICE NG75'],
 ])('%j with %s reads "%s"', (baby, weights, line) => {
-  expect(describeAlerts(latestOf(baby, weights), {}).map(alertText)).toContain(line);
+  expect(describeAlerts(getLatest(baby, weights), {}).map(formatAlert)).toContain(line);
 });
 
 test('an earlier weight keeps the flags that it had', () => {
@@ -124,7 +124,7 @@ test.each([
   [girl(), '7: 3911', false],
   [girl(), '3: 2800', false],
 ])('%j with %s: "Check birth weight" is %s', (baby, weights, isRaised) => {
-  expect(checkLabels(latestOf(baby, weights)).includes('Check birth weight')).toBe(isRaised);
+  expect(checkLabels(getLatest(baby, weights)).includes('Check birth weight')).toBe(isRaised);
 });
 
 test.each([
@@ -138,7 +138,7 @@ test.each([
   [girl(), '10: 5600', 'amber', true],
   [girl(5200), '', 'amber', true],
 ])('%j with %s is %s as a whole', (baby, weights, tone, attention) => {
-  const latest = latestOf(baby, weights);
+  const latest = getLatest(baby, weights);
   expect([latest.tone, needsAttention(latest)]).toEqual([tone, attention]);
 });
 

@@ -10,17 +10,17 @@ export const CHARTED_DAYS = 366;
 const UK90_ENDS_AT_DAY = 14;
 const UK90_STARTS_AT_DAY = uk90.rows[0].ageDays;
 
-function sectionOf({ rows }, fromDay, toDay) {
+function buildSection({ rows }, fromDay, toDay) {
   const [male, female] = SEXES.map((sex) => rows.filter((row) => row.sex === sex));
   return { fromDay, toDay, stepDays: male[1].ageDays - male[0].ageDays, male, female };
 }
 
 /** Each reference's spans, in days of corrected age. UK-WHO has two, which are never blended. */
 export const SECTIONS = {
-  WHO: [sectionOf(who, 0, CHARTED_DAYS)],
+  WHO: [buildSection(who, 0, CHARTED_DAYS)],
   UKWHO: [
-    sectionOf(uk90, UK90_STARTS_AT_DAY, UK90_ENDS_AT_DAY),
-    sectionOf(who, UK90_ENDS_AT_DAY, CHARTED_DAYS),
+    buildSection(uk90, UK90_STARTS_AT_DAY, UK90_ENDS_AT_DAY),
+    buildSection(who, UK90_ENDS_AT_DAY, CHARTED_DAYS),
   ],
 };
 

@@ -14,7 +14,7 @@ export const SCALE_TOLERANCE_G = 10;
 /** Over a shorter gap, a feed or a wet diaper outweighs growth. */
 export const SHORTEST_TREND = 12 * HOUR;
 
-function levelOf(lossTenths) {
+function getLevel(lossTenths) {
   if (lossTenths >= RED_FROM_TENTHS) return 'red';
   return lossTenths >= AMBER_FROM_TENTHS ? 'amber' : 'green';
 }
@@ -25,7 +25,7 @@ export function changeFromBirth(birthWeightG, weightG) {
   return {
     tenths: Math.abs(lossTenths),
     isGain: weightG > birthWeightG,
-    level: levelOf(lossTenths),
+    level: getLevel(lossTenths),
   };
 }
 

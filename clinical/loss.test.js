@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
 
-import { describeChange, largeChangeWarning, stepText } from '../format/weights';
+import { describeChange, largeChangeWarning, formatStep } from '../format/weights';
 import { assessmentsWith, SEEDED } from '../tests/support/examples';
 
 function latest(pairs, fields) {
   const assessment = assessmentsWith(pairs, fields).at(-1);
-  return { change: describeChange(assessment), step: stepText(assessment) };
+  return { change: describeChange(assessment), step: formatStep(assessment) };
 }
 
 test.each([

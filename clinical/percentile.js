@@ -17,7 +17,7 @@ export function gramsAtZ(z, { L, M, S }) {
 }
 
 /** A weight's z-score and percentile, unrounded, or null where the reference has no data. */
-export function percentileOf(chartRef, sex, ageDays, grams) {
+export function getPercentile(chartRef, sex, ageDays, grams) {
   const lms = lmsAt(chartRef, sex, ageDays);
   if (!lms) return null;
   const z = zScore(grams, lms);

@@ -3,11 +3,11 @@ import * as fc from 'fast-check';
 import { curvesBetween } from './curves';
 import { CHART_REFS, lmsAt, SEXES } from './lms';
 import { gramsAtZ, zScore } from './percentile';
-import { correctedAgeText } from '../format/patients';
-import { describePercentile, percentileFigure, rowCheckLabels } from '../format/weights';
+import { formatCorrectedAge } from '../format/patients';
+import { describePercentile, formatPercentile, rowCheckLabels } from '../format/weights';
 import { assessmentsWith, atAge, babyWith, SEEDED } from '../tests/support/examples';
 
-function percentileOf(chartRef, sex, days, grams, note) {
+function getPercentile(chartRef, sex, days, grams, note) {
   const assessment = assessmentsWith([[days, grams]], { chartRef, sex, note })[1];
   const check = rowCheckLabels(assessment).find((label) => label === 'Check entry');
   return { ...describePercentile(assessment), check };
@@ -24,15 +24,15 @@ test.each([
   ['UKWHO', 'male', 14, 3753, '50.0', undefined],
   ['WHO', 'male', 366, 9000, 'Over 12 months', undefined],
 ])('%s %s at %d days weighing %i g is %s', (chartRef, sex, days, grams, figure, check) => {
-  expect(percentileOf(chartRef, sex, days, grams)).toMatchObject({ figure, check });
+  expect(getPercentile(chartRef, sex, days, grams)).toMatchObject({ figure, check });
 });
 
 test('day 365 has a percentile to its last minute', () => {
-  expect(percentileOf('WHO', 'female', 366 - 1 / 1440, 8954).figure).toBe('50.0');
+  expect(getPercentile('WHO', 'female', 366 - 1 / 1440, 8954).figure).toBe('50.0');
 });
 
 test('the extremes are decided on the unrounded value', () => {
-  const figures = [0.096, 0.1, 99.9, 99.904].map((percentile) => percentileFigure({ percentile }));
+  const figures = [0.096, 0.1, 99.9, 99.904].map((percentile) => formatPercentile({ percentile }));
   expect(figures).toEqual(['<0.1', '0.1', '99.9', '>99.9']);
 });
 
@@ -52,7 +52,7 @@ test.each([
 ])(
   '%s %s born at %s, on day %i at %i g, is %s and uncorrected %s',
   (chartRef, sex, note, days, grams, figure, uncorrected) => {
-    expect(percentileOf(chartRef, sex, days, grams, note)).toMatchObject({
+    expect(getPercentile(chartRef, sex, days, grams, note)).toMatchObject({
       figure,
       uncorrected,
       check: undefined,
@@ -62,7 +62,7 @@ test.each([
 
 test('"Check entry" is past 3 SD, and the birth row says it too', () => {
   // WHO prints −3 SD for boys at birth as 2,080 g.
-  expect([2075, 2085].map((grams) => percentileOf('WHO', 'male', 0, grams).check)).toEqual([
+  expect([2075, 2085].map((grams) => getPercentile('WHO', 'male', 0, grams).check)).toEqual([
     'Check entry',
     undefined,
   ]);
@@ -72,7 +72,7 @@ test('"Check entry" is past 3 SD, and the birth row says it too', () => {
 });
 
 test('the header gives postmenstrual age before the due date, and corrected age from then on', () => {
-  const textOn = (day, note = '35+2') => correctedAgeText(babyWith({ note }), atAge(day));
+  const textOn = (day, note = '35+2') => formatCorrectedAge(babyWith({ note }), atAge(day));
   expect([textOn(21), textOn(33), textOn(78), textOn(21, '37+0')]).toEqual([
     'Postmenstrual age 38+2 weeks',
     'Corrected age 0 d 0 h',
@@ -113,10 +113,10 @@ test('a weight on a curve has that curve’s z', () => {
 });
 
 describe('curves', () => {
-  const startsOf = (curves, run) => curves.map(({ runs }) => Math.round(runs[run][0][1]));
+  const getStarts = (curves, run) => curves.map(({ runs }) => Math.round(runs[run][0][1]));
 
   test('WHO boys on day 0', () => {
-    expect(startsOf(curvesBetween('WHO', 'male', 0, 30), 0)).toEqual([
+    expect(getStarts(curvesBetween('WHO', 'male', 0, 30), 0)).toEqual([
       2507, 2865, 3346, 3878, 4350,
     ]);
   });
@@ -135,7 +135,7 @@ describe('curves', () => {
 
   test('UK-WHO boys break at day 14, from UK90 at 42 weeks to WHO', () => {
     const curves = curvesBetween('UKWHO', 'male', 0, 30);
-    expect(startsOf(curves, 1)).toEqual([2524, 2798, 3093, 3411, 3753, 4119, 4512, 4931, 5378]);
+    expect(getStarts(curves, 1)).toEqual([2524, 2798, 3093, 3411, 3753, 4119, 4512, 4931, 5378]);
     expect(curves[4].runs[0].at(-1)).toEqual([14, expect.closeTo(3870.2)]);
   });
 });

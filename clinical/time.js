@@ -12,21 +12,21 @@ const WALL_CLOCK_LENGTH = 16;
 
 export const isTimestamp = (value) => typeof value === 'string' && TIMESTAMP.test(value);
 
-export const dateOf = (timestamp) => timestamp.slice(0, 10);
+export const getCalendarDate = (timestamp) => timestamp.slice(0, 10);
 
-export const wallClockOf = (timestamp) => timestamp.slice(0, WALL_CLOCK_LENGTH);
+export const getWallClock = (timestamp) => timestamp.slice(0, WALL_CLOCK_LENGTH);
 
 /** Such as "-05:00". */
-export const offsetOf = (timestamp) => timestamp.slice(WALL_CLOCK_LENGTH);
+export const getOffset = (timestamp) => timestamp.slice(WALL_CLOCK_LENGTH);
 
 export const elapsed = (from, to) => Date.parse(to) - Date.parse(from);
 
-export const dayOf = (age) => Math.floor(age / DAY);
+export const getWholeDays = (age) => Math.floor(age / DAY);
 
 /** The timestamp of a later moment, in the offset of the one it is derived from. */
 export function timestampAfter(timestamp, duration) {
-  const wallClock = new Date(Date.parse(`${wallClockOf(timestamp)}Z`) + duration).toISOString();
-  return wallClockOf(wallClock) + offsetOf(timestamp);
+  const wallClock = new Date(Date.parse(`${getWallClock(timestamp)}Z`) + duration).toISOString();
+  return getWallClock(wallClock) + getOffset(timestamp);
 }
 
 /** Oldest first, each with its age. Entries of one minute keep the order they were saved in. */

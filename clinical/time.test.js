@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 
 import { elapsed, isTimestamp, MINUTE, timestampAfter } from './time';
-import { timestampOfPick } from '../components/ui/dateTimePicking';
-import { ageText, agoText, dateText, dateTimeText } from '../format/dates';
+import { getPickedTimestamp } from '../components/ui/dateTimePicking';
+import { formatAge, formatTimeAgo, formatCalendarDate, formatDateTime } from '../format/dates';
 import { localTimestamp } from '../services/clock';
 import { assessmentsWith, SEEDED } from '../tests/support/examples';
 
@@ -11,11 +11,11 @@ test('age is elapsed time across a clock change, not calendar days', () => {
     localTimestamp(new Date(time)),
   );
   expect([born, weighed]).toEqual(['2026-03-07T09:00-05:00', '2026-03-09T09:00-04:00']);
-  expect(ageText(elapsed(born, weighed))).toBe('1 d 23 h');
+  expect(formatAge(elapsed(born, weighed))).toBe('1 d 23 h');
 });
 
 test('an age reads in weeks and days from day 14', () => {
-  expect([13.99, 14, 122].map((days) => ageText(days * 1440 * MINUTE))).toEqual([
+  expect([13.99, 14, 122].map((days) => formatAge(days * 1440 * MINUTE))).toEqual([
     '13 d 23 h',
     '2 wk 0 d',
     '17 wk 3 d',
@@ -26,7 +26,7 @@ test('how long ago reads in minutes, hours up to two days, then days', () => {
   const then = '2026-06-01T09:00-04:00';
   expect(
     [-1, 0, 59, 60, 2879, 2880].map((minutes) =>
-      agoText(then, timestampAfter(then, minutes * MINUTE)),
+      formatTimeAgo(then, timestampAfter(then, minutes * MINUTE)),
     ),
   ).toEqual(['1 Jun 2026', 'just now', '59 min ago', '1 h ago', '47 h ago', '2 days ago']);
 });
@@ -60,7 +60,7 @@ test.each([
   ],
   ['after the repeated hour', '2026-11-01T02:00', {}, '-05:00'],
 ])('a time picked for %s', (_name, wallClock, field, offset) => {
-  expect(timestampOfPick(wallClock, { earliest: '2026-01-01T00:00-05:00', ...field })).toBe(
+  expect(getPickedTimestamp(wallClock, { earliest: '2026-01-01T00:00-05:00', ...field })).toBe(
     wallClock + offset,
   );
 });
@@ -75,11 +75,11 @@ test.each([
   // This time does not exist in New York, where the test runs.
   ['2026-03-08T02:30+00:00', '8 Mar 2026, 2:30 AM'],
 ])('%s is shown in its own offset, with the month spelled', (timestamp, shown) => {
-  expect(dateTimeText(timestamp)).toBe(shown);
+  expect(formatDateTime(timestamp)).toBe(shown);
 });
 
 test('a derived date uses the offset of the birth', () => {
-  expect(dateText(timestampAfter('2026-06-01T01:30+09:00', 14 * 24 * 60 * MINUTE))).toBe(
+  expect(formatCalendarDate(timestampAfter('2026-06-01T01:30+09:00', 14 * 24 * 60 * MINUTE))).toBe(
     '15 Jun 2026',
   );
 });

@@ -1,7 +1,7 @@
 import { least, sum } from 'd3-array';
 
-import { ageCorrectionOf } from './gestation';
-import { dayOf, elapsed, HOUR, sortByTime, WEEK } from './time';
+import { getAgeCorrection } from './gestation';
+import { getWholeDays, elapsed, HOUR, sortByTime, WEEK } from './time';
 
 export const SIDES = ['left', 'right', 'both', 'bottle'];
 
@@ -25,12 +25,12 @@ const LATER_INTAKE = [
 ];
 
 function usualIntakeAt(age, correction) {
-  const early = EARLY_INTAKE[dayOf(age)];
+  const early = EARLY_INTAKE[getWholeDays(age)];
   if (early || age < correction) return early;
-  return LATER_INTAKE.find(({ lastDay }) => dayOf(age - correction) <= lastDay);
+  return LATER_INTAKE.find(({ lastDay }) => getWholeDays(age - correction) <= lastDay);
 }
 
-function bandOf(grams, { lowBandMaxG, goodBandMinG }) {
+function getBand(grams, { lowBandMaxG, goodBandMinG }) {
   if (grams < lowBandMaxG) return 'low';
   return grams >= goodBandMinG ? 'good' : 'typical';
 }
@@ -53,7 +53,7 @@ function judge(grams, band, side, usual) {
 
 /** `tone` colours the `verdict` for age if there is one, and otherwise the band. */
 export function assessTransfer(grams, { side, usual, bands }) {
-  const band = bandOf(grams, bands);
+  const band = getBand(grams, bands);
   const needsReweigh = grams < PLAUSIBLE_TRANSFER_G.min || grams > PLAUSIBLE_TRANSFER_G.max;
   const transfer = { grams, band, needsReweigh, ...judge(grams, band, side, usual) };
   return needsReweigh && transfer.tone === 'green' ? { ...transfer, tone: 'neutral' } : transfer;
@@ -64,7 +64,7 @@ const continuesSitting = (sitting, feed) =>
   Math.abs(feed.preG - sitting.at(-1).postG) <= SITTING.toleranceG;
 
 /** Feeds in time order, grouped into sittings. */
-function sittingsOf({ birthAt }, feeds) {
+function groupIntoSittings({ birthAt }, feeds) {
   const sittings = [];
   for (const feed of sortByTime(feeds, birthAt)) {
     const sitting = sittings.at(-1);
@@ -77,14 +77,14 @@ function sittingsOf({ birthAt }, feeds) {
 /** The feed that starts from this one's post weight, if any. */
 export function nextInSitting(patient, feeds, feedId) {
   const isThis = ({ id }) => id === feedId;
-  const sitting = sittingsOf(patient, feeds).find((group) => group.some(isThis));
+  const sitting = groupIntoSittings(patient, feeds).find((group) => group.some(isThis));
   return sitting[sitting.findIndex(isThis) + 1];
 }
 
-function totalOf(sitting, usual, bands) {
-  const gramsOf = (feeds) => feeds.map(({ transfer }) => transfer.grams);
-  const breastParts = gramsOf(sitting.filter(({ side }) => side !== 'bottle'));
-  const bottleParts = gramsOf(sitting.filter(({ side }) => side === 'bottle'));
+function getTotal(sitting, usual, bands) {
+  const getGrams = (feeds) => feeds.map(({ transfer }) => transfer.grams);
+  const breastParts = getGrams(sitting.filter(({ side }) => side !== 'bottle'));
+  const bottleParts = getGrams(sitting.filter(({ side }) => side === 'bottle'));
   return {
     breastParts,
     breast: breastParts.length > 0 ? assessTransfer(sum(breastParts), { usual, bands }) : undefined,
@@ -94,8 +94,8 @@ function totalOf(sitting, usual, bands) {
 
 /** Feeds in time order, each with its `transfer`. The last of a sitting of several has their `total`. */
 export function assessFeeds(patient, feeds, bands) {
-  const correction = ageCorrectionOf(patient);
-  return sittingsOf(patient, feeds).flatMap((sitting) => {
+  const correction = getAgeCorrection(patient);
+  return groupIntoSittings(patient, feeds).flatMap((sitting) => {
     const usualFor = ({ age }) => usualIntakeAt(age, correction);
     const assessed = sitting.map((feed) => ({
       ...feed,
@@ -105,14 +105,15 @@ export function assessFeeds(patient, feeds, bands) {
         bands,
       }),
     }));
-    if (assessed.length > 1) assessed.at(-1).total = totalOf(assessed, usualFor(sitting[0]), bands);
+    if (assessed.length > 1)
+      assessed.at(-1).total = getTotal(assessed, usualFor(sitting[0]), bands);
     return assessed;
   });
 }
 
 /** How the other side and a top-up would start, while the latest breast feed's sitting lasts. */
-export function continuationsOf({ patient, feeds }, now) {
-  const sitting = sittingsOf(patient, feeds).at(-1);
+export function getContinuations({ patient, feeds }, now) {
+  const sitting = groupIntoSittings(patient, feeds).at(-1);
   const latest = sitting?.at(-1);
   if (!latest || latest.side === 'bottle') return null;
   if (elapsed(sitting[0].measuredAt, now) > SITTING.lasts) return null;

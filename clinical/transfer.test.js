@@ -2,7 +2,7 @@ import {
   assessFeeds,
   assessTransfer,
   bodyWeightNear,
-  continuationsOf,
+  getContinuations,
   mayBeAnotherBaby,
   nextInSitting,
 } from './transfer';
@@ -11,9 +11,9 @@ import { atAge, babyWith, BANDS, feedsAt, weightsAt } from '../tests/support/exa
 
 const hours = (count) => count / 24;
 const transfer = (grams, bands = BANDS) => describeTransfer(assessTransfer(grams, { bands }));
-const resultsOf = (rows, note) => assessFeeds(babyWith({ note }), feedsAt(rows), BANDS);
+const getResults = (rows, note) => assessFeeds(babyWith({ note }), feedsAt(rows), BANDS);
 const feedOn = (day, grams, side, note) =>
-  describeTransfer(resultsOf([[day, 3000, 3000 + grams, side]], note)[0].transfer);
+  describeTransfer(getResults([[day, 3000, 3000 + grams, side]], note)[0].transfer);
 
 test.each([
   [52, '52 g · 52 mL · 1.8 oz', 'Typical', 'neutral'],
@@ -87,12 +87,12 @@ describe('judged for age', () => {
 describe('a sitting', () => {
   const left = [5, 3210, 3238, 'left'];
   const right = [5.01, 3238, 3256, 'right'];
-  const totalsOf = (...rows) => resultsOf(rows).map(({ total }) => total && describeTotal(total));
+  const getTotals = (...rows) => getResults(rows).map(({ total }) => total && describeTotal(total));
 
   test('shows one breast total with its band, then any bottle', () => {
     const breast = { sum: '28 + 18 = 46 g', band: { label: 'Typical' } };
-    expect(totalsOf(left, right)).toMatchObject([undefined, { breast, withBottle: undefined }]);
-    expect(totalsOf(left, right, [5.02, 3256, 3286, 'bottle'])).toMatchObject([
+    expect(getTotals(left, right)).toMatchObject([undefined, { breast, withBottle: undefined }]);
+    expect(getTotals(left, right, [5.02, 3256, 3286, 'bottle'])).toMatchObject([
       undefined,
       undefined,
       { breast, withBottle: '46 breast + 30 bottle = 76 mL' },
@@ -100,21 +100,23 @@ describe('a sitting', () => {
   });
 
   test('has its total judged for age, and a fall counts against it', () => {
-    expect(totalsOf([3, 3210, 3238, 'left'], [3.01, 3238, 3235, 'right'])[1].breast).toMatchObject({
-      sum: '28 − 3 = 25 g',
-      verdict: { label: 'Under the usual 30–60 mL', tone: 'amber' },
-    });
+    expect(getTotals([3, 3210, 3238, 'left'], [3.01, 3238, 3235, 'right'])[1].breast).toMatchObject(
+      {
+        sum: '28 − 3 = 25 g',
+        verdict: { label: 'Under the usual 30–60 mL', tone: 'amber' },
+      },
+    );
   });
 
   test('never gives a total under nothing', () => {
-    expect(totalsOf([5, 3210, 3200, 'left'], [5.01, 3200, 3230, 'bottle'])[1]).toMatchObject({
+    expect(getTotals([5, 3210, 3200, 'left'], [5.01, 3200, 3230, 'bottle'])[1]).toMatchObject({
       breast: { sum: 'No measurable transfer', band: { label: 'Low', tone: 'amber' } },
       withBottle: '0 breast + 30 bottle = 30 mL',
     });
   });
 
   test('of bottles alone has no band', () => {
-    expect(totalsOf([5, 3210, 3230, 'bottle'], [5.01, 3230, 3240, 'bottle'])[1]).toEqual({
+    expect(getTotals([5, 3210, 3230, 'bottle'], [5.01, 3230, 3240, 'bottle'])[1]).toEqual({
       withBottle: '0 breast + 30 bottle = 30 mL',
     });
   });
@@ -127,14 +129,14 @@ describe('a sitting', () => {
     [5.01, 3244, false],
     [5.01, 3232, false],
   ])('on day %d from %i g goes on: %s', (day, preG, goesOn) => {
-    expect(totalsOf(left, [day, preG, 3260])[1] !== undefined).toBe(goesOn);
+    expect(getTotals(left, [day, preG, 3260])[1] !== undefined).toBe(goesOn);
     expect(nextInSitting(babyWith(), feedsAt([left, [day, preG, 3260]]), 'f0')?.id).toBe(
       goesOn ? 'f1' : undefined,
     );
   });
 
   test('lasts 2 hours from its first feed, not its latest', () => {
-    expect(totalsOf(left, [5.06, 3238, 3256], [5.1, 3256, 3260]).map(Boolean)).toEqual([
+    expect(getTotals(left, [5.06, 3238, 3256], [5.1, 3256, 3260]).map(Boolean)).toEqual([
       false,
       true,
       false,
@@ -143,7 +145,7 @@ describe('a sitting', () => {
 
   test('can go on from the last post weight after a breast feed', () => {
     const continuations = (day, ...rows) =>
-      continuationsOf({ patient: babyWith(), feeds: feedsAt(rows) }, atAge(day));
+      getContinuations({ patient: babyWith(), feeds: feedsAt(rows) }, atAge(day));
     expect(continuations(5 + hours(2), left)).toEqual({
       otherSide: { preG: 3238, side: 'right' },
       topUp: { preG: 3238, side: 'bottle' },

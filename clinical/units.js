@@ -5,7 +5,7 @@ const GRAMS_PER_POUND = 453.59237;
 export const OUNCES_PER_POUND = 16;
 const OUNCE_TENTHS_PER_POUND = 10 * OUNCES_PER_POUND;
 
-export const gramsOfPounds = (pounds, ounces) =>
+export const poundsToGrams = (pounds, ounces) =>
   Math.round((pounds + ounces / OUNCES_PER_POUND) * GRAMS_PER_POUND);
 
 export const ounceTenths = (grams) => roundedRatio(grams * 1000, CENTIGRAMS_PER_OUNCE);

@@ -1,13 +1,17 @@
-import { dateOf } from '../clinical/time';
+import { getCalendarDate } from '../clinical/time';
 import { t } from '../i18n';
-import { dateTimeText, timeText } from './dates';
-import { gramsText, joinParts, ouncesText, signed, wholeNumber } from './quantities';
+import { formatDateTime, formatClockTime } from './dates';
+import { formatGrams, joinParts, formatOunces, formatSigned, formatInteger } from './quantities';
 
 /** `verdict` and `band` are badges. A verdict for age leads, and takes the colour from the band. */
 export function describeTransfer({ grams, band, tone, usual, verdict, needsReweigh }) {
   const amounts =
     grams > 0
-      ? [gramsText(grams), t('unit.millilitres', { value: wholeNumber(grams) }), ouncesText(grams)]
+      ? [
+          formatGrams(grams),
+          t('unit.millilitres', { value: formatInteger(grams) }),
+          formatOunces(grams),
+        ]
       : [t('transfer.none')];
   return {
     amounts,
@@ -18,56 +22,56 @@ export function describeTransfer({ grams, band, tone, usual, verdict, needsRewei
       usual && !verdict
         ? t(usual.isEarly ? 'transfer.usualEarly' : 'transfer.usual', usual)
         : undefined,
-    reweigh: needsReweigh ? t('transfer.reweigh', { difference: signed(grams) }) : undefined,
+    reweigh: needsReweigh ? t('transfer.reweigh', { difference: formatSigned(grams) }) : undefined,
   };
 }
 
-export const bandLimitsText = ({ lowBandMaxG, goodBandMinG }) =>
+export const formatBandLimits = ({ lowBandMaxG, goodBandMinG }) =>
   t('transfer.limits', { low: lowBandMaxG, good: goodBandMinG });
 
-const sumText = (parts) => parts.map(wholeNumber).join(' + ').replaceAll('+ −', '− ');
+const formatSum = (parts) => parts.map(formatInteger).join(' + ').replaceAll('+ −', '− ');
 
 /** A sitting's breast total with its judgement, then the sum with any bottle. */
 export function describeTotal({ breastParts, breast, bottleG }) {
   // A baby cannot take less than nothing, so a fall takes nothing from the other part.
   const [breastMl, bottleMl] = [breast?.grams ?? 0, bottleG].map((g) => Math.max(0, g));
-  const grams = breastMl > 0 ? gramsText(breastMl) : t('transfer.none');
+  const grams = breastMl > 0 ? formatGrams(breastMl) : t('transfer.none');
   return {
     breast: breast && {
       ...describeTransfer(breast),
       grams,
-      sum: breastParts.length > 1 && breastMl > 0 ? `${sumText(breastParts)} = ${grams}` : grams,
+      sum: breastParts.length > 1 && breastMl > 0 ? `${formatSum(breastParts)} = ${grams}` : grams,
     },
     withBottle:
       bottleG === undefined
         ? undefined
         : t('sitting.withBottle', {
-            breast: wholeNumber(breastMl),
-            bottle: wholeNumber(bottleMl),
-            total: wholeNumber(breastMl + bottleMl),
+            breast: formatInteger(breastMl),
+            bottle: formatInteger(bottleMl),
+            total: formatInteger(breastMl + bottleMl),
           }),
   };
 }
 
-export const weighingsText = ({ side, preG, postG }) =>
+export const formatWeighings = ({ side, preG, postG }) =>
   joinParts(
     side && t(`side.${side}`),
-    t('transfer.weighings', { pre: wholeNumber(preG), post: gramsText(postG) }),
+    t('transfer.weighings', { pre: formatInteger(preG), post: formatGrams(postG) }),
   );
 
 /** With its date unless it is from today, since a finished feed can wait for days. */
-export function draftTimeText({ measuredAt, takenAt }, now) {
+export function formatDraftTime({ measuredAt, takenAt }, now) {
   const at = measuredAt ?? takenAt;
-  return dateOf(at) === dateOf(now) ? timeText(at) : dateTimeText(at);
+  return getCalendarDate(at) === getCalendarDate(now) ? formatClockTime(at) : formatDateTime(at);
 }
 
-export const draftWeightText = (draft) =>
-  draft.postG ? weighingsText({ ...draft, side: null }) : gramsText(draft.preG);
+export const formatDraftWeight = (draft) =>
+  draft.postG ? formatWeighings({ ...draft, side: null }) : formatGrams(draft.preG);
 
 /** `wording` is 'kept' or 'waiting'. */
-export const draftText = (draft, now, wording) =>
+export const formatDraft = (draft, now, wording) =>
   t(`draft.${wording}`, {
     context: draft.postG ? 'finished' : undefined,
-    weight: draftWeightText(draft),
-    time: draftTimeText(draft, now),
+    weight: formatDraftWeight(draft),
+    time: formatDraftTime(draft, now),
   });

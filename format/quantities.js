@@ -2,25 +2,26 @@ import { ounceTenths, poundsAndOunces } from '../clinical/units';
 import { t } from '../i18n';
 
 // Intl differs between phones, and a figure must read the same on each and in the PDF.
-export const wholeNumber = (value) =>
+export const formatInteger = (value) =>
   String(value)
     .replace(/\B(?=(\d{3})+$)/g, ',')
     .replace('-', '−');
 
-export const oneDecimal = (tenths) => (tenths / 10).toFixed(1);
+export const formatTenths = (tenths) => (tenths / 10).toFixed(1);
 
-export const signed = (value) => (value > 0 ? '+' : '') + wholeNumber(value);
+export const formatSigned = (value) => (value > 0 ? '+' : '') + formatInteger(value);
 
-export const gramsText = (grams) => t('unit.grams', { value: wholeNumber(grams) });
+export const formatGrams = (grams) => t('unit.grams', { value: formatInteger(grams) });
 
-export const gramsRangeText = ({ lowerG, upperG }) =>
-  t('unit.gramsRange', { from: wholeNumber(lowerG), to: wholeNumber(upperG) });
+export const formatGramsRange = ({ lowerG, upperG }) =>
+  t('unit.gramsRange', { from: formatInteger(lowerG), to: formatInteger(upperG) });
 
-export const ouncesText = (grams) => t('unit.ounces', { value: oneDecimal(ounceTenths(grams)) });
+export const formatOunces = (grams) =>
+  t('unit.ounces', { value: formatTenths(ounceTenths(grams)) });
 
-export function poundsText(grams) {
+export function formatPounds(grams) {
   const parts = poundsAndOunces(grams);
-  return t('unit.pounds', { pounds: parts.pounds, ounces: oneDecimal(parts.ounceTenths) });
+  return t('unit.pounds', { pounds: parts.pounds, ounces: formatTenths(parts.ounceTenths) });
 }
 
 /** Joins the parts that are present into one line. */

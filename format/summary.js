@@ -1,23 +1,23 @@
 import { assessWeights } from '../clinical/assessment';
-import { ageCorrectionOf } from '../clinical/gestation';
+import { getAgeCorrection } from '../clinical/gestation';
 import { CREDITS } from '../clinical/lms';
-import { lowestOf } from '../clinical/regain';
-import { dateOf } from '../clinical/time';
+import { getLowest } from '../clinical/regain';
+import { getCalendarDate } from '../clinical/time';
 import { assessFeeds } from '../clinical/transfer';
 import { t } from '../i18n';
-import { chartTitle } from './chart';
-import { ageText, dateTimeText } from './dates';
-import { bandLimitsText, describeTotal, describeTransfer, weighingsText } from './feeds';
-import { correctedAgeText, gestationText, mrnText, sexText } from './patients';
-import { gramsText, joinParts, poundsText } from './quantities';
+import { formatChartTitle } from './chart';
+import { formatAge, formatDateTime } from './dates';
+import { formatBandLimits, describeTotal, describeTransfer, formatWeighings } from './feeds';
+import { formatCorrectedAge, formatGestation, formatMrn, formatSex } from './patients';
+import { formatGrams, joinParts, formatPounds } from './quantities';
 import { describeRegain } from './regain';
 import {
   describeAlerts,
   describeChange,
   describePercentile,
   flagLabel,
-  percentileCaptions,
-  stepText,
+  getPercentileCaptions,
+  formatStep,
 } from './weights';
 
 const MAX_ROWS = 20;
@@ -31,12 +31,12 @@ function weightRow(assessment) {
   const { figure, uncorrected } = describePercentile(assessment);
   const check = score?.needsCheck && t('check.entry');
   const cells = [
-    { main: dateTimeText(measuredAt), sub: ageText(age) },
-    { main: gramsText(weightG), sub: poundsText(weightG) },
+    { main: formatDateTime(measuredAt), sub: formatAge(age) },
+    { main: formatGrams(weightG), sub: formatPounds(weightG) },
     {
       main: joinParts(isBirth && change.figure, change.label),
       tone: change.tone,
-      sub: stepText(assessment),
+      sub: formatStep(assessment),
     },
     {
       main: joinParts(uncorrected ? `${figure} (${uncorrected})` : figure, check),
@@ -65,7 +65,7 @@ function totalLine(total) {
 function feedRow(feed) {
   const { label, band, verdict, usual, reweigh } = describeTransfer(feed.transfer);
   const cells = [
-    { main: dateTimeText(feed.measuredAt), sub: weighingsText(feed) },
+    { main: formatDateTime(feed.measuredAt), sub: formatWeighings(feed) },
     {
       main: joinParts(label, band.label, reweigh && t('transfer.reweighShort')),
       tone: reweigh ? 'amber' : band.tone,
@@ -86,28 +86,31 @@ function table(title, columns, entries, toRow, notes) {
   };
 }
 
-const weightAtAgeText = (assessment) =>
+const formatWeightAtAge = (assessment) =>
   joinParts(
-    t('range.weightAt', { weight: gramsText(assessment.weightG), age: ageText(assessment.age) }),
+    t('range.weightAt', {
+      weight: formatGrams(assessment.weightG),
+      age: formatAge(assessment.age),
+    }),
     describeChange(assessment).label,
   );
 
-function factsOf(patient, assessments, now) {
+function buildFacts(patient, assessments, now) {
   const latest = assessments.at(-1);
   const { chartRef } = latest;
   const percentile = describePercentile(latest);
   const regain = describeRegain(patient, assessments, now);
   const facts = {
-    latest: lines(weightAtAgeText(latest), stepText(latest)),
+    latest: lines(formatWeightAtAge(latest), formatStep(latest)),
     percentile: lines(percentile.label, percentile.second),
-    lowest: weightAtAgeText(lowestOf(assessments)),
+    lowest: formatWeightAtAge(getLowest(assessments)),
     regain: lines(regain.outlook, regain.detail, regain.warning, regain.target),
-    sex: sexText(patient),
+    sex: formatSex(patient),
     born: lines(
-      joinParts(dateTimeText(patient.birthAt), gestationText(patient)),
-      correctedAgeText(patient, now),
+      joinParts(formatDateTime(patient.birthAt), formatGestation(patient)),
+      formatCorrectedAge(patient, now),
     ),
-    birthWeight: `${gramsText(patient.birthWeightG)} (${poundsText(patient.birthWeightG)})`,
+    birthWeight: `${formatGrams(patient.birthWeightG)} (${formatPounds(patient.birthWeightG)})`,
   };
   return {
     facts: Object.entries(facts).map(([name, value]) => ({ label: t(`pdf.fact.${name}`), value })),
@@ -119,12 +122,12 @@ function factsOf(patient, assessments, now) {
 }
 
 /** All that the preview and the PDF say of a patient, from the same results as the screens. */
-export function summaryOf({ patient, weights, feeds, settings, now }) {
+export function buildSummary({ patient, weights, feeds, settings, now }) {
   const { chartRef } = settings;
   const assessments = assessWeights(patient, weights, chartRef);
   const assessedFeeds = assessFeeds(patient, feeds, settings);
-  const isCorrected = ageCorrectionOf(patient) > 0;
-  const { facts, credits } = factsOf(patient, assessments, now);
+  const isCorrected = getAgeCorrection(patient) > 0;
+  const { facts, credits } = buildFacts(patient, assessments, now);
   const weightColumns = [
     ...t('pdf.weights.columns', { returnObjects: true }),
     t(isCorrected ? 'pdf.weights.corrected' : 'pdf.weights.percentile'),
@@ -132,12 +135,12 @@ export function summaryOf({ patient, weights, feeds, settings, now }) {
   const feedColumns = t('pdf.feeds.columns', { returnObjects: true });
   return {
     title: t('pdf.heading'),
-    mrn: mrnText(patient),
+    mrn: formatMrn(patient),
     alerts: describeAlerts(assessments.at(-1), patient),
     facts,
     chart: {
-      title: chartTitle(chartRef, patient.sex),
-      notes: [t('pdf.chartKey'), ...percentileCaptions(chartRef, isCorrected)],
+      title: formatChartTitle(chartRef, patient.sex),
+      notes: [t('pdf.chartKey'), ...getPercentileCaptions(chartRef, isCorrected)],
       patient,
       assessments,
     },
@@ -145,14 +148,14 @@ export function summaryOf({ patient, weights, feeds, settings, now }) {
       table(t('pdf.weights.title'), weightColumns, assessments, weightRow, []),
       table(t('pdf.feeds.title'), feedColumns, assessedFeeds, feedRow, [
         feeds.length === 0 && t('feeds.empty'),
-        bandLimitsText(settings),
+        formatBandLimits(settings),
         feeds.length > 0 && t('pdf.usualSource'),
       ]),
     ],
-    footer: [`${t('disclaimer')} ${credits}`, t('pdf.generated', { time: dateTimeText(now) })],
+    footer: [`${t('disclaimer')} ${credits}`, t('pdf.generated', { time: formatDateTime(now) })],
   };
 }
 
 /** The date and time, never the MRN. The tag keeps two exports of one minute apart. */
-export const pdfFileName = (now, tag) =>
-  `growth-summary-${dateOf(now)}-${now.slice(11, 16).replace(':', '')}-${tag}.pdf`;
+export const buildPdfFileName = (now, tag) =>
+  `growth-summary-${getCalendarDate(now)}-${now.slice(11, 16).replace(':', '')}-${tag}.pdf`;

@@ -1,9 +1,9 @@
-import { pdfFileName, summaryOf } from './summary';
-import { summaryHtml } from './summaryHtml';
+import { buildPdfFileName, buildSummary } from './summary';
+import { buildSummaryHtml } from './summaryHtml';
 import { atAge, babyWith, BANDS, feedsAt, weightsAt } from '../tests/support/examples';
 
 const summaryWith = (fields) =>
-  summaryOf({
+  buildSummary({
     patient: babyWith(),
     weights: [],
     feeds: [],
@@ -34,14 +34,14 @@ test('exactly 20 omit nothing', () => {
 
 test('whatever is stored stays text in the HTML', () => {
   const patient = babyWith({ mrn: '<script>"&', birthWeightG: 1000 });
-  const html = summaryHtml(summaryWith({ patient }), '"><script>');
+  const html = buildSummaryHtml(summaryWith({ patient }), '"><script>');
   expect(html).not.toContain('<script>');
   expect(html).toContain('&lt;script&gt;&quot;&amp;');
   expect(html).toContain('&lt;0.1');
 });
 
 test('the file name holds the date and time', () => {
-  expect(pdfFileName('2026-06-20T09:05-04:00', 'k3a9')).toBe(
+  expect(buildPdfFileName('2026-06-20T09:05-04:00', 'k3a9')).toBe(
     'growth-summary-2026-06-20-0905-k3a9.pdf',
   );
 });

@@ -1,7 +1,7 @@
 import escapeHtml from 'escape-html';
 
 import { joinParts } from './quantities';
-import { alertText } from './weights';
+import { formatAlert } from './weights';
 import { colors, fonts, tones } from '../theme';
 
 /** In CSS pixels. WebKit fits least: about 744 across an A4 page and 980 down a Letter page. */
@@ -48,15 +48,15 @@ footer { margin-top: 8px; padding-top: 4px; border-top: 1px solid }
 `;
 
 // Text becomes markup only through these two, which escape it.
-const attributesOf = (attributes) =>
+const formatAttributes = (attributes) =>
   Object.entries(attributes)
     .filter(([, value]) => value)
     .map(([name, value]) => ` ${name}="${escapeHtml(value)}"`)
     .join('');
 const text = (tag, content, className) =>
-  content ? `<${tag}${attributesOf({ class: className })}>${escapeHtml(content)}</${tag}>` : '';
+  content ? `<${tag}${formatAttributes({ class: className })}>${escapeHtml(content)}</${tag}>` : '';
 const box = (tag, children, className) =>
-  `<${tag}${attributesOf({ class: className })}>${children.join('')}</${tag}>`;
+  `<${tag}${formatAttributes({ class: className })}>${children.join('')}</${tag}>`;
 
 const cellHtml = ({ main, tone, sub, subTone }) =>
   box('td', [text('span', main, tone), text('small', sub, subTone)]);
@@ -79,13 +79,13 @@ function tableHtml({ title, columns, rows, notes }) {
 }
 
 /** The one-page summary. `chartImage` is a data URI. */
-export function summaryHtml({ title, mrn, alerts, facts, chart, tables, footer }, chartImage) {
+export function buildSummaryHtml({ title, mrn, alerts, facts, chart, tables, footer }, chartImage) {
   const isDense = tables.some(({ rows }) => rows.length > ROOMY_UP_TO_ROWS);
   const [weights, feeds] = tables.map(tableHtml);
-  const image = `<img${attributesOf({ src: chartImage, alt: chart.title })}>`;
-  const checks = alerts.filter(({ detail }) => !detail).map(alertText);
+  const image = `<img${formatAttributes({ src: chartImage, alt: chart.title })}>`;
+  const checks = alerts.filter(({ detail }) => !detail).map(formatAlert);
   const alertLines = [
-    ...alerts.filter(({ detail }) => detail).map(alertText),
+    ...alerts.filter(({ detail }) => detail).map(formatAlert),
     joinParts(...checks),
   ];
   const factList = facts.map(({ label, value }) => text('dt', label) + text('dd', value));

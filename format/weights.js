@@ -1,11 +1,11 @@
 import { t } from '../i18n';
-import { durationText } from './dates';
-import { gramsText, joinParts, oneDecimal, signed } from './quantities';
+import { formatElapsed } from './dates';
+import { formatGrams, joinParts, formatTenths, formatSigned } from './quantities';
 
 const LOWEST_SHOWN = 0.1;
 const HIGHEST_SHOWN = 99.9;
 
-export function percentileFigure({ percentile }) {
+export function formatPercentile({ percentile }) {
   if (percentile < LOWEST_SHOWN) return `<${LOWEST_SHOWN}`;
   if (percentile > HIGHEST_SHOWN) return `>${HIGHEST_SHOWN}`;
   return percentile.toFixed(1);
@@ -14,13 +14,13 @@ export function percentileFigure({ percentile }) {
 /** The leading percentile, or why there is none, then a preterm baby's uncorrected one. */
 export function describePercentile({ score, uncorrectedScore, isCharted, chartRef }) {
   const reference = t(`reference.${chartRef}.name`);
-  const uncorrected = uncorrectedScore ? percentileFigure(uncorrectedScore) : undefined;
+  const uncorrected = uncorrectedScore ? formatPercentile(uncorrectedScore) : undefined;
   if (!score) {
     const figure = t(isCharted ? 'percentile.beforeDueDate' : 'percentile.overTwelveMonths');
     const second = uncorrected && t('percentile.uncorrectedOn', { reference, uncorrected });
     return { figure, label: figure, uncorrected, second };
   }
-  const figure = percentileFigure(score);
+  const figure = formatPercentile(score);
   const name = t(uncorrected ? 'percentile.corrected' : 'percentile.on', { reference });
   const second = uncorrected && t('percentile.uncorrected', { uncorrected });
   return { figure, name, label: `${name} ${figure}`, uncorrected, second };
@@ -28,23 +28,23 @@ export function describePercentile({ score, uncorrectedScore, isCharted, chartRe
 
 /** Change from birth as a figure and its direction, and as a badge's tone and label. */
 export function describeChange({ isBirth, changeTone: tone, fromBirth: { tenths, isGain } }) {
-  const figure = `${oneDecimal(tenths)}%`;
+  const figure = `${formatTenths(tenths)}%`;
   const direction = t(isGain ? 'change.gain' : 'change.loss');
   if (isBirth) return { figure, direction, tone, label: t('change.birth') };
   const verdict = isGain || tone === 'neutral' ? undefined : t(`change.${tone}`);
   return { figure, direction, verdict, tone, label: joinParts(`${figure} ${direction}`, verdict) };
 }
 
-export function rateText({ fromPrevious }) {
+export function formatRate({ fromPrevious }) {
   const rate = fromPrevious?.gramsPerDay ?? null;
-  return rate === null ? undefined : t('unit.gramsPerDay', { value: signed(rate) });
+  return rate === null ? undefined : t('unit.gramsPerDay', { value: formatSigned(rate) });
 }
 
 /** The change since the previous weight, with its rate if there is one. */
-export function stepText(assessment, { withRate = true } = {}) {
+export function formatStep(assessment, { withRate = true } = {}) {
   if (!assessment.fromPrevious) return undefined;
-  const step = t('unit.grams', { value: signed(assessment.fromPrevious.grams) });
-  const rate = withRate && rateText(assessment);
+  const step = t('unit.grams', { value: formatSigned(assessment.fromPrevious.grams) });
+  const rate = withRate && formatRate(assessment);
   return rate ? `${step}, ${rate}` : step;
 }
 
@@ -72,16 +72,16 @@ export function describeVerdict(assessment) {
 
 // How a flag's figures are printed. Any other is printed as it is.
 const FIGURE_FORMATS = {
-  underG: gramsText,
-  lowerG: gramsText,
-  gainG: signed,
-  gramsPerDay: signed,
-  medianPerDay: signed,
-  from: percentileFigure,
-  to: percentileFigure,
-  tenths: oneDecimal,
+  underG: formatGrams,
+  lowerG: formatGrams,
+  gainG: formatSigned,
+  gramsPerDay: formatSigned,
+  medianPerDay: formatSigned,
+  from: formatPercentile,
+  to: formatPercentile,
+  tenths: formatTenths,
   // Rounded down, so that the figure never claims a space that was not crossed.
-  spaces: (spaces) => oneDecimal(Math.floor(spaces * 10)),
+  spaces: (spaces) => formatTenths(Math.floor(spaces * 10)),
 };
 
 function describeFlag(flag) {
@@ -98,18 +98,18 @@ export const describeAlerts = (latest, { hasGaps }) => [
   ...(hasGaps ? [{ label: t('gaps.label'), detail: t('gaps.detail') }] : []),
 ];
 
-export const alertText = ({ label, detail }) => (detail ? `${label}: ${detail}` : label);
+export const formatAlert = ({ label, detail }) => (detail ? `${label}: ${detail}` : label);
 
 export const largeChangeWarning = ({ fromPrevious }) =>
   fromPrevious?.isSurprising
     ? t('weight.largeChange', {
-        weight: gramsText(fromPrevious.fromG),
-        gap: durationText(fromPrevious.gap),
+        weight: formatGrams(fromPrevious.fromG),
+        gap: formatElapsed(fromPrevious.gap),
       })
     : undefined;
 
 /** What a reader must know of any run of percentiles that starts at birth. */
-export const percentileCaptions = (chartRef, isCorrected) => [
+export const getPercentileCaptions = (chartRef, isCorrected) => [
   t('percentile.earlyLoss'),
   ...(chartRef === 'UKWHO'
     ? [t('reference.UKWHO.step', { context: isCorrected ? 'corrected' : undefined })]

@@ -1,22 +1,22 @@
 import en from './en.json';
 import { appSource } from '../tests/support/sources';
 
-const pathsOf = (node, prefix = '') =>
+const getPaths = (node, prefix = '') =>
   typeof node === 'string' || Array.isArray(node)
     ? [prefix.replace(/_\w+$/, '')]
     : Object.entries(node).flatMap(([name, child]) =>
-        pathsOf(child, prefix ? `${prefix}.${name}` : name),
+        getPaths(child, prefix ? `${prefix}.${name}` : name),
       );
 
-const paths = pathsOf(en);
+const paths = getPaths(en);
 const source = appSource();
 
-test('every key and problem that the code names has wording', () => {
+test('every key and error that the code names has wording', () => {
   const keys = [...source.matchAll(/\bt\('([\w.]+)'/g)].map(([, key]) => key);
-  const problems = [...source.matchAll(/(?:problem: |StoreError\()'(\w+)'/g)].map(
-    ([, name]) => `problem.${name}`,
+  const errors = [...source.matchAll(/(?:error: |StoreError\()'(\w+)'/g)].map(
+    ([, name]) => `error.${name}`,
   );
-  expect([...keys, ...problems].filter((key) => !paths.includes(key))).toEqual([]);
+  expect([...keys, ...errors].filter((key) => !paths.includes(key))).toEqual([]);
 });
 
 test('no wording is left unused', () => {

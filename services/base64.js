@@ -1,2 +1,2 @@
-/** Sealed data as base64, which a phone encodes natively. */
-export const toBase64 = (sealed) => sealed.combined('base64');
+/** Encrypted data as base64, which a phone encodes natively. */
+export const toBase64 = (encrypted) => encrypted.combined('base64');

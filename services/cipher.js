@@ -6,7 +6,7 @@ import { keystore } from './keystore';
 const NONCE_BASE64_LENGTH = 16;
 const TAG_BYTES = 16;
 
-const bytesOf = (text) => new TextEncoder().encode(text);
+const toBytes = (text) => new TextEncoder().encode(text);
 
 /** The stored 256-bit key, or null if there is none. */
 export async function loadKey() {
@@ -23,19 +23,19 @@ export async function createKey() {
 export const destroyKey = () => keystore.remove();
 
 /** AES-GCM, as base64 of nonce, ciphertext and tag. The name is bound in, so values cannot swap. */
-export async function seal(key, name, bytes) {
-  const sealed = await aesEncryptAsync(bytes, key, { additionalData: bytesOf(name) });
-  return toBase64(sealed);
+export async function encrypt(key, name, bytes) {
+  const encrypted = await aesEncryptAsync(bytes, key, { additionalData: toBytes(name) });
+  return toBase64(encrypted);
 }
 
-export async function unseal(key, name, base64) {
+export async function decrypt(key, name, base64) {
   // Android's fromCombined refuses base64; fromParts decodes it natively on both platforms.
-  const sealed = AESSealedData.fromParts(
+  const encrypted = AESSealedData.fromParts(
     base64.slice(0, NONCE_BASE64_LENGTH),
     base64.slice(NONCE_BASE64_LENGTH),
     TAG_BYTES,
   );
-  const bytes = await aesDecryptAsync(sealed, key, { additionalData: bytesOf(name) });
+  const bytes = await aesDecryptAsync(encrypted, key, { additionalData: toBytes(name) });
   // Some Android devices append zero bytes.
   let end = bytes.length;
   while (bytes[end - 1] === 0) end -= 1;

@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-import { DAY, MINUTE, offsetOf } from '../clinical/time';
+import { DAY, MINUTE, getOffset } from '../clinical/time';
 
 export const nowMs = () => Date.now();
 
@@ -10,10 +10,10 @@ export const nowMs = () => Date.now();
 export const localTimestamp = (date) => format(date, "yyyy-MM-dd'T'HH:mmxxx");
 
 /** The moments at which the phone's clock reads this: two, earlier first, in the hour that repeats. */
-export function localTimestampsOf(wallClock) {
+export function getLocalTimestamps(wallClock) {
   const guess = new Date(wallClock).getTime();
   const found = [-DAY, DAY]
-    .map((shift) => wallClock + offsetOf(localTimestamp(guess + shift)))
+    .map((shift) => wallClock + getOffset(localTimestamp(guess + shift)))
     .filter((timestamp) => localTimestamp(Date.parse(timestamp)) === timestamp);
   // The hour that is skipped when clocks go forward has none.
   return found.length > 0 ? found : [localTimestamp(guess)];

@@ -1,6 +1,6 @@
 // Each change maps the stored data to the collections it replaces. The first one commits it.
-import { isValid, RECORD_COLLECTIONS, setAsideNamesIn } from './collections';
-import { hashOfRecord } from './exportStatus';
+import { isValid, RECORD_COLLECTIONS, getQuarantineNames } from './collections';
+import { hashRecord } from './exportStatus';
 import { StoreError } from './StoreError';
 import { isSavedBy } from '../clinical/feedDraft';
 import { parseMrn } from '../clinical/input/text';
@@ -8,7 +8,7 @@ import { removeById, upsertById } from '../clinical/records';
 import { elapsed } from '../clinical/time';
 
 // The forms check these rules too. Here they hold against changes that waited in the queue.
-function ownerOf(data, { patientId }) {
+function getOwner(data, { patientId }) {
   const patient = data.patients.find(({ id }) => id === patientId);
   if (!patient) throw new StoreError('patientGone');
   return patient;
@@ -28,7 +28,7 @@ export function sweepDeleted(data, ids) {
   const swept = {};
   if (ids.length === 0) return swept;
   const deleted = new Set(ids);
-  for (const name of [...RECORD_COLLECTIONS, 'drafts', ...setAsideNamesIn(data)]) {
+  for (const name of [...RECORD_COLLECTIONS, 'drafts', ...getQuarantineNames(data)]) {
     const kept = data[name].filter(
       (record) => !deleted.has(record?.id) && !deleted.has(record?.patientId),
     );
@@ -73,8 +73,8 @@ export const changes = {
   saveSettings: (data, fields) => ({ settings: { ...data.settings, ...fields } }),
 
   savePatient(data, fields, now) {
-    const { problem } = parseMrn(fields.mrn, removeById(data.patients, fields.id));
-    if (problem) throw new StoreError(problem);
+    const { error } = parseMrn(fields.mrn, removeById(data.patients, fields.id));
+    if (error) throw new StoreError(error);
     const old = data.patients.find(({ id }) => id === fields.id);
     const patient = { createdAt: now, ...old, ...fields, updatedAt: now };
     assertValid('patients', patient);
@@ -93,22 +93,22 @@ export const changes = {
   /** `record` is what the PDF was made from, which may no longer be what is stored. */
   markExported: (data, record, now) => ({
     patients: upsertById(data.patients, {
-      ...ownerOf(data, { patientId: record.patient.id }),
+      ...getOwner(data, { patientId: record.patient.id }),
       exportedAt: now,
-      exportHash: hashOfRecord(record),
+      exportHash: hashRecord(record),
     }),
   }),
 
   saveWeight(data, weight, now) {
     assertValid('weights', weight);
-    assertAfterBirth(ownerOf(data, weight), weight);
+    assertAfterBirth(getOwner(data, weight), weight);
     return { weights: putEntry(data.weights, weight, now) };
   },
 
   /** `nextId` names a later feed or draft whose pre weight is to follow this post weight. */
   saveFeed(data, { nextId, ...feed }, now) {
     assertValid('feeds', feed);
-    assertAfterBirth(ownerOf(data, feed), feed);
+    assertAfterBirth(getOwner(data, feed), feed);
     const feeds = putEntry(data.feeds, withTransfer(feed), now);
     const isNew = feeds.length > data.feeds.length;
     const drafts = data.drafts.filter((draft) => !(isNew && isSavedBy(draft, feed)));

@@ -1,16 +1,16 @@
 import { EMPTY_DATA } from './collections';
-import { exportStatusOf } from './exportStatus';
+import { getExportStatus } from './exportStatus';
 import { byLastActivity, findRecords, inactiveSince, isLockEnabled } from './selectors';
 import { disk } from '../tests/fakes/asyncStorage';
 import { interruptions } from '../tests/fakes/interruptions';
 import { installRecords } from '../tests/fakes/phone';
 import { atAge, babyWith, feedsAt } from '../tests/support/examples';
-import { caseloadOf, recordsOf } from '../tests/support/records';
+import { buildCaseload, buildRecords } from '../tests/support/records';
 import {
   launch,
   onPhoneWithRecords,
-  plainTextOf,
-  problemOf,
+  getPlainText,
+  getErrorCode,
   RECORDS,
   reopened,
   snapshot,
@@ -27,7 +27,7 @@ test('changes that overlap are applied in turn, and checked against each other',
       actions.savePatient(babyWith({ birthAt: atAge(5) })),
       actions.deletePatients(['other']),
       actions.saveWeight({ ...RECORDS.weights[1], id: 'late' }),
-    ].map(problemOf),
+    ].map(getErrorCode),
   );
   expect(outcomes).toEqual(['saved', 'mrnTaken', 'entryBeforeBirth', 'saved', 'patientGone']);
 });
@@ -39,12 +39,12 @@ test('nothing is saved that a launch would set aside', async () => {
     actions.saveWeight({ ...RECORDS.weights[0], measuredAt: null }),
     actions.saveFeed({ ...RECORDS.feeds[0], postG: undefined }),
   ];
-  expect(await Promise.all(saves.map(problemOf))).toEqual(Array(3).fill('recordIncomplete'));
+  expect(await Promise.all(saves.map(getErrorCode))).toEqual(Array(3).fill('recordIncomplete'));
 });
 
 describe('size', () => {
   test('2,000 patients, 10,000 weights and 6,000 feeds fit', async () => {
-    const records = recordsOf(caseloadOf(2000, '2026-06-20T10:00'));
+    const records = buildRecords(buildCaseload(2000, '2026-06-20T10:00'));
     installRecords(records);
     const { actions } = await launch();
     await actions.savePatient(babyWith());
@@ -63,13 +63,13 @@ describe('size', () => {
     installRecords({ ...RECORDS, weights });
     const { actions } = await launch();
     const before = snapshot();
-    expect(await problemOf(actions.saveWeight({ ...weights[0], id: 'new' }))).toBe('storeFull');
+    expect(await getErrorCode(actions.saveWeight({ ...weights[0], id: 'new' }))).toBe('storeFull');
     expect(snapshot()).toEqual(before);
     const sameSize = {
       ...weights[0],
       note: 'x'.repeat(115 - ',"updatedAt":""'.length - atAge(4).length),
     };
-    expect(await problemOf(actions.saveWeight(sameSize))).toBe('saved');
+    expect(await getErrorCode(actions.saveWeight(sameSize))).toBe('saved');
     await actions.deleteEntry('w1');
     expect((await reopened()).weights).toHaveLength(6899);
   });
@@ -93,7 +93,7 @@ test('an entry in the birth minute is saved, and one before it is not', async ()
     actions.saveWeight({ ...RECORDS.weights[0], measuredAt: atAge(day) }),
     actions.saveFeed({ ...RECORDS.feeds[0], measuredAt: atAge(day) }),
   ]);
-  expect(await Promise.all(outcomes.map(problemOf))).toEqual([
+  expect(await Promise.all(outcomes.map(getErrorCode))).toEqual([
     'saved',
     'saved',
     'entryBeforeBirth',
@@ -103,7 +103,7 @@ test('an entry in the birth minute is saved, and one before it is not', async ()
 
 test('only a patient’s own entries stand in the way of their birth time', async () => {
   const { actions } = await launch();
-  expect(await problemOf(actions.savePatient(babyWith({ birthAt: atAge(1.5) })))).toBe('saved');
+  expect(await getErrorCode(actions.savePatient(babyWith({ birthAt: atAge(1.5) })))).toBe('saved');
 });
 
 describe('drafts', () => {
@@ -131,7 +131,7 @@ describe('drafts', () => {
   test('unchanged ones are not written again', async () => {
     const { actions, getState } = await launch();
     interruptions.isFull = true;
-    expect(await problemOf(actions.saveDrafts([...getState().drafts]))).toBe('saved');
+    expect(await getErrorCode(actions.saveDrafts([...getState().drafts]))).toBe('saved');
   });
 
   test('a corrected post weight can carry the next feed or draft with it', async () => {
@@ -168,7 +168,7 @@ test('a change rebuilds its own patient’s record alone, and puts it first with
 });
 
 describe('the last export', () => {
-  const statusIn = ({ records }) => exportStatusOf(records.get('baby'));
+  const statusIn = ({ records }) => getExportStatus(records.get('baby'));
 
   test.each([
     ['a new weight', (a) => a.saveWeight({ ...RECORDS.weights[0], id: 'new' }), 'outdated'],
@@ -208,14 +208,14 @@ describe('clearing out', () => {
   });
 
   test('removes 1,000 patients with all their records as one change', async () => {
-    const records = recordsOf(caseloadOf(2000, '2026-06-20T10:00'));
+    const records = buildRecords(buildCaseload(2000, '2026-06-20T10:00'));
     installRecords(records);
     const { actions, subscribe } = await launch();
     const listener = jest.fn();
     subscribe(listener);
     await actions.deletePatients(records.patients.slice(0, 1000).map(({ id }) => id));
     expect(listener).toHaveBeenCalledTimes(1);
-    expect(JSON.parse(plainTextOf('growth.patients')).deleting).toEqual([]);
+    expect(JSON.parse(getPlainText('growth.patients')).deleting).toEqual([]);
     const { patients, weights, feeds } = await reopened();
     expect([patients.length, weights.length, feeds.length]).toEqual([1000, 5000, 3000]);
   });
@@ -252,7 +252,7 @@ describe('deleting all data, cut short after its marker', () => {
   test('is finished before a new save, which it then leaves alone', async () => {
     const { finishSetup } = await cutShort();
     interruptions.plan(0, 'fail');
-    expect(await problemOf(finishSetup('WHO'))).toBe('writeFailed');
+    expect(await getErrorCode(finishSetup('WHO'))).toBe('writeFailed');
     await finishSetup('WHO');
     expect(await reopened()).toMatchObject({ patients: [], settings: { setupDone: true } });
   });

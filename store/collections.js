@@ -29,17 +29,17 @@ export const EMPTY_DATA = {
   },
 };
 
-/** Sealed lists of records that could be read but not used. */
-export const SET_ASIDE = 'aside.';
+/** Encrypted lists of records that could be read but not used. */
+export const QUARANTINE = 'aside.';
 /** Untouched copies of values that could not be read at all. */
 export const UNREADABLE = 'unreadable.';
 export const ERASE_MARKER = 'erasing';
 
 /** The collection that a set-aside list or an unreadable copy came from. */
-export const sourceOf = (name) => name.split('.')[1];
+export const getSource = (name) => name.split('.')[1];
 
-export const setAsideNamesIn = (data) =>
-  Object.keys(data).filter((name) => name.startsWith(SET_ASIDE));
+export const getQuarantineNames = (data) =>
+  Object.keys(data).filter((name) => name.startsWith(QUARANTINE));
 
 const isText = (value) => typeof value === 'string' && value !== '';
 const isGrams = (value) => Number.isInteger(value) && value > 0;

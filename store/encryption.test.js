@@ -5,7 +5,7 @@ import { babyWith } from '../tests/support/examples';
 import {
   launch,
   onPhoneWithRecords,
-  plainTextOf,
+  getPlainText,
   RECORDS,
   reopened,
 } from '../tests/support/stores';
@@ -28,7 +28,7 @@ test('nothing typed is readable in a key or value, and the key stays on this dev
   expect([...disk.values.keys()]).toEqual(
     ['patients', 'weights', 'feeds', 'drafts', 'settings'].map((name) => `growth.${name}`),
   );
-  expect(JSON.parse(plainTextOf('growth.patients'))).toMatchObject({
+  expect(JSON.parse(getPlainText('growth.patients'))).toMatchObject({
     format: 1,
     data: [{ mrn: 'SECRET-42' }],
   });

@@ -1,11 +1,11 @@
 import { sum } from 'd3-array';
 
-import { seal, unseal } from '../services/cipher';
+import { encrypt, decrypt } from '../services/cipher';
 
 const FORMAT = 1;
 
 // iOS keeps values of up to 1,024 characters in a shared manifest, and can lose one that shrinks
-// into it. This many bytes seal to more than that, so each value is always a file of its own.
+// into it. This many bytes encrypt to more than that, so each value is always a file of its own.
 const MIN_BYTES = 800;
 
 const RUN_LENGTH = 250;
@@ -38,7 +38,7 @@ function serialize(collection) {
   return [encode('['), ...pieces, encode(']')];
 }
 
-export function sealCollection(key, name, data) {
+export function encryptCollection(key, name, data) {
   const deleting = name === 'patients' ? `"deleting":${JSON.stringify(data.deleting)},` : '';
   const pieces = [
     encode(`{"format":${FORMAT},${deleting}"data":`),
@@ -56,17 +56,17 @@ export function sealCollection(key, name, data) {
     bytes.set(piece, end);
     end += piece.length;
   }
-  return seal(key, name, bytes.fill(SPACE, end));
+  return encrypt(key, name, bytes.fill(SPACE, end));
 }
 
 /**
  * Resolves to { status }: 'readable' with the envelope's fields, 'newer' or 'older' for another
  * format, 'malformed' or 'undecryptable'.
  */
-export async function openCollection(key, name, stored) {
+export async function decryptCollection(key, name, stored) {
   let text;
   try {
-    text = await unseal(key, name, stored);
+    text = await decrypt(key, name, stored);
   } catch {
     return { status: 'undecryptable' };
   }

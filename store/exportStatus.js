@@ -4,7 +4,7 @@ import hash from '@emotion/hash';
  * A short hash of all that is recorded of a patient. Comparing it with the one kept at export shows
  * any later change, with no second write that could fail apart from the change itself.
  */
-export function hashOfRecord({ patient, weights, feeds }) {
+export function hashRecord({ patient, weights, feeds }) {
   const { mrn, sex, birthAt, birthWeightG, note, hasGaps } = patient;
   return hash(
     JSON.stringify([
@@ -16,8 +16,8 @@ export function hashOfRecord({ patient, weights, feeds }) {
 }
 
 /** 'none', 'current' or 'outdated'. */
-export function exportStatusOf(record) {
+export function getExportStatus(record) {
   const { exportedAt, exportHash } = record.patient;
   if (!exportedAt) return 'none';
-  return exportHash === hashOfRecord(record) ? 'current' : 'outdated';
+  return exportHash === hashRecord(record) ? 'current' : 'outdated';
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { createContext, use, useMemo, useSyncExternalStore } from 'react';
 
-import { draftOf } from '../clinical/feedDraft';
+import { findDraft } from '../clinical/feedDraft';
 
 export const StoreContext = createContext(null);
 
@@ -42,4 +42,4 @@ export function useRecordSnapshot(patientId) {
 }
 
 export const useDraft = (patientId) =>
-  useStoreSelector((state) => draftOf(state.drafts, patientId));
+  useStoreSelector((state) => findDraft(state.drafts, patientId));

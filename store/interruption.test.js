@@ -9,7 +9,7 @@ import { atAge, babyWith, SEEDED } from '../tests/support/examples';
 import { launch } from '../tests/support/stores';
 
 // The model is a sorted list of "kind patient id grams" lines, kept apart from the store's own code.
-function linesOf({ settings, patients, weights, feeds, drafts }) {
+function getLines({ settings, patients, weights, feeds, drafts }) {
   return [
     ...(settings.setupDone ? ['setup'] : []),
     ...patients.map((p) => `patient ${p.id} ${p.id} ${p.birthWeightG}`),
@@ -22,29 +22,29 @@ function linesOf({ settings, patients, weights, feeds, drafts }) {
 const dropping = (lines, pattern) => lines.filter((line) => !new RegExp(pattern).test(line));
 const putting = (lines, line) => [...dropping(lines, `^${line.replace(/\d+$/, '')}`), line];
 const recordsIn = (lines) => dropping(lines, '^(setup|draft)');
-const idOf = (line) => line.split(' ')[2];
+const getId = (line) => line.split(' ')[2];
 
 /** The store call for a random step, and the model once it has happened. */
 function plan({ kind, who, which, grams }, lines, step, { drafts }) {
-  const patientIds = lines.filter((line) => line.startsWith('patient')).map(idOf);
+  const patientIds = lines.filter((line) => line.startsWith('patient')).map(getId);
   const patientId = patientIds[who] ?? `p${step}`;
   const entry = (id) => ({ id, patientId, measuredAt: atAge(1) });
-  const idsOf = (type) =>
-    lines.filter((line) => line.startsWith(`${type} ${patientId} `)).map(idOf);
-  const pick = (type) => idsOf(type)[which] ?? `${type}${step}`;
+  const getIds = (type) =>
+    lines.filter((line) => line.startsWith(`${type} ${patientId} `)).map(getId);
+  const pick = (type) => getIds(type)[which] ?? `${type}${step}`;
 
   if (!lines.includes('setup')) return [(a) => a.finishSetup('WHO'), [...lines, 'setup']];
   if (kind === 'deleteAll') return [(a) => a.deleteAllData(), []];
-  if (kind === 'patient' || idsOf('patient').length === 0) {
+  if (kind === 'patient' || getIds('patient').length === 0) {
     const patient = babyWith({ id: patientId, mrn: patientId, birthWeightG: grams });
     return [
       (a) => a.savePatient(patient),
       putting(lines, `patient ${patientId} ${patientId} ${grams}`),
     ];
   }
-  const [weightId, feedId] = [pick('weight'), idsOf('draft')[0] ?? pick('feed')];
+  const [weightId, feedId] = [pick('weight'), getIds('draft')[0] ?? pick('feed')];
   const draft = {
-    id: idsOf('draft')[0] ?? `feed${step}`,
+    id: getIds('draft')[0] ?? `feed${step}`,
     patientId,
     takenAt: atAge(1),
     preG: grams,
@@ -105,7 +105,7 @@ function arrange(upset) {
     );
 }
 
-async function writeSpares() {
+async function writeBackups() {
   jest.runAllTimers();
   await new Promise(setImmediate);
 }
@@ -116,26 +116,26 @@ async function restart(allowed) {
   expect(store.getState().health.fault).toBeNull();
   expect(store.getState().records.size).toBe(store.getState().patients.length);
   expect([...disk.values.keys()].filter((key) => key.includes('aside'))).toEqual([]);
-  if (allowed) expect(allowed).toContainEqual(linesOf(store.getState()));
-  await writeSpares();
+  if (allowed) expect(allowed).toContainEqual(getLines(store.getState()));
+  await writeBackups();
   return store;
 }
 
-/** `states` run from the last one whose spares were written. Each record must be as in one of them. */
+/** `states` run from the last one whose backups were written. Each record must be as in one of them. */
 async function dropAndRestore({ upset }, states, deletedIds) {
   disk.drop();
   arrange(upset);
   await launch();
-  await writeSpares();
+  await writeBackups();
   const store = await restart();
-  const found = recordsIn(linesOf(store.getState()));
+  const found = recordsIn(getLines(store.getState()));
   const inEvery = recordsIn(states[0])
-    .map(idOf)
-    .filter((id) => states.every((lines) => recordsIn(lines).map(idOf).includes(id)));
+    .map(getId)
+    .filter((id) => states.every((lines) => recordsIn(lines).map(getId).includes(id)));
   expect({
-    lost: inEvery.filter((id) => !found.map(idOf).includes(id)),
+    lost: inEvery.filter((id) => !found.map(getId).includes(id)),
     invented: found.filter((line) => !states.flat().includes(line)),
-    returned: found.filter((line) => deletedIds.has(idOf(line))),
+    returned: found.filter((line) => deletedIds.has(getId(line))),
   }).toEqual({ lost: [], invented: [], returned: [] });
   return store;
 }
@@ -148,12 +148,12 @@ test('1,500 sequences of failures, kills and dropped databases lose no confirmed
       let store = await launch();
       // What a restart may find: the confirmed state, or that of a change reported as failed.
       let allowed = [[]];
-      let sinceSpares = [[]];
+      let sinceBackups = [[]];
       let isErasing = false;
       const deletedIds = new Set();
 
       for (const [step, { upset, drop, ...choice }] of sequence.entries()) {
-        const before = linesOf(store.getState());
+        const before = getLines(store.getState());
         const [run, model] = plan(choice, before, step, store.getState());
         const after = [...model].sort();
         arrange(upset);
@@ -161,18 +161,18 @@ test('1,500 sequences of failures, kills and dropped databases lose no confirmed
           (result) => ({ isConfirmed: true, ...result }),
           () => ({ isConfirmed: false }),
         );
-        await writeSpares();
+        await writeBackups();
 
         const { isConfirmed } = outcome;
         if (!upset) expect(isConfirmed).toBe(true);
-        expect(linesOf(store.getState())).toEqual(isConfirmed ? after : before);
+        expect(getLines(store.getState())).toEqual(isConfirmed ? after : before);
         allowed = isConfirmed ? [after] : [...allowed, after];
         const hasChanged = String(before) !== String(after);
-        sinceSpares = !upset && hasChanged ? [after] : [...sinceSpares, after];
+        sinceBackups = !upset && hasChanged ? [after] : [...sinceBackups, after];
         if (isConfirmed) {
-          const remaining = recordsIn(after).map(idOf);
+          const remaining = recordsIn(after).map(getId);
           recordsIn(before)
-            .map(idOf)
+            .map(getId)
             .filter((id) => !remaining.includes(id))
             .forEach((id) => deletedIds.add(id));
         }
@@ -180,7 +180,7 @@ test('1,500 sequences of failures, kills and dropped databases lose no confirmed
         if (!upset && hasChanged) isErasing = false;
         if (choice.kind === 'deleteAll' && after.length === 0) isErasing = !outcome.isFinished;
 
-        if (drop && !isErasing) store = await dropAndRestore(drop, sinceSpares, deletedIds);
+        if (drop && !isErasing) store = await dropAndRestore(drop, sinceBackups, deletedIds);
         else if (upset && (upset.mode.startsWith('kill') || upset.restarts))
           store = await restart(allowed);
         else {
@@ -188,7 +188,7 @@ test('1,500 sequences of failures, kills and dropped databases lose no confirmed
             expect(disk.values.size + keychain.items.size + files.contents.size).toBe(0);
           continue;
         }
-        allowed = sinceSpares = [linesOf(store.getState())];
+        allowed = sinceBackups = [getLines(store.getState())];
       }
       await restart(allowed);
     }),

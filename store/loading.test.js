@@ -10,13 +10,13 @@ import {
   keysLike,
   launch,
   onPhoneWithRecords,
-  plainTextOf,
-  problemOf,
+  getPlainText,
+  getErrorCode,
   RECORDS,
   reopened,
   replace,
   snapshot,
-  writeSpares,
+  writeBackups,
 } from '../tests/support/stores';
 
 const [, other] = RECORDS.patients;
@@ -139,12 +139,12 @@ describe.each([
     const before = snapshot();
     const { actions, getState } = await launch();
     interruptions.reset();
-    await writeSpares();
+    await writeBackups();
     expect(getState().health.fault).toBe(fault);
-    expect(await problemOf(actions.savePatient(babyWith({ id: 'new', mrn: 'C-300' })))).toBe(
+    expect(await getErrorCode(actions.savePatient(babyWith({ id: 'new', mrn: 'C-300' })))).toBe(
       'writingOff',
     );
-    expect(await problemOf(actions.finishSetup('WHO'))).toBe('writingOff');
+    expect(await getErrorCode(actions.finishSetup('WHO'))).toBe('writingOff');
     expect(snapshot()).toEqual(before);
   });
 
@@ -154,7 +154,7 @@ describe.each([
     interruptions.reset();
     await actions.deleteAllData();
     expect(snapshot()).toEqual([new Map(), new Map(), new Map()]);
-    expect(await problemOf(actions.finishSetup('WHO'))).toBe('saved');
+    expect(await getErrorCode(actions.finishSetup('WHO'))).toBe('saved');
   });
 });
 
@@ -204,7 +204,7 @@ describe.each([
       health: { fault: null },
     });
     expect(copyCount()).toBe(3);
-    expect(keysLike('aside').map((key) => JSON.parse(plainTextOf(key)).data)).toEqual([
+    expect(keysLike('aside').map((key) => JSON.parse(getPlainText(key)).data)).toEqual([
       RECORDS.weights,
       RECORDS.feeds,
     ]);
@@ -239,10 +239,10 @@ test('an invalid record is set aside, and goes when its patient does', async () 
   const { actions, getState } = await launch();
   expect(getState().weights).toEqual(RECORDS.weights);
   expect(getState().patients.map(({ hasGaps }) => hasGaps)).toEqual([true, undefined]);
-  expect(JSON.parse(plainTextOf('growth.aside.weights.1')).data).toEqual([invalid, null]);
+  expect(JSON.parse(getPlainText('growth.aside.weights.1')).data).toEqual([invalid, null]);
 
   await actions.deletePatients(['baby']);
-  expect([...disk.values.keys()].map(plainTextOf).join()).not.toContain('baby');
+  expect([...disk.values.keys()].map(getPlainText).join()).not.toContain('baby');
   expect(await reopened()).toMatchObject({
     patients: [other],
     weights: [RECORDS.weights[1]],
@@ -260,7 +260,7 @@ test.each([0, 1, 2, 3, 4, 5])(
     interruptions.reset();
     const state = await reopened();
     expect([state.health.fault, causesIn(state), copyCount()]).toEqual([null, ['setAside'], 3]);
-    expect(JSON.parse(plainTextOf('growth.aside.weights.1')).data).toEqual(RECORDS.weights);
+    expect(JSON.parse(getPlainText('growth.aside.weights.1')).data).toEqual(RECORDS.weights);
   },
 );
 

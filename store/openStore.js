@@ -1,15 +1,15 @@
+import { createBackups } from './backups';
 import { RECORD_COLLECTIONS } from './collections';
-import { sealCollection } from './envelope';
+import { encryptCollection } from './envelope';
 import { planLoad } from './planLoad';
 import { readStorage } from './readStorage';
-import { createSpares } from './spares';
 import { createWriter } from './writer';
 import { storage } from '../services/storage';
 
 /** Puts what cannot be used under keys of its own, before anything overwrites it. */
 async function setAside(key, { data, newCopies, newLists }) {
   const lists = await Promise.all(
-    newLists.map(async (name) => [name, await sealCollection(key, name, data)]),
+    newLists.map(async (name) => [name, await encryptCollection(key, name, data)]),
   );
   if (newCopies.length + lists.length > 0) await storage.set([...newCopies, ...lists]);
 }
@@ -30,12 +30,12 @@ export async function openStore() {
   const sizes = Object.fromEntries(
     Object.entries(values).map(([name, { text }]) => [name, text?.length]),
   );
-  const spares = createSpares();
-  const writer = createWriter({ key, data, outdated, obsolete, sizes, spares, isErasing });
+  const backups = createBackups();
+  const writer = createWriter({ key, data, outdated, obsolete, sizes, backups, isErasing });
   if (isErasing) await writer.finishErasing();
   if (!fault && !plan.isNew) {
     const intact = RECORD_COLLECTIONS.filter((name) => !outdated.includes(name));
-    spares.writeLater(
+    backups.writeLater(
       intact.map((name) => [name, values[name].text]),
       { mayBeCurrent: true },
     );

@@ -4,8 +4,8 @@ import {
   EMPTY_DATA,
   isValid,
   RECORD_COLLECTIONS,
-  SET_ASIDE,
-  sourceOf,
+  QUARANTINE,
+  getSource,
   UNREADABLE,
 } from './collections';
 import { validateLoadedData } from './validateLoadedData';
@@ -13,9 +13,9 @@ import { validateLoadedData } from './validateLoadedData';
 const isReadable = (value) => value?.status === 'readable';
 
 /** Setup writes the collections empty, and settings last. */
-const isBeforeSetup = ({ values, spares }) =>
+const isBeforeSetup = ({ values, backups }) =>
   !values.settings &&
-  RECORD_COLLECTIONS.flatMap((name) => values[name] ?? spares[name] ?? []).every(
+  RECORD_COLLECTIONS.flatMap((name) => values[name] ?? backups[name] ?? []).every(
     ({ data }) => data?.length === 0,
   );
 
@@ -29,8 +29,8 @@ function wasDropped(found) {
 
 /** Why nothing may be touched, if so. */
 function faultIn(found) {
-  const { hasFailed, values, spares } = found;
-  const statuses = [values, spares].flatMap(Object.values).map(({ status }) => status);
+  const { hasFailed, values, backups } = found;
+  const statuses = [values, backups].flatMap(Object.values).map(({ status }) => status);
   if (statuses.includes('newer')) return 'newerFormat';
   if (statuses.includes('older')) return 'olderFormat';
   if (hasFailed || statuses.includes('failed')) return 'readFailed';
@@ -38,7 +38,7 @@ function faultIn(found) {
   if (statuses.length > 0 && statuses.every((status) => status === 'undecryptable'))
     return 'missingKey';
   // One collection that is absent among the others may only have been lost in reading.
-  const isAbsent = (name) => !values[name] && !spares[name];
+  const isAbsent = (name) => !values[name] && !backups[name];
 
   return RECORD_COLLECTIONS.some(isAbsent) && !wasDropped(found) && !isBeforeSetup(found)
     ? 'readFailed'
@@ -52,7 +52,7 @@ function settingsIn({ values, copies }) {
   // The first release kept only a count of the copies whose notice had been dismissed.
   const copyCount =
     Object.keys(copies).length +
-    Object.keys(values).filter((name) => name.startsWith(SET_ASIDE)).length;
+    Object.keys(values).filter((name) => name.startsWith(QUARANTINE)).length;
   const notices = copyCount > stored.setAsideSeen ? [{ cause: 'setAside' }] : [];
   const settings = { ...EMPTY_DATA.settings, notices, ...stored };
   return isValid.settings(settings) ? settings : null;
@@ -69,13 +69,15 @@ function nameMaker({ values, copies }) {
   };
 }
 
-/** [name, text] for each value or spare that did not open and is about to be replaced. */
-function unreadableTexts({ values, spares, copies }, newName) {
+/** [name, text] for each value or backup that did not open and is about to be replaced. */
+function unreadableTexts({ values, backups, copies }, newName) {
   const safe = new Set(
-    [...Object.values(copies), ...Object.values(spares).filter(isReadable)].map(({ text }) => text),
+    [...Object.values(copies), ...Object.values(backups).filter(isReadable)].map(
+      ({ text }) => text,
+    ),
   );
   return RECORD_COLLECTIONS.flatMap((name) => {
-    const texts = [values[name], spares[name]].filter(
+    const texts = [values[name], backups[name]].filter(
       (value) => value?.text !== undefined && !isReadable(value),
     );
     return [...new Set(texts.map(({ text }) => text))]
@@ -89,13 +91,13 @@ function unreadableTexts({ values, spares, copies }, newName) {
  * stores `newCopies` and `newLists`, then rewrites the `outdated` values, then removes the `obsolete`.
  */
 export function planLoad(found) {
-  const { key, values, spares, copies } = found;
+  const { key, values, backups, copies } = found;
   const fault = faultIn(found);
   const isNew = isBeforeSetup(found);
   const newName = nameMaker(found);
 
-  // A record collection that is corrupt or gone is restored from its spare, or else starts empty.
-  const restored = RECORD_COLLECTIONS.filter((name) => isReadable(spares[name]));
+  // A record collection that is corrupt or gone is restored from its backup, or else starts empty.
+  const restored = RECORD_COLLECTIONS.filter((name) => isReadable(backups[name]));
   const lost = RECORD_COLLECTIONS.filter(
     (name) => !isReadable(values[name]) && !restored.includes(name),
   );
@@ -107,10 +109,10 @@ export function planLoad(found) {
     ...Object.keys(copies).filter((name) => !reopened.includes(name)),
     ...newCopies.map(([name]) => name),
   ];
-  const sources = [...Object.entries(values), ...Object.entries(spares)];
+  const sources = [...Object.entries(values), ...Object.entries(backups)];
   const checked = validateLoadedData({
     sources: Object.fromEntries(sources.filter(([, value]) => isReadable(value))),
-    reopened: reopened.map((name) => ({ collection: sourceOf(name), ...copies[name] })),
+    reopened: reopened.map((name) => ({ collection: getSource(name), ...copies[name] })),
     unreadableCopies,
     newName,
   });
@@ -120,7 +122,7 @@ export function planLoad(found) {
   const damage = [
     restored.length > 0 && {
       cause: 'restored',
-      times: Object.fromEntries(restored.map((name) => [name, spares[name].savedAt])),
+      times: Object.fromEntries(restored.map((name) => [name, backups[name].savedAt])),
     },
     (lost.length > 0 || checked.hasRejected) && { cause: 'setAside' },
     checked.hasRecovered && { cause: 'recovered' },

@@ -1,32 +1,33 @@
-import { ERASE_MARKER, RECORD_COLLECTIONS, sourceOf, UNREADABLE } from './collections';
-import { openCollection } from './envelope';
+import { ERASE_MARKER, RECORD_COLLECTIONS, getSource, UNREADABLE } from './collections';
+import { decryptCollection } from './envelope';
+import { backupFiles } from '../services/backupFiles';
 import { loadKey } from '../services/cipher';
-import { spareFiles } from '../services/spareFiles';
 import { storage } from '../services/storage';
 
 const FAILED = { status: 'failed' };
-const NOTHING = { key: null, values: {}, spares: {}, copies: {} };
+const NOTHING = { key: null, values: {}, backups: {}, copies: {} };
 
 async function open(key, name, text) {
   if (!key) return { text, status: 'undecryptable' };
-  const opened = await openCollection(key, name, text);
+  const opened = await decryptCollection(key, name, text);
   // Android reports even a lack of memory as a failed decryption, so it gets a second try.
   return {
     text,
-    ...(opened.status === 'undecryptable' ? await openCollection(key, name, text) : opened),
+    ...(opened.status === 'undecryptable' ? await decryptCollection(key, name, text) : opened),
   };
 }
 
 // iOS goes on listing a value whose file is gone, and reads it as null.
 const readValue = (key, name) =>
   storage.get(name).then(
-    (text) => text !== null && open(key, name.startsWith(UNREADABLE) ? sourceOf(name) : name, text),
+    (text) =>
+      text !== null && open(key, name.startsWith(UNREADABLE) ? getSource(name) : name, text),
     () => FAILED,
   );
 
-const readSpare = (key, name) =>
-  spareFiles.read(name).then(
-    async (spare) => spare && { ...spare, ...(await open(key, name, spare.text)) },
+const readBackup = (key, name) =>
+  backupFiles.read(name).then(
+    async (backup) => backup && { ...backup, ...(await open(key, name, backup.text)) },
     () => FAILED,
   );
 
@@ -37,7 +38,7 @@ async function readAll(names, read) {
 
 /**
  * Reads what is stored and changes nothing: the `values`, the unreadable `copies` of earlier launches,
- * and the `spares` of record collections that did not open. Each has a `status` and its `text`.
+ * and the `backups` of record collections that did not open. Each has a `status` and its `text`.
  */
 export async function readStorage() {
   try {
@@ -51,7 +52,12 @@ export async function readStorage() {
     );
     const copies = await readAll(names.filter(isCopy), (name) => readValue(key, name));
     const unopened = RECORD_COLLECTIONS.filter((name) => values[name]?.status !== 'readable');
-    return { key, values, copies, spares: await readAll(unopened, (name) => readSpare(key, name)) };
+    return {
+      key,
+      values,
+      copies,
+      backups: await readAll(unopened, (name) => readBackup(key, name)),
+    };
   } catch {
     return { ...NOTHING, hasFailed: true };
   }

@@ -1,7 +1,7 @@
-import { exportStatusOf } from './exportStatus';
-import { assessWeight, historyOf, needsAttention } from '../clinical/assessment';
+import { getExportStatus } from './exportStatus';
+import { assessWeight, buildHistory, needsAttention } from '../clinical/assessment';
 import { normalizeInput } from '../clinical/input/normalize';
-import { searchKeyOf } from '../clinical/input/text';
+import { getSearchKey } from '../clinical/input/text';
 
 /** Computes once for each object and argument. A change replaces the object, which drops its result. */
 function memoizeByObject(compute) {
@@ -17,46 +17,46 @@ function memoizeByObject(compute) {
 }
 
 /** When a patient was last added, weighed or fed, in milliseconds. */
-export const lastActivityOf = memoizeByObject(({ patient, weights, feeds }) => {
+export const getLastActivity = memoizeByObject(({ patient, weights, feeds }) => {
   const later = (time, { measuredAt }) => Math.max(time, Date.parse(measuredAt));
   const addedAt = Date.parse(patient.createdAt ?? patient.birthAt);
   return feeds.reduce(later, weights.reduce(later, addedAt));
 });
 
-export const latestWeightOf = memoizeByObject(({ patient, weights }, chartRef) =>
-  assessWeight(historyOf(patient, weights, chartRef)),
+export const getLatestWeight = memoizeByObject(({ patient, weights }, chartRef) =>
+  assessWeight(buildHistory(patient, weights, chartRef)),
 );
 
-const cachedExportStatusOf = memoizeByObject(exportStatusOf);
+const getCachedExportStatus = memoizeByObject(getExportStatus);
 
 // Within one minute the index's own order stands.
 export const byLastActivity = memoizeByObject((records) =>
   Array.from(records.values(), (record, position) => ({
     record,
     position,
-    time: lastActivityOf(record),
+    time: getLastActivity(record),
   }))
     .sort((a, b) => b.time - a.time || a.position - b.position)
     .map(({ record }) => record),
 );
 
 export const needingAttention = memoizeByObject((records, chartRef) =>
-  byLastActivity(records).filter((record) => needsAttention(latestWeightOf(record, chartRef))),
+  byLastActivity(records).filter((record) => needsAttention(getLatestWeight(record, chartRef))),
 );
 
-const searchKeyOfRecord = memoizeByObject(({ patient }) => searchKeyOf(patient.mrn));
-const searchKeysOf = memoizeByObject((ordered) =>
-  ordered.map((record) => searchKeyOfRecord(record)),
+const getRecordSearchKey = memoizeByObject(({ patient }) => getSearchKey(patient.mrn));
+const getSearchKeys = memoizeByObject((ordered) =>
+  ordered.map((record) => getRecordSearchKey(record)),
 );
 
 /** Records whose MRN holds the query: a full match first, then by last activity. */
 export function findRecords(records, query) {
   const ordered = byLastActivity(records);
-  const wanted = searchKeyOf(normalizeInput(query));
+  const wanted = getSearchKey(normalizeInput(query));
   if (wanted === '') return ordered;
   const exact = [];
   const partial = [];
-  searchKeysOf(ordered).forEach((key, index) => {
+  getSearchKeys(ordered).forEach((key, index) => {
     if (key.includes(wanted)) (key === wanted ? exact : partial).push(ordered[index]);
   });
   return exact.concat(partial);
@@ -66,11 +66,13 @@ export function findRecords(records, query) {
 export function inactiveSince(records, waitingDrafts, time) {
   const withDraft = new Set(waitingDrafts.map(({ patientId }) => patientId));
   return byLastActivity(records)
-    .filter((record) => lastActivityOf(record) <= time)
+    .filter((record) => getLastActivity(record) <= time)
     .map((record) => ({
       patient: record.patient,
-      lastActivity: lastActivityOf(record),
-      exportStatus: withDraft.has(record.patient.id) ? 'unsavedFeed' : cachedExportStatusOf(record),
+      lastActivity: getLastActivity(record),
+      exportStatus: withDraft.has(record.patient.id)
+        ? 'unsavedFeed'
+        : getCachedExportStatus(record),
     }))
     .reverse();
 }

@@ -3,9 +3,9 @@ import {
   EMPTY_DATA,
   isValid,
   RECORD_COLLECTIONS,
-  SET_ASIDE,
-  setAsideNamesIn,
-  sourceOf,
+  QUARANTINE,
+  getQuarantineNames,
+  getSource,
 } from './collections';
 
 const ENTRY_COLLECTIONS = ['weights', 'feeds'];
@@ -16,7 +16,7 @@ function partition(records, isUsable) {
   return parts;
 }
 
-const editTimeOf = (record) => Date.parse(record?.updatedAt) || 0;
+const getEditTime = (record) => Date.parse(record?.updatedAt) || 0;
 
 /** Adds those of `more` that are missing, or were edited later than the record in use. */
 function mergeRecords(records, more) {
@@ -25,7 +25,7 @@ function mergeRecords(records, more) {
   const merged = records.map((record) => {
     const other = others.get(record?.id);
     others.delete(record?.id);
-    return editTimeOf(other) > editTimeOf(record) ? other : record;
+    return getEditTime(other) > getEditTime(record) ? other : record;
   });
   return [...merged, ...others.values()];
 }
@@ -43,13 +43,13 @@ function merge(sources, reopened) {
 /** A history with a hole in it says so wherever it is shown, until the hole is filled. */
 function markGaps(data, { sources, reopened, unreadableCopies }, rejected) {
   const isEntries = (collection) => ENTRY_COLLECTIONS.includes(collection);
-  const ownersOf = (records) => new Set(records.map((record) => record?.patientId));
+  const getOwners = (records) => new Set(records.map((record) => record?.patientId));
   const lacksAll = ENTRY_COLLECTIONS.some((name) => !sources[name]);
-  const lacking = ownersOf(rejected);
+  const lacking = getOwners(rejected);
   const isFilled =
     reopened.some(({ collection }) => isEntries(collection)) &&
-    !unreadableCopies.map(sourceOf).some(isEntries);
-  const stillLacking = ownersOf(setAsideNamesIn(data).flatMap((name) => data[name]));
+    !unreadableCopies.map(getSource).some(isEntries);
+  const stillLacking = getOwners(getQuarantineNames(data).flatMap((name) => data[name]));
   return data.patients.map((patient) => {
     const hadGaps = patient.hasGaps === true;
     const hasGaps =
@@ -67,7 +67,7 @@ function markGaps(data, { sources, reopened, unreadableCopies }, rejected) {
 export function validateLoadedData(found) {
   const { sources, reopened, newName } = found;
   const data = merge(sources, reopened);
-  const lists = setAsideNamesIn(data);
+  const lists = getQuarantineNames(data);
   const alreadyAside = new Set(
     lists.flatMap((name) => data[name]).map((record) => JSON.stringify(record)),
   );
@@ -82,7 +82,7 @@ export function validateLoadedData(found) {
     const [usable, rejected] = partition(data[name], isUsable);
     data[name] = usable;
     // An orphan comes back with its patient.
-    for (const list of lists.filter((listName) => sourceOf(listName) === name)) {
+    for (const list of lists.filter((listName) => getSource(listName) === name)) {
       const [returning, staying] = partition(data[list], isUsable);
       data[name] = mergeRecords(data[name], returning);
       data[list] = staying;
@@ -96,7 +96,7 @@ export function validateLoadedData(found) {
     allRejected.push(rejected);
     const fresh = rejected.filter((record) => !alreadyAside.has(JSON.stringify(record)));
     if (fresh.length === 0) continue;
-    newLists.push(newName(SET_ASIDE + name));
+    newLists.push(newName(QUARANTINE + name));
     data[newLists.at(-1)] = fresh;
   }
 

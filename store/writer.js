@@ -1,5 +1,5 @@
 import { COLLECTIONS, EMPTY_DATA, ERASE_MARKER, RECORD_COLLECTIONS } from './collections';
-import { sealCollection } from './envelope';
+import { encryptCollection } from './envelope';
 import { StoreError } from './StoreError';
 import { createKey, destroyKey, loadKey } from '../services/cipher';
 import { storage } from '../services/storage';
@@ -14,7 +14,7 @@ const recordsIn = (entries) => entries.filter(([name]) => RECORD_COLLECTIONS.inc
 
 const writeMarker = () => storage.set([[ERASE_MARKER, '1']]);
 
-// A keystore can report a failure after removing the key. Nothing more may be sealed with it then.
+// A keystore can report a failure after removing the key. Nothing more may be encrypted with it then.
 const loseKey = () =>
   destroyKey().catch(async (error) => {
     if (await loadKey()) throw error;
@@ -24,10 +24,12 @@ const loseKey = () =>
  * Keeps storage in step with the data in memory. Its calls must not overlap. `outdated` names the
  * values that storage may not hold as memory does, and `obsolete` those to remove once it does.
  */
-export function createWriter({ key, data, outdated, obsolete, sizes, spares, isErasing }) {
-  async function sealAll(names, source) {
+export function createWriter({ key, data, outdated, obsolete, sizes, backups, isErasing }) {
+  async function encryptAll(names, source) {
     key ??= await createKey();
-    return Promise.all(names.map(async (name) => [name, await sealCollection(key, name, source)]));
+    return Promise.all(
+      names.map(async (name) => [name, await encryptCollection(key, name, source)]),
+    );
   }
 
   /** Resolves to the number of leading entries that were stored. */
@@ -41,15 +43,15 @@ export function createWriter({ key, data, outdated, obsolete, sizes, spares, isE
     }
     const stored = entries.slice(0, entries.length - outdated.length);
     for (const [name, text] of stored) sizes[name] = text.length;
-    spares.writeLater(recordsIn(stored));
+    backups.writeLater(recordsIn(stored));
     return stored.length;
   }
 
   /** Resolves to whether it finished. If not, it is tried again before the next write. */
   async function finishErasing() {
     try {
-      // Spares go first, which frees the room that the database needs to delete.
-      await spares.clear();
+      // Backups go first, which frees the room that the database needs to delete.
+      await backups.clear();
       const names = (await storage.names()).filter((name) => name !== ERASE_MARKER);
       if (names.length > 0) await storage.remove(names);
       await destroyKey();
@@ -64,7 +66,7 @@ export function createWriter({ key, data, outdated, obsolete, sizes, spares, isE
   /** No new change is written on top of what earlier failures left undone. */
   async function retryPendingWrites() {
     if (isErasing && !(await finishErasing())) throw new StoreError('writeFailed');
-    if (outdated.length > 0) await write(await sealAll(outdated, data));
+    if (outdated.length > 0) await write(await encryptAll(outdated, data));
     if (outdated.length > 0) throw new StoreError('writeFailed');
     if (obsolete.length > 0) await storage.remove(obsolete);
     obsolete = [];
@@ -88,15 +90,15 @@ export function createWriter({ key, data, outdated, obsolete, sizes, spares, isE
     if ((await write(entries)) === 0) throw new StoreError('writeFailed');
   }
 
-  /** The spares lose a record first, so that nothing deleted can be restored. */
+  /** The backups lose a record first, so that nothing deleted can be restored. */
   async function writeDeletion(entries) {
     try {
-      await spares.writeNow(recordsIn(entries));
+      await backups.writeNow(recordsIn(entries));
       await writeOrThrow(entries);
     } catch (error) {
-      // Nothing was deleted, so the spares must hold it again.
-      spares.writeLater(
-        await sealAll(
+      // Nothing was deleted, so the backups must hold it again.
+      backups.writeLater(
+        await encryptAll(
           recordsIn(entries).map(([name]) => name),
           data,
         ),
@@ -111,7 +113,7 @@ export function createWriter({ key, data, outdated, obsolete, sizes, spares, isE
     await retryPendingWrites();
     if (names.length === 0) return;
     const next = { ...data, ...changed };
-    const entries = await sealAll(names, next);
+    const entries = await encryptAll(names, next);
     const isTooBig = ([name, text]) => text.length > Math.max(MAX_VALUE_LENGTH, sizes[name] ?? 0);
     if (!isDeletion && entries.some(isTooBig)) throw new StoreError('storeFull');
     await (isDeletion ? writeDeletion(entries) : writeOrThrow(entries));
@@ -126,9 +128,9 @@ export function createWriter({ key, data, outdated, obsolete, sizes, spares, isE
     try {
       await writeMarker();
     } catch {
-      // The disk may be full. Removing the spares makes room; failing that, losing the key commits it.
+      // The disk may be full. Removing the backups makes room; failing that, losing the key commits it.
       outdated = [...new Set([...RECORD_COLLECTIONS, ...outdated])];
-      await spares.clear();
+      await backups.clear();
       await writeMarker().catch(loseKey);
     }
     isErasing = true;

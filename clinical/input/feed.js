@@ -2,7 +2,7 @@
 import { parseWeight } from './numbers';
 import { parseNote } from './text';
 
-export const valuesOfFeed = (feed) => ({
+export const getFeedValues = (feed) => ({
   pre: String(feed?.preG ?? ''),
   post: String(feed?.postG ?? ''),
   side: feed?.side ?? null,
@@ -11,7 +11,7 @@ export const valuesOfFeed = (feed) => ({
 });
 
 /** Whatever is empty or invalid is left undefined. */
-export const feedOfValues = ({ pre, post, side, at, note }) => ({
+export const parseFeedValues = ({ pre, post, side, at, note }) => ({
   measuredAt: at || undefined,
   preG: parseWeight(pre).value,
   postG: parseWeight(post).value,

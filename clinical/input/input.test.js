@@ -10,10 +10,10 @@ import {
   ouncesMayBeUnfinished,
   parseWeight,
 } from './numbers';
-import { isConfirmationWord, parseMrn, parseNote, patientWithLikeMrn, searchKeyOf } from './text';
+import { isConfirmationWord, parseMrn, parseNote, patientWithLikeMrn, getSearchKey } from './text';
 import { validateBirthTime, validateEntryTime } from './times';
-import { problemText } from '../../format/problems';
-import { poundsText } from '../../format/quantities';
+import { formatError } from '../../format/errors';
+import { formatPounds } from '../../format/quantities';
 import { atAge, BIRTH_AT, feedsAt, SEEDED, weightsAt } from '../../tests/support/examples';
 
 describe('grams', () => {
@@ -66,7 +66,7 @@ describe('grams', () => {
     ['9'.repeat(400), 'Too high'],
     ['', 'Enter the weight'],
   ])('%j is refused: %s', (typed, cause) => {
-    expect(problemText(parseWeight(typed))).toContain(cause);
+    expect(formatError(parseWeight(typed))).toContain(cause);
   });
 
   test('any weight in range reads the same however its thousands are grouped', () => {
@@ -88,13 +88,13 @@ describe('grams', () => {
     );
   });
 
-  test('any text gives a weight in range or a worded problem', () => {
+  test('any text gives a weight in range or a worded error', () => {
     fc.assert(
       fc.property(fc.string({ unit: fc.constantFrom(...'0123456789.,- gke') }), (typed) => {
         const read = parseWeight(typed);
         expect(
-          read.problem
-            ? /^[A-Z].* .*\.$/.test(problemText(read))
+          read.error
+            ? /^[A-Z].* .*\.$/.test(formatError(read))
             : read.value >= 300 && read.value <= 20_000,
         ).toBe(true);
       }),
@@ -109,11 +109,11 @@ describe('grams', () => {
 
   test('the 300 g floor is not for band limits', () => {
     expect(parseBandLimit(' 15 g')).toEqual({ value: 15 });
-    expect(problemText(parseBandLimit('0'))).toBe('Enter 1 to 500 g.');
+    expect(formatError(parseBandLimit('0'))).toBe('Enter 1 to 500 g.');
   });
 
   test('pounds and ounces carry at 16', () => {
-    expect([3402, 3628].map(poundsText)).toEqual(['7 lb 8.0 oz', '8 lb 0.0 oz']);
+    expect([3402, 3628].map(formatPounds)).toEqual(['7 lb 8.0 oz', '8 lb 0.0 oz']);
   });
 });
 
@@ -142,7 +142,7 @@ describe('pounds and ounces', () => {
     ['0', '10', 'pounds', 'Too low'],
   ])('%j lb %j oz is refused in %s: %s', (pounds, ounces, field, cause) => {
     const parsed = parsePoundsAndOunces(pounds, ounces);
-    expect([parsed.field, problemText(parsed)]).toEqual([field, expect.stringContaining(cause)]);
+    expect([parsed.field, formatError(parsed)]).toEqual([field, expect.stringContaining(cause)]);
   });
 
   test('a verdict waits for the ounces', () => {
@@ -175,7 +175,7 @@ describe('MRN', () => {
   });
 
   test.each(['A-100', ' a-100 ', 'A–100', '\u200bA-100\n'])('%j already exists', (typed) => {
-    expect(problemText(parseMrn(typed, [{ mrn: 'A-100' }]))).toBe('MRN already exists');
+    expect(formatError(parseMrn(typed, [{ mrn: 'A-100' }]))).toBe('MRN already exists');
   });
 
   test('leading zeros are kept and count', () => {
@@ -189,7 +189,7 @@ describe('MRN', () => {
     ['é1', 'hyphens only'],
     ['1'.repeat(31), 'at most 30'],
   ])('%j is refused: %s', (typed, cause) => {
-    expect(problemText(parseMrn(typed))).toContain(cause);
+    expect(formatError(parseMrn(typed))).toContain(cause);
   });
 
   test('one with no digit is warned about but accepted', () => {
@@ -198,7 +198,7 @@ describe('MRN', () => {
   });
 
   test('a search ignores case, spaces and hyphens', () => {
-    expect([' a 100', 'a100', 'A-100'].map(searchKeyOf)).toEqual(['A100', 'A100', 'A100']);
+    expect([' a 100', 'a100', 'A-100'].map(getSearchKey)).toEqual(['A100', 'A100', 'A100']);
   });
 });
 
@@ -215,7 +215,7 @@ test('gestation is 22 to 44 weeks and 0 to 6 days', () => {
 });
 
 test('a note holds 120 characters', () => {
-  expect([parseNote('🍼'.repeat(120)).problem, parseNote('x'.repeat(121)).problem]).toEqual([
+  expect([parseNote('🍼'.repeat(120)).error, parseNote('x'.repeat(121)).error]).toEqual([
     undefined,
     'noteTooLong',
   ]);
@@ -225,23 +225,23 @@ describe('times', () => {
   const now = atAge(10);
 
   test('an entry may be in the birth minute or this one, and no further', () => {
-    const problemAt = (days) => validateEntryTime(atAge(days), { birthAt: BIRTH_AT, now }).problem;
-    expect([-1 / 1440, 0, 10, 10 + 1 / 1440].map(problemAt)).toEqual([
+    const errorAt = (days) => validateEntryTime(atAge(days), { birthAt: BIRTH_AT, now }).error;
+    expect([-1 / 1440, 0, 10, 10 + 1 / 1440].map(errorAt)).toEqual([
       'timeBeforeBirth',
       undefined,
       undefined,
       'timeFuture',
     ]);
-    expect(validateEntryTime('', { now }).problem).toBe('timeIncomplete');
+    expect(validateEntryTime('', { now }).error).toBe('timeIncomplete');
   });
 
   test('a birth moved past an entry names the first one in the way', () => {
     const entries = { weights: weightsAt([[3, 3100]]), feeds: feedsAt([[2, 3200, 3220]]), now };
-    expect(problemText(validateBirthTime(atAge(4), entries))).toContain(
+    expect(formatError(validateBirthTime(atAge(4), entries))).toContain(
       'feed of 3 Jun 2026, 9:00 AM',
     );
     expect(validateBirthTime(atAge(2), entries)).toEqual({ value: atAge(2) });
-    expect(validateBirthTime('0026-06-01T09:00-04:00', entries).problem).toBe('birthYear');
+    expect(validateBirthTime('0026-06-01T09:00-04:00', entries).error).toBe('birthYear');
   });
 });
 
@@ -265,13 +265,12 @@ test.each([
 });
 
 test('equal band limits are refused', () => {
-  expect([checkBandOrder(59, 60), checkBandOrder(60, 60)]).toEqual([{}, { problem: 'bandOrder' }]);
+  expect([checkBandOrder(59, 60), checkBandOrder(60, 60)]).toEqual([{}, { error: 'bandOrder' }]);
 });
 
 test('the first minute of 2000 is the earliest birth', () => {
-  const problemAt = (at) =>
-    validateBirthTime(at, { weights: [], feeds: [], now: BIRTH_AT }).problem;
-  expect(['2000-01-01T00:00+00:00', '1999-12-31T23:59+00:00'].map(problemAt)).toEqual([
+  const errorAt = (at) => validateBirthTime(at, { weights: [], feeds: [], now: BIRTH_AT }).error;
+  expect(['2000-01-01T00:00+00:00', '1999-12-31T23:59+00:00'].map(errorAt)).toEqual([
     undefined,
     'birthYear',
   ]);

@@ -1,6 +1,6 @@
-// Each parser returns { value } or { problem }, where the problem names the cause.
+// Each parser returns { value } or { error }, where the error names the cause.
 import { normalizeInput } from './normalize';
-import { gramsOfPounds, OUNCES_PER_POUND } from '../units';
+import { poundsToGrams, OUNCES_PER_POUND } from '../units';
 
 const WEIGHT_G = { min: 300, max: 20_000 };
 /** A weight of three digits is far more often cut short than real. */
@@ -16,41 +16,41 @@ const normalize = (text) => normalizeInput(text).toLowerCase();
 
 function parseWholeGrams(text, { isBodyWeight }) {
   const typed = normalize(text);
-  if (typed === '') return { problem: 'gramsEmpty' };
-  if (/^-\s*\d/.test(typed)) return { problem: 'gramsNegative' };
-  if (/\d\s*(lb|pound|oz|ounce|#)/.test(typed)) return { problem: 'gramsImperial' };
-  if (/\d\s*(kg|kilo)/.test(typed)) return { problem: 'gramsKilograms' };
+  if (typed === '') return { error: 'gramsEmpty' };
+  if (/^-\s*\d/.test(typed)) return { error: 'gramsNegative' };
+  if (/\d\s*(lb|pound|oz|ounce|#)/.test(typed)) return { error: 'gramsImperial' };
+  if (/\d\s*(kg|kilo)/.test(typed)) return { error: 'gramsKilograms' };
 
   const number = typed.replace(GRAM_SUFFIX, '').replace(GROUPED_THOUSANDS, '$1$2');
-  if (isBodyWeight && /^\d{0,2}[.,]\d+$/.test(number)) return { problem: 'gramsKilograms' };
+  if (isBodyWeight && /^\d{0,2}[.,]\d+$/.test(number)) return { error: 'gramsKilograms' };
   const [, whole, fraction = ''] = /^(\d+)(?:[.,](\d*))?$/.exec(number) ?? [];
-  if (!whole) return { problem: 'notDigits' };
-  return Number(fraction) > 0 ? { problem: 'gramsFraction' } : { value: Number(whole) };
+  if (!whole) return { error: 'notDigits' };
+  return Number(fraction) > 0 ? { error: 'gramsFraction' } : { value: Number(whole) };
 }
 
 function withinWeightLimits(parsed) {
-  if (parsed.value < WEIGHT_G.min) return { problem: 'weightTooLow' };
-  return parsed.value > WEIGHT_G.max ? { problem: 'weightTooHigh' } : parsed;
+  if (parsed.value < WEIGHT_G.min) return { error: 'weightTooLow' };
+  return parsed.value > WEIGHT_G.max ? { error: 'weightTooHigh' } : parsed;
 }
 
 export const parseWeight = (text) =>
   withinWeightLimits(parseWholeGrams(text, { isBodyWeight: true }));
 
-/** Whole grams from whole pounds and optional ounces. A problem names its `field`. */
+/** Whole grams from whole pounds and optional ounces. A error names its `field`. */
 export function parsePoundsAndOunces(poundsText, ouncesText) {
   const pounds = normalize(poundsText).replace(/\s*(lbs?|pounds?)\.?$/, '');
   const ounces = normalize(ouncesText)
     .replace(/\s*(oz|ounces?)\.?$/, '')
     .replace(',', '.');
-  const inPounds = (problem) => ({ ...problem, field: 'pounds' });
-  if (pounds === '') return inPounds({ problem: 'poundsEmpty' });
-  if (/^\d*[.,]\d*$/.test(pounds)) return inPounds({ problem: 'poundsFraction' });
-  if (!/^\d+$/.test(pounds)) return inPounds({ problem: 'notDigits' });
-  if (!/^\d*\.?\d*$/.test(ounces)) return { problem: 'ouncesNotNumber', field: 'ounces' };
+  const inPounds = (error) => ({ ...error, field: 'pounds' });
+  if (pounds === '') return inPounds({ error: 'poundsEmpty' });
+  if (/^\d*[.,]\d*$/.test(pounds)) return inPounds({ error: 'poundsFraction' });
+  if (!/^\d+$/.test(pounds)) return inPounds({ error: 'notDigits' });
+  if (!/^\d*\.?\d*$/.test(ounces)) return { error: 'ouncesNotNumber', field: 'ounces' };
   const ounceCount = Number(`0${ounces}`);
-  if (ounceCount >= OUNCES_PER_POUND) return { problem: 'ouncesTooHigh', field: 'ounces' };
-  const parsed = withinWeightLimits({ value: gramsOfPounds(Number(pounds), ounceCount) });
-  return parsed.problem ? inPounds(parsed) : parsed;
+  if (ounceCount >= OUNCES_PER_POUND) return { error: 'ouncesTooHigh', field: 'ounces' };
+  const parsed = withinWeightLimits({ value: poundsToGrams(Number(pounds), ounceCount) });
+  return parsed.error ? inPounds(parsed) : parsed;
 }
 
 /** Ounces not yet typed may follow the pounds, and "1" may become 10 to 15. */
@@ -71,19 +71,19 @@ const within = (value, { min, max }) => value >= min && value <= max;
 
 export function parseBandLimit(text) {
   const parsed = parseWholeGrams(text, { isBodyWeight: false });
-  return parsed.problem || within(parsed.value, BAND_LIMIT_G)
+  return parsed.error || within(parsed.value, BAND_LIMIT_G)
     ? parsed
-    : { problem: 'bandRange', ...BAND_LIMIT_G };
+    : { error: 'bandRange', ...BAND_LIMIT_G };
 }
 
-export const checkBandOrder = (lowG, goodG) => (lowG >= goodG ? { problem: 'bandOrder' } : {});
+export const checkBandOrder = (lowG, goodG) => (lowG >= goodG ? { error: 'bandOrder' } : {});
 
-function parseOptionalCount(text, limits, problem) {
+function parseOptionalCount(text, limits, error) {
   const typed = normalize(text);
   if (typed === '') return { value: null };
   return /^\d+$/.test(typed) && within(Number(typed), limits)
     ? { value: Number(typed) }
-    : { problem, ...limits };
+    : { error, ...limits };
 }
 
 export const parseGestationDays = (text) =>
@@ -92,6 +92,6 @@ export const parseGestationDays = (text) =>
 export function parseGestationWeeks(text, daysText) {
   const parsed = parseOptionalCount(text, GESTATION_WEEKS, 'gestationWeeks');
   return parsed.value === null && normalize(daysText) !== ''
-    ? { problem: 'gestationNoWeeks' }
+    ? { error: 'gestationNoWeeks' }
     : parsed;
 }

@@ -8,23 +8,23 @@ export function parseMrn(text, otherPatients = []) {
   const typed = normalizeInput(text);
   // An NHS number is printed in groups.
   const value = /^[\d\s]+$/.test(typed) ? typed.replace(/\s/g, '') : typed;
-  if (value === '') return { problem: 'mrnEmpty' };
-  if (/\s/.test(value)) return { problem: 'mrnSpace' };
-  if (/[^A-Za-z0-9-]/.test(value)) return { problem: 'mrnCharacters' };
-  if (value.length > MRN_MAX_LENGTH) return { problem: 'mrnTooLong', max: MRN_MAX_LENGTH };
+  if (value === '') return { error: 'mrnEmpty' };
+  if (/\s/.test(value)) return { error: 'mrnSpace' };
+  if (/[^A-Za-z0-9-]/.test(value)) return { error: 'mrnCharacters' };
+  if (value.length > MRN_MAX_LENGTH) return { error: 'mrnTooLong', max: MRN_MAX_LENGTH };
   const upper = value.toUpperCase();
-  if (otherPatients.some(({ mrn }) => mrn.toUpperCase() === upper)) return { problem: 'mrnTaken' };
+  if (otherPatients.some(({ mrn }) => mrn.toUpperCase() === upper)) return { error: 'mrnTaken' };
   return { value, looksLikeName: !/\d/.test(value) };
 }
 
 /** What a search compares: an MRN without case, spaces or hyphens. */
-export const searchKeyOf = (mrn) => mrn.replace(/[\s-]/g, '').toUpperCase();
+export const getSearchKey = (mrn) => mrn.replace(/[\s-]/g, '').toUpperCase();
 
 /** A patient whose MRN differs from this one only in its hyphens. */
 export function patientWithLikeMrn(mrn, patients) {
-  const key = searchKeyOf(mrn);
+  const key = getSearchKey(mrn);
   return patients.find(
-    (other) => searchKeyOf(other.mrn) === key && other.mrn.toUpperCase() !== mrn.toUpperCase(),
+    (other) => getSearchKey(other.mrn) === key && other.mrn.toUpperCase() !== mrn.toUpperCase(),
   );
 }
 
@@ -35,6 +35,6 @@ export function parseNote(text) {
   const value = text.trim();
   const { length } = [...value];
   return length > NOTE_MAX_LENGTH
-    ? { problem: 'noteTooLong', max: NOTE_MAX_LENGTH, length }
+    ? { error: 'noteTooLong', max: NOTE_MAX_LENGTH, length }
     : { value: value || undefined };
 }

@@ -2,8 +2,8 @@ import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { clamp } from './ageWindow';
-import { ageText } from '../../format/dates';
-import { gramsText, joinParts } from '../../format/quantities';
+import { formatAge } from '../../format/dates';
+import { formatGrams, joinParts } from '../../format/quantities';
 import { describeVerdict } from '../../format/weights';
 import { colors, radii, shadows, space } from '../../theme';
 import Text from '../ui/Text';
@@ -15,7 +15,7 @@ const CLEARANCE = 18;
 
 /** Opens on the roomier side of its mark, and never past the chart's edges. */
 export default function Callout({ mark: { assessment, x, y }, size }) {
-  const headline = joinParts(gramsText(assessment.weightG), ageText(assessment.age));
+  const headline = joinParts(formatGrams(assessment.weightG), formatAge(assessment.age));
   const verdict = describeVerdict(assessment);
   const live = useAnnouncement(
     joinParts(headline, verdict.flag, verdict.checks, verdict.change, verdict.percentile),

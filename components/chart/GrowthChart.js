@@ -6,11 +6,11 @@ import Svg, { Path } from 'react-native-svg';
 import Callout from './Callout';
 import { createChartController } from './chartController';
 import ChartDrawing from './ChartDrawing';
-import { MARK_TONES, markOf } from './marks';
+import { MARK_TONES, buildMark } from './marks';
 import useChartSize from './useChartSize';
-import { ageCorrectionOf } from '../../clinical/gestation';
-import { chartTitle, windowText } from '../../format/chart';
-import { percentileCaptions } from '../../format/weights';
+import { getAgeCorrection } from '../../clinical/gestation';
+import { formatChartTitle, formatWindow } from '../../format/chart';
+import { getPercentileCaptions } from '../../format/weights';
 import { t } from '../../i18n';
 import { colors } from '../../theme';
 import Button from '../ui/Button';
@@ -23,7 +23,7 @@ const SLOP = 10;
 const ZOOM_STEP = 2;
 
 // On the JavaScript thread: d3 would crash a phone inside a worklet.
-function gestureOf(controller, chartLeft) {
+function buildGesture(controller, chartLeft) {
   // In a browser, and only there, a pinch's focus is measured from the page's edge.
   const origin = Platform.OS === 'web' ? chartLeft : 0;
   const local = (handle) => (event) => handle({ ...event, focalX: event.focalX - origin });
@@ -43,7 +43,7 @@ const useChartState = (controller) =>
 function WindowCaption({ controller }) {
   return (
     <Text testID="chart-window" variant="caption" muted figures aria-live="polite">
-      {windowText(useChartState(controller).window)}
+      {formatWindow(useChartState(controller).window)}
     </Text>
   );
 }
@@ -95,7 +95,7 @@ function Legend() {
       {MARK_TONES.map((tone) => (
         <Inline key={tone} style={styles.legendItem}>
           <Svg width={16} height={16} aria-hidden>
-            <Path {...markOf(tone, 8, 8)} />
+            <Path {...buildMark(tone, 8, 8)} />
           </Svg>
           <Text variant="caption" muted>
             {t(`chart.key.${tone}`)}
@@ -110,12 +110,12 @@ export default function GrowthChart({ patient, assessments }) {
   const size = useChartSize(0.9);
   const controller = createChartController({ patient, assessments, size });
   const left = (useWindowDimensions().width - size.width) / 2;
-  const gesture = gestureOf(controller, left);
+  const gesture = buildGesture(controller, left);
   const { chartRef, isCharted } = assessments.at(-1);
-  const isCorrected = ageCorrectionOf(patient) > 0;
+  const isCorrected = getAgeCorrection(patient) > 0;
   const notes = [
     isCorrected && t('chart.corrected'),
-    ...percentileCaptions(chartRef, isCorrected),
+    ...getPercentileCaptions(chartRef, isCorrected),
     !isCharted && t('chart.notCharted'),
     t('chart.hint'),
   ];
@@ -123,7 +123,7 @@ export default function GrowthChart({ patient, assessments }) {
     <Card compact>
       <View>
         <Text variant="strong" heading={2}>
-          {chartTitle(chartRef, patient.sex)}
+          {formatChartTitle(chartRef, patient.sex)}
         </Text>
         <WindowCaption controller={controller} />
       </View>

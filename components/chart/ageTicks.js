@@ -1,4 +1,4 @@
-import { spanOf } from './ageWindow';
+import { getSpan } from './ageWindow';
 
 const DAYS_PER_MONTH = 365.25 / 12;
 const COUNT_HOURS_UP_TO_DAY = 4;
@@ -15,7 +15,7 @@ const DAYS_AND_HOURS = { ...UNITS[0], unit: 'daysAndHours', room: 76 };
 
 /** Ticks in the unit that suits the window, never closer than their labels are wide. */
 export function ageTicks(window, width) {
-  const span = spanOf(window);
+  const span = getSpan(window);
   let scale = UNITS.find(({ upToSpan }) => span <= upToSpan);
   if (scale.unit === 'hours' && window.to > COUNT_HOURS_UP_TO_DAY) scale = DAYS_AND_HOURS;
   const { unit, days, steps } = scale;

@@ -8,7 +8,7 @@ const ROOM_AFTER_LAST = 1.04;
 
 export const clamp = (value, min, max) => Math.min(Math.max(value, min), max);
 
-export const spanOf = ({ from, to }) => to - from;
+export const getSpan = ({ from, to }) => to - from;
 
 export const isInWindow = ({ from, to }, day) => day >= from && day <= to;
 
@@ -27,7 +27,7 @@ export function fitWindow(days, dueDay = 0) {
 
 /** Zooms in by `scale`; the age that was at `fromShare` of the width ends up at `toShare`. */
 export function zoomWindow(window, scale, fromShare, toShare = fromShare) {
-  const span = spanOf(window);
+  const span = getSpan(window);
   return windowAround(window.from + fromShare * span, toShare, span / scale);
 }
 
@@ -35,4 +35,4 @@ export function zoomWindow(window, scale, fromShare, toShare = fromShare) {
 export const panWindow = (window, share) => zoomWindow(window, 1, 0, share);
 
 export const revealDay = (window, day) =>
-  isInWindow(window, day) ? window : windowAround(day, 0.5, spanOf(window));
+  isInWindow(window, day) ? window : windowAround(day, 0.5, getSpan(window));

@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 
 import { ageTicks } from './ageTicks';
-import { fitWindow, panWindow, spanOf, zoomWindow } from './ageWindow';
-import { chartLayout, markNear, pointsOf } from './chartLayout';
+import { fitWindow, panWindow, getSpan, zoomWindow } from './ageWindow';
+import { chartLayout, markNear, getPoints } from './chartLayout';
 import { CHART_REFS } from '../../clinical/lms';
-import { windowText } from '../../format/chart';
+import { formatWindow } from '../../format/chart';
 import { assessmentsWith, SEEDED } from '../../tests/support/examples';
 
 const SIZE = { width: 342, height: 308 };
@@ -13,9 +13,9 @@ const windows = fc
   .tuple(between(0, 6), between(0, 1))
   .map(([power, share]) => zoomWindow({ from: 0, to: 366 }, Math.exp(power), share));
 
-const layoutOf = (pairs, window, chartRef = 'WHO', size = SIZE) =>
+const getLayout = (pairs, window, chartRef = 'WHO', size = SIZE) =>
   chartLayout({
-    points: pointsOf(assessmentsWith(pairs, { chartRef })),
+    points: getPoints(assessmentsWith(pairs, { chartRef })),
     sex: 'female',
     chartRef,
     window,
@@ -26,7 +26,7 @@ describe('window', () => {
   test('a lone birth point gets two weeks, and other data is all shown', () => {
     expect(fitWindow([0])).toEqual({ from: 0, to: 14 });
     expect(fitWindow([0, 0.1])).toEqual({ from: 0, to: 1 });
-    expect(windowText(fitWindow([0, 365.9]))).toBe('Birth to 12 months');
+    expect(formatWindow(fitWindow([0, 365.9]))).toBe('Birth to 12 months');
   });
 
   test('a pinch keeps the age under the fingers, and a drag moves it with them', () => {
@@ -43,7 +43,7 @@ describe('window', () => {
         between(-5, 5),
         (start, scale, share, drag) => {
           const window = panWindow(zoomWindow(start, scale, share), drag);
-          expect([window.from >= 0, window.to <= 366, spanOf(window) > 0.999999]).toEqual([
+          expect([window.from >= 0, window.to <= 366, getSpan(window) > 0.999999]).toEqual([
             true,
             true,
             true,
@@ -78,7 +78,7 @@ test('labels never collide and marks stay inside the plot, on any window and scr
       weights,
       fc.integer({ min: 272, max: 512 }),
       (window, chartRef, pairs, width) => {
-        const { area, ageLabels, weightLabels, curveLabels, marks } = layoutOf(
+        const { area, ageLabels, weightLabels, curveLabels, marks } = getLayout(
           pairs,
           window,
           chartRef,
@@ -103,7 +103,7 @@ test('labels never collide and marks stay inside the plot, on any window and scr
 test.each(CHART_REFS)(
   'on %s a 200 g dip in week one is deeper than a point is tall',
   (chartRef) => {
-    const [birth, dip] = layoutOf(
+    const [birth, dip] = getLayout(
       [
         [3, 3200],
         [180, 7200],
@@ -116,7 +116,7 @@ test.each(CHART_REFS)(
 );
 
 test('a preterm baby’s chart marks the due date, and draws any window before it', () => {
-  const points = pointsOf(assessmentsWith([], { note: '34+0', birthWeightG: 2100 }));
+  const points = getPoints(assessmentsWith([], { note: '34+0', birthWeightG: 2100 }));
   const layout = (window) =>
     chartLayout({ points, sex: 'female', chartRef: 'WHO', dueDay: 42, window, size: SIZE });
   const { dueDate, area, solidCurves } = layout({ from: 0, to: 84 });

@@ -4,11 +4,11 @@ import {
   isInWindow,
   panWindow,
   revealDay,
-  spanOf,
+  getSpan,
   zoomWindow,
 } from './ageWindow';
-import { chartLayout, markNear, plotAreaOf, pointsOf } from './chartLayout';
-import { ageCorrectionOf } from '../../clinical/gestation';
+import { chartLayout, markNear, getPlotArea, getPoints } from './chartLayout';
+import { getAgeCorrection } from '../../clinical/gestation';
 import { DAY } from '../../clinical/time';
 
 const FINGER_REACH = 30;
@@ -21,9 +21,9 @@ const HOLDS_BIRTH_UP_TO_SHARE = 0.2;
  */
 export function createChartController({ patient, assessments, size }) {
   const { chartRef } = assessments[0];
-  const dueDay = ageCorrectionOf(patient) / DAY;
-  const points = pointsOf(assessments);
-  const area = plotAreaOf(size);
+  const dueDay = getAgeCorrection(patient) / DAY;
+  const points = getPoints(assessments);
+  const area = getPlotArea(size);
   const width = area.right - area.left;
   const shareAt = (x) => clamp((x - area.left) / width, 0, 1);
   const fitted = fitWindow(
@@ -84,7 +84,7 @@ export function createChartController({ patient, assessments, size }) {
     zoom(scale) {
       let share = window.from === 0 ? 0 : 0.5;
       if (selected && isInWindow(window, selected.day))
-        share = (selected.day - window.from) / spanOf(window);
+        share = (selected.day - window.from) / getSpan(window);
       show(zoomWindow(window, scale, share));
     },
     step(by) {

@@ -5,8 +5,8 @@ import { ageTicks } from './ageTicks';
 import { clamp, isInWindow } from './ageWindow';
 import { curvesBetween } from '../../clinical/curves';
 import { DAY } from '../../clinical/time';
-import { centileText, tickText } from '../../format/chart';
-import { wholeNumber } from '../../format/quantities';
+import { formatOrdinal, formatTick } from '../../format/chart';
+import { formatInteger } from '../../format/quantities';
 
 const MARGIN = { left: 54, right: 52, top: 24, bottom: 26 };
 const LABEL_HEIGHT = 14;
@@ -15,12 +15,12 @@ const HEADROOM = 0.04;
 const NARROWEST_RANGE_G = 400;
 
 /** The assessments that are plotted: those of the first 12 months, birth first. */
-export const pointsOf = (assessments) =>
+export const getPoints = (assessments) =>
   assessments
     .filter(({ isCharted }) => isCharted)
     .map((assessment) => ({ assessment, day: assessment.age / DAY, grams: assessment.weightG }));
 
-export const plotAreaOf = ({ width, height }) => ({
+export const getPlotArea = ({ width, height }) => ({
   left: MARGIN.left,
   right: width - MARGIN.right,
   top: MARGIN.top,
@@ -67,7 +67,7 @@ function spreadLabels(wanted, { top, bottom }) {
 
 /** Everything to draw for one window, in points. Paths of one style are merged, as SVG is slow. */
 export function chartLayout({ points, sex, chartRef, dueDay = 0, window, size }) {
-  const area = plotAreaOf(size);
+  const area = getPlotArea(size);
   const curves = curvesBetween(chartRef, sex, window.from, window.to, dueDay);
   const inView = points.filter(({ day }) => isInWindow(window, day));
   const trend = trendIn(window, points, inView);
@@ -77,20 +77,20 @@ export function chartLayout({ points, sex, chartRef, dueDay = 0, window, size })
   const drawn = [...outerCurves.flatMap(({ runs }) => runs.flat()), ...trend];
   // Before the due date on WHO, a window can hold no curve and no weight.
   const y = weightScale(drawn.length > 0 ? drawn : [[0, points.at(-1).grams]], area);
-  const pathOf = line(
+  const buildPath = line(
     (pair) => x(pair[0]),
     (pair) => y(pair[1]),
   ).digits(1);
   const curvePath = (parity) =>
-    curves.flatMap(({ runs }, index) => (index % 2 === parity ? runs.map(pathOf) : [])).join('');
+    curves.flatMap(({ runs }, index) => (index % 2 === parity ? runs.map(buildPath) : [])).join('');
 
   const ends = curves.map(({ runs }) => y(runs.at(-1).at(-1)[1]));
   const labelYs = spreadLabels(ends, area);
   const ageLabels = ageTicks(window, area.right - area.left).map((tick) => ({
     x: x(tick.day),
-    text: tickText(tick),
+    text: formatTick(tick),
   }));
-  const weightLabels = y.ticks(6).map((grams) => ({ y: y(grams), text: wholeNumber(grams) }));
+  const weightLabels = y.ticks(6).map((grams) => ({ y: y(grams), text: formatInteger(grams) }));
 
   return {
     area,
@@ -99,7 +99,7 @@ export function chartLayout({ points, sex, chartRef, dueDay = 0, window, size })
     curveLabels: curves.map(({ centile }, index) => ({
       x: area.right + LEADER + 2,
       y: labelYs[index],
-      text: centileText(centile),
+      text: formatOrdinal(centile),
     })),
     grid: [
       ...ageLabels.map((label) => `M${label.x},${area.top}V${area.bottom}`),
@@ -112,7 +112,7 @@ export function chartLayout({ points, sex, chartRef, dueDay = 0, window, size })
         : undefined,
     dashedCurves: curvePath(0),
     solidCurves: curvePath(1),
-    trend: pathOf(trend) ?? '',
+    trend: buildPath(trend) ?? '',
     marks: inView.map(({ assessment, day, grams }) => ({ assessment, x: x(day), y: y(grams) })),
   };
 }

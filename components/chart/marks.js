@@ -11,7 +11,7 @@ const OUTLINES = {
 
 export const MARK_TONES = Object.keys(OUTLINES);
 
-export const markOf = (tone, x, y) => ({
+export const buildMark = (tone, x, y) => ({
   d: `M${x.toFixed(1)},${y.toFixed(1)}${OUTLINES[tone]}`,
   fill: tones[tone].text,
 });

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { expectedDays } from '../../clinical/expectedRange';
-import { ageText } from '../../format/dates';
-import { gramsRangeText, gramsText, joinParts } from '../../format/quantities';
+import { formatAge } from '../../format/dates';
+import { formatGramsRange, formatGrams, joinParts } from '../../format/quantities';
 import { describeChange } from '../../format/weights';
 import { t } from '../../i18n';
 import { colors, radii, shadows, space, tones } from '../../theme';
@@ -13,8 +13,8 @@ import Text from '../ui/Text';
 function JudgedWeight({ assessment, limits, position, isWarning, isLatest }) {
   const change = describeChange(assessment);
   const weightAt = t('range.weightAt', {
-    weight: gramsText(assessment.weightG),
-    age: ageText(assessment.age),
+    weight: formatGrams(assessment.weightG),
+    age: formatAge(assessment.age),
   });
   return (
     <View style={styles.weight}>
@@ -25,7 +25,7 @@ function JudgedWeight({ assessment, limits, position, isWarning, isLatest }) {
         <Text variant="caption" muted figures>
           {assessment.isBirth
             ? change.label
-            : t('range.limitsThen', { range: gramsRangeText(limits) })}
+            : t('range.limitsThen', { range: formatGramsRange(limits) })}
         </Text>
       </Inline>
       {!assessment.isBirth && (
@@ -38,7 +38,7 @@ function JudgedWeight({ assessment, limits, position, isWarning, isLatest }) {
   );
 }
 
-function highlightOf(weights) {
+function getHighlight(weights) {
   if (weights.some(({ isWarning }) => isWarning)) return styles.warning;
   return weights.some(({ position }) => position !== 'within') && styles.outside;
 }
@@ -64,7 +64,7 @@ export default function RangeTable({ assessments }) {
               {t('range.day', { day })}
             </Text>
             <Text variant={isEmpty ? 'caption' : 'body'} muted={isEmpty} figures>
-              {gramsRangeText(limits)}
+              {formatGramsRange(limits)}
             </Text>
           </>
         );
@@ -80,7 +80,7 @@ export default function RangeTable({ assessments }) {
             style={[
               styles.row,
               day > 0 && styles.divided,
-              highlightOf(weights),
+              getHighlight(weights),
               weights.at(-1).assessment === latest && styles.latest,
             ]}
           >

@@ -1,6 +1,6 @@
 import { SittingTotal, TransferBadges } from './TransferBadges';
-import { ageText, dateTimeText } from '../../format/dates';
-import { describeTransfer, weighingsText } from '../../format/feeds';
+import { formatAge, formatDateTime } from '../../format/dates';
+import { describeTransfer, formatWeighings } from '../../format/feeds';
 import { joinParts } from '../../format/quantities';
 import { t } from '../../i18n';
 import Badge from '../ui/Badge';
@@ -12,7 +12,11 @@ import Text from '../ui/Text';
 export default function FeedRow({ entry, onEdit, onDelete }) {
   const { id, measuredAt, age, total, note } = entry;
   const { label, verdict, band, usual, reweigh } = describeTransfer(entry.transfer);
-  const details = [weighingsText(entry), joinParts(dateTimeText(measuredAt), ageText(age)), usual];
+  const details = [
+    formatWeighings(entry),
+    joinParts(formatDateTime(measuredAt), formatAge(age)),
+    usual,
+  ];
   const edit = () => onEdit(id);
   return (
     <SwipeRow

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import GramsField from './GramsField';
 import { ouncesMayBeUnfinished, parsePoundsAndOunces } from '../../clinical/input/numbers';
-import { problemText } from '../../format/problems';
+import { formatError } from '../../format/errors';
 import { t } from '../../i18n';
 import { colors, radii, space } from '../../theme';
 import Button from '../ui/Button';
@@ -56,7 +56,7 @@ export default function BodyWeightField({ typing, onTypingChange, onChange, erro
       <GramsField
         offersPounds
         isTyping={typing === 'grams'}
-        error={parsed.problem ? undefined : error}
+        error={parsed.error ? undefined : error}
         onChange={typeGrams}
         onFocus={() => onTypingChange('grams')}
         onBlur={leave('grams')}
@@ -75,7 +75,7 @@ export default function BodyWeightField({ typing, onTypingChange, onChange, erro
         }
       />
       {imperial && (
-        <Field error={problemText(parsed)}>
+        <Field error={formatError(parsed)}>
           <FieldRow>
             <TextField numeric autoFocus {...imperialField('pounds')} />
             <TextField keyboardType="decimal-pad" {...imperialField('ounces')} />

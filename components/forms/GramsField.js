@@ -1,6 +1,6 @@
 import { parseWeight } from '../../clinical/input/numbers';
-import { problemText } from '../../format/problems';
-import { poundsText } from '../../format/quantities';
+import { formatError } from '../../format/errors';
+import { formatPounds } from '../../format/quantities';
 import { t } from '../../i18n';
 import TextField from '../ui/TextField';
 
@@ -10,9 +10,9 @@ const IMMEDIATE_ERRORS = ['weightTooHigh', 'gramsImperial', 'gramsNegative'];
 /** A weight in grams, echoed in pounds and ounces beside the label or, if there is no room, below. */
 export default function GramsField({ value, error, isTyping, echoBelow, offersPounds, ...rest }) {
   const parsed = parseWeight(value);
-  const showsProblem =
-    error || (isTyping ? IMMEDIATE_ERRORS.includes(parsed.problem) : value.trim() !== '');
-  const echo = parsed.value && poundsText(parsed.value);
+  const showsError =
+    error || (isTyping ? IMMEDIATE_ERRORS.includes(parsed.error) : value.trim() !== '');
+  const echo = parsed.value && formatPounds(parsed.value);
   return (
     <TextField
       numeric
@@ -21,9 +21,7 @@ export default function GramsField({ value, error, isTyping, echoBelow, offersPo
       aside={echoBelow ? undefined : echo}
       hint={echoBelow ? echo : undefined}
       error={
-        showsProblem
-          ? problemText({ ...parsed, context: offersPounds && 'offersPounds' })
-          : undefined
+        showsError ? formatError({ ...parsed, context: offersPounds && 'offersPounds' }) : undefined
       }
       {...rest}
     />

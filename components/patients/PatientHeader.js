@@ -1,7 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
-import { agoText, dateTimeText } from '../../format/dates';
-import { correctedAgeText, gestationText, mrnText, sexAndFullAgeText } from '../../format/patients';
+import { formatTimeAgo, formatDateTime } from '../../format/dates';
+import {
+  formatCorrectedAge,
+  formatGestation,
+  formatMrn,
+  formatSexAndFullAge,
+} from '../../format/patients';
 import { joinParts } from '../../format/quantities';
 import { describeAlerts } from '../../format/weights';
 import { t } from '../../i18n';
@@ -14,23 +19,24 @@ import WeightStats from '../weights/WeightStats';
 
 export default function PatientHeader({ patient, latest, exportStatus }) {
   const now = useNow();
-  const correctedAge = correctedAgeText(patient, now);
-  const born = t('patient.born', { time: dateTimeText(patient.birthAt) });
+  const correctedAge = formatCorrectedAge(patient, now);
+  const born = t('patient.born', { time: formatDateTime(patient.birthAt) });
   return (
     <Card testID="patient-header" style={styles.card}>
       <View>
         <Text variant="title" heading={1}>
-          {mrnText(patient)}
+          {formatMrn(patient)}
         </Text>
-        <Text variant="strong">{sexAndFullAgeText(patient, now)}</Text>
+        <Text variant="strong">{formatSexAndFullAge(patient, now)}</Text>
         {correctedAge && <Text variant="tag">{correctedAge}</Text>}
         <Text variant="caption" muted>
-          {[born, gestationText(patient)].join(' ').trim()}
+          {[born, formatGestation(patient)].join(' ').trim()}
         </Text>
         <Text testID="export-status" variant="caption" muted>
           {joinParts(
             t(`exportStatus.${exportStatus}`),
-            patient.exportedAt && t('patient.exported', { time: dateTimeText(patient.exportedAt) }),
+            patient.exportedAt &&
+              t('patient.exported', { time: formatDateTime(patient.exportedAt) }),
           )}
         </Text>
       </View>
@@ -41,7 +47,7 @@ export default function PatientHeader({ patient, latest, exportStatus }) {
         note={
           latest.isBirth
             ? undefined
-            : t('patient.weighed', { ago: agoText(latest.measuredAt, now) })
+            : t('patient.weighed', { ago: formatTimeAgo(latest.measuredAt, now) })
         }
       />
     </Card>

@@ -1,14 +1,14 @@
 import { StyleSheet } from 'react-native';
 
-import { agoText } from '../../format/dates';
-import { sexAndAgeText } from '../../format/patients';
-import { gramsText, joinParts } from '../../format/quantities';
+import { formatTimeAgo } from '../../format/dates';
+import { formatSexAndAge } from '../../format/patients';
+import { formatGrams, joinParts } from '../../format/quantities';
 import {
   checkLabels,
   describeChange,
   describePercentile,
   flagLabel,
-  rateText,
+  formatRate,
 } from '../../format/weights';
 import { t } from '../../i18n';
 import { colors, sizes, space } from '../../theme';
@@ -18,7 +18,7 @@ import SwipeRow from '../ui/SwipeRow';
 import Text from '../ui/Text';
 
 /** The first flag and a count of the rest, then the checks. */
-function alertsText(latest, { hasGaps }) {
+function formatAlerts(latest, { hasGaps }) {
   const [first, ...rest] = latest.flags;
   const flags = first && t('patients.flags', { first: flagLabel(first), count: rest.length });
   return joinParts(flags, ...checkLabels(latest), hasGaps && t('gaps.label'));
@@ -28,7 +28,7 @@ function alertsText(latest, { hasGaps }) {
 export default function PatientRow({ patient, latest, hasWaitingFeed, now, onSelect, onDelete }) {
   const { id, mrn, sex } = patient;
   const change = describeChange(latest);
-  const alerts = alertsText(latest, patient);
+  const alerts = formatAlerts(latest, patient);
   return (
     <SwipeRow
       testID="patient-row"
@@ -42,17 +42,17 @@ export default function PatientRow({ patient, latest, hasWaitingFeed, now, onSel
         {mrn}
       </Text>
       <Text variant="label" figures>
-        {gramsText(latest.weightG)}
+        {formatGrams(latest.weightG)}
       </Text>
       <Text variant="caption" muted style={styles.line}>
         {joinParts(
-          sexAndAgeText(patient, now),
-          t('patient.weighed', { ago: agoText(latest.measuredAt, now) }),
+          formatSexAndAge(patient, now),
+          t('patient.weighed', { ago: formatTimeAgo(latest.measuredAt, now) }),
         )}
       </Text>
       {!latest.isNewborn && (
         <Text variant="tag" figures style={styles.line}>
-          {joinParts(describePercentile(latest).label, rateText(latest))}
+          {joinParts(describePercentile(latest).label, formatRate(latest))}
         </Text>
       )}
       {alerts !== '' && <Badge tone="amber" label={alerts} />}

@@ -12,15 +12,15 @@ import AlertList from '../weights/AlertList';
 
 const Small = (props) => <Text variant="caption" muted {...props} />;
 
-const colorOf = (tone) => (tone === 'neutral' ? undefined : tones[tone]?.text);
+const getColor = (tone) => (tone === 'neutral' ? undefined : tones[tone]?.text);
 
 /** One text with a line for each cell, which is far quicker to draw than a text for each. */
 function TableRow({ columns, cells, total }) {
   const [first, ...lines] = cells.map(({ main, tone, sub, subTone, needsHeading }, column) => ({
     text: joinParts(needsHeading ? `${columns[column]} ${main}` : main, sub),
-    color: colorOf(sub && subTone) ?? colorOf(tone),
+    color: getColor(sub && subTone) ?? getColor(tone),
   }));
-  if (total) lines.push({ text: total.text, color: colorOf(total.tone) });
+  if (total) lines.push({ text: total.text, color: getColor(total.tone) });
   return (
     <Text variant="caption" figures style={styles.row}>
       <Text variant="tag">{first.text}</Text>

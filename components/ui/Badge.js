@@ -16,7 +16,7 @@ export default function Badge({ tone, label, icon }) {
   );
 }
 
-const badgeOf = ({ tint }) => ({
+const buildStyle = ({ tint }) => ({
   flexDirection: 'row',
   alignItems: 'center',
   maxWidth: '100%',
@@ -28,5 +28,5 @@ const badgeOf = ({ tint }) => ({
 });
 
 const styles = StyleSheet.create(
-  Object.fromEntries(Object.entries(tones).map(([name, tone]) => [name, badgeOf(tone)])),
+  Object.fromEntries(Object.entries(tones).map(([name, tone]) => [name, buildStyle(tone)])),
 );

@@ -2,9 +2,9 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { fixedOffsetPicker, timestampOfPick } from './dateTimePicking';
+import { fixedOffsetPicker, getPickedTimestamp } from './dateTimePicking';
 import PickerField from './PickerField';
-import { dateTimeText } from '../../format/dates';
+import { formatDateTime } from '../../format/dates';
 import { t } from '../../i18n';
 import { uses24HourClock } from '../../i18n/region';
 import { now } from '../../services/clock';
@@ -24,7 +24,7 @@ export default function DateTimeField({ value, original, earliest, required, onC
 
   function open() {
     const shown = value ?? now();
-    const { dateOfClock, wallClockOfDate, zone, bounds } = fixedOffsetPicker(shown, earliest);
+    const { toPickerDate, toWallClock, zone, bounds } = fixedOffsetPicker(shown, earliest);
     const pickTime = (_event, day) =>
       DateTimePickerAndroid.open({
         mode: 'time',
@@ -32,11 +32,11 @@ export default function DateTimeField({ value, original, earliest, required, onC
         is24Hour: uses24HourClock,
         ...zone,
         onValueChange: (_timeEvent, date) =>
-          onChange(timestampOfPick(wallClockOfDate(date), { value: shown, original, earliest })),
+          onChange(getPickedTimestamp(toWallClock(date), { value: shown, original, earliest })),
       });
     DateTimePickerAndroid.open({
       mode: 'date',
-      value: dateOfClock(shown),
+      value: toPickerDate(shown),
       ...zone,
       ...bounds,
       onValueChange: pickTime,
@@ -46,7 +46,7 @@ export default function DateTimeField({ value, original, earliest, required, onC
   return (
     <PickerField
       icon="calendar-outline"
-      text={value ? dateTimeText(value) : t(required ? 'entry.choose' : 'entry.now')}
+      text={value ? formatDateTime(value) : t(required ? 'entry.choose' : 'entry.now')}
       onPress={open}
       {...field}
     />

@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import Button from './Button';
-import { fixedOffsetPicker, timestampOfPick } from './dateTimePicking';
+import { fixedOffsetPicker, getPickedTimestamp } from './dateTimePicking';
 import Inline from './Inline';
 import PickerField from './PickerField';
-import { dateTimeText } from '../../format/dates';
+import { formatDateTime } from '../../format/dates';
 import { t } from '../../i18n';
 import { now } from '../../services/clock';
 import { colors } from '../../theme';
@@ -20,7 +20,7 @@ function Wheel({ value, original, earliest, required, onChange, onClose }) {
 
   function turn(_event, date) {
     setTurned(true);
-    onChange(timestampOfPick(picker.wallClockOfDate(date), { value: start, original, earliest }));
+    onChange(getPickedTimestamp(picker.toWallClock(date), { value: start, original, earliest }));
   }
   function cancel() {
     if (hasTurned) onChange(valueOnOpening);
@@ -38,7 +38,7 @@ function Wheel({ value, original, earliest, required, onChange, onClose }) {
         display="spinner"
         themeVariant="light"
         textColor={colors.text}
-        value={picker.dateOfClock(value ?? start)}
+        value={picker.toPickerDate(value ?? start)}
         {...picker.zone}
         {...picker.bounds}
         onValueChange={turn}
@@ -62,7 +62,7 @@ export default function DateTimeField({ value, original, earliest, required, onC
   return (
     <PickerField
       icon="calendar-outline"
-      text={value ? dateTimeText(value) : t(required ? 'entry.choose' : 'entry.now')}
+      text={value ? formatDateTime(value) : t(required ? 'entry.choose' : 'entry.now')}
       isActive={isOpen}
       onPress={toggle}
       {...field}

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { timestampOfPick } from './dateTimePicking';
+import { getPickedTimestamp } from './dateTimePicking';
 import Field, { boxStyle } from './Field';
-import { wallClockOf } from '../../clinical/time';
+import { getWallClock } from '../../clinical/time';
 import { t } from '../../i18n';
 import { useNow } from '../../services/clock';
 import { colors, sizes, type } from '../../theme';
@@ -23,8 +23,8 @@ export default function DateTimeField({
 
   function report({ target }) {
     const isComplete = /^\d{4}-/.test(target.value);
-    const wallClock = wallClockOf(target.value);
-    onChange(isComplete ? timestampOfPick(wallClock, { value, original, earliest }) : '');
+    const wallClock = getWallClock(target.value);
+    onChange(isComplete ? getPickedTimestamp(wallClock, { value, original, earliest }) : '');
   }
 
   return (
@@ -40,9 +40,9 @@ export default function DateTimeField({
           aria-label={field.label}
           aria-invalid={Boolean(field.error)}
           autoComplete="off"
-          min={wallClockOf(earliest)}
-          max={wallClockOf(now)}
-          value={wallClockOf(value ?? (required ? '' : now))}
+          min={getWallClock(earliest)}
+          max={getWallClock(now)}
+          value={getWallClock(value ?? (required ? '' : now))}
           onChange={report}
           onFocus={() => setActive(true)}
           onBlur={() => setActive(false)}

@@ -7,7 +7,7 @@ import { colors, space } from '../../theme';
 const SCROLLED_FROM = 16;
 
 // By position, so that a search refills the rows on screen instead of building new ones.
-const keyOf = (_item, index) => String(index);
+const getKey = (_item, index) => String(index);
 
 /** A browser reports a resize but not a move. With stale offsets, FlatList goes on to build every row. */
 function BrowserCell({ onLayout, children }) {
@@ -42,7 +42,7 @@ export default function RowList({ scrollToTopKey, pinnedTitle, ...rest }) {
         ref={list}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
-        keyExtractor={keyOf}
+        keyExtractor={getKey}
         initialNumToRender={6}
         // At the top only the rows in view are built, which keeps a search or a save quick.
         maxToRenderPerBatch={isScrolled ? 6 : 2}

@@ -16,7 +16,7 @@ const ACTIONS = [
   { name: 'delete', label: t('action.delete'), icon: 'trash-outline', fill: tones.red.text },
 ];
 
-const pointOf = ({ nativeEvent }) => nativeEvent.changedTouches?.[0] ?? nativeEvent;
+const getPoint = ({ nativeEvent }) => nativeEvent.changedTouches?.[0] ?? nativeEvent;
 
 /**
  * A row that slides left to show Edit and Delete, whichever it has a handler for. A screen reader gets
@@ -47,13 +47,13 @@ export default function SwipeRow({ recordId, onEdit, onDelete, onPress, style, .
     <View
       style={styles.track}
       onStartShouldSetResponderCapture={(event) => {
-        const { pageX, pageY } = pointOf(event);
+        const { pageX, pageY } = getPoint(event);
         touch.current = { pageX, pageY, offset };
         return false;
       }}
       onMoveShouldSetResponderCapture={(event) => {
         if (!touch.current || width === 0) return false;
-        const { pageX, pageY } = pointOf(event);
+        const { pageX, pageY } = getPoint(event);
         return (
           Math.abs(pageX - touch.current.pageX) >
           Math.max(SLOP, 2 * Math.abs(pageY - touch.current.pageY))
@@ -61,7 +61,7 @@ export default function SwipeRow({ recordId, onEdit, onDelete, onPress, style, .
       }}
       onResponderGrant={() => true}
       onResponderMove={(event) => {
-        const dragged = touch.current.offset + touch.current.pageX - pointOf(event).pageX;
+        const dragged = touch.current.offset + touch.current.pageX - getPoint(event).pageX;
         setSlide({ recordId, offset: Math.min(Math.max(dragged, 0), width) });
       }}
       onResponderRelease={release}

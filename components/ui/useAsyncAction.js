@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-import { problemText } from '../../format/problems';
+import { formatError } from '../../format/errors';
 
 // Most saves take less, and a spinner would only flicker.
 const LOOKS_BUSY_AFTER_MS = 150;
@@ -18,8 +18,8 @@ export default function useAsyncAction() {
     const timer = setTimeout(setBusy, LOOKS_BUSY_AFTER_MS, true);
     try {
       await task();
-    } catch ({ problem = 'writeFailed' }) {
-      setFailure(problemText({ problem }));
+    } catch ({ error = 'writeFailed' }) {
+      setFailure(formatError({ error }));
     }
     clearTimeout(timer);
     setBusy(false);

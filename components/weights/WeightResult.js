@@ -1,6 +1,11 @@
 import WeightStats from './WeightStats';
 import { joinParts } from '../../format/quantities';
-import { describeAlerts, describeChange, describePercentile, stepText } from '../../format/weights';
+import {
+  describeAlerts,
+  describeChange,
+  describePercentile,
+  formatStep,
+} from '../../format/weights';
 import Badge from '../ui/Badge';
 import Inline from '../ui/Inline';
 import ResultPanel from '../ui/ResultPanel';
@@ -23,7 +28,7 @@ export default function WeightResult({ patient, assessment, placeholder }) {
           )}
           <WeightStats
             assessment={assessment}
-            note={stepText(assessment, { withRate: assessment.isNewborn })}
+            note={formatStep(assessment, { withRate: assessment.isNewborn })}
           />
         </>
       )}

@@ -1,7 +1,7 @@
 import WeightVerdict from './WeightVerdict';
-import { ageText, dateTimeText } from '../../format/dates';
-import { gramsText, joinParts, poundsText } from '../../format/quantities';
-import { describeVerdict, stepText } from '../../format/weights';
+import { formatAge, formatDateTime } from '../../format/dates';
+import { formatGrams, joinParts, formatPounds } from '../../format/quantities';
+import { describeVerdict, formatStep } from '../../format/weights';
 import Inline from '../ui/Inline';
 import SwipeRow from '../ui/SwipeRow';
 import Text from '../ui/Text';
@@ -10,7 +10,7 @@ import Text from '../ui/Text';
 export default function WeightRow({ entry, onEdit, onDelete }) {
   const { id, isBirth, weightG, measuredAt, age, note } = entry;
   const { isNewborn, percentile, flag, checks, change, changeTone } = describeVerdict(entry);
-  const step = stepText(entry);
+  const step = formatStep(entry);
   const edit = () => onEdit(id);
   return (
     <SwipeRow
@@ -22,8 +22,8 @@ export default function WeightRow({ entry, onEdit, onDelete }) {
     >
       <Inline spread>
         <Text variant="heading" figures>
-          {gramsText(weightG)}
-          <Text variant="caption" muted>{`  ${poundsText(weightG)}`}</Text>
+          {formatGrams(weightG)}
+          <Text variant="caption" muted>{`  ${formatPounds(weightG)}`}</Text>
         </Text>
         {step && (
           <Text variant="caption" muted figures>
@@ -41,7 +41,7 @@ export default function WeightRow({ entry, onEdit, onDelete }) {
         percentileTestID="weight-percentile"
       />
       <Text variant="caption" muted>
-        {joinParts(dateTimeText(measuredAt), ageText(age))}
+        {joinParts(formatDateTime(measuredAt), formatAge(age))}
       </Text>
       {note && <Text variant="caption">{note}</Text>}
     </SwipeRow>

@@ -1,4 +1,4 @@
-import { gramsText, joinParts, poundsText, signed } from '../../format/quantities';
+import { formatGrams, joinParts, formatPounds, formatSigned } from '../../format/quantities';
 import { describeChange, describePercentile } from '../../format/weights';
 import { t } from '../../i18n';
 import { tones } from '../../theme';
@@ -27,9 +27,9 @@ export default function WeightStats({ assessment, withWeight, note }) {
           caption: t('change.fromBirth', { direction: change.direction }),
           color: change.tone === 'neutral' ? undefined : tones[change.tone].text,
         }
-      : { value: signed(rate), caption: t('change.rate') };
+      : { value: formatSigned(rate), caption: t('change.rate') };
   const stats = isNewborn ? [changeStat, percentileStat] : [percentileStat, changeStat];
-  const weightStat = { value: gramsText(weightG), caption: poundsText(weightG) };
+  const weightStat = { value: formatGrams(weightG), caption: formatPounds(weightG) };
   const badge = rate === null && !isBirth ? change.verdict : change.label;
 
   return (

@@ -10,8 +10,8 @@ import SaveButton from '../../components/forms/SaveButton';
 import Button from '../../components/ui/Button';
 import DateTimeField from '../../components/ui/DateTimeField';
 import Message from '../../components/ui/Message';
-import { draftText, draftTimeText } from '../../format/feeds';
-import { problemText } from '../../format/problems';
+import { formatError } from '../../format/errors';
+import { formatDraft, formatDraftTime } from '../../format/feeds';
 import { t } from '../../i18n';
 import { useNow } from '../../services/clock';
 import { useStoreSelector } from '../../store/hooks';
@@ -29,14 +29,14 @@ function DraftNotice({ draft, notice, hasFailed, onDiscard }) {
   else if (draft && hasFailed) warning = t('draft.notKept');
   else if (!isStored) return null;
   else if (notice === 'leftOver')
-    warning = t('draft.leftOver', { time: draftTimeText(draft, now) });
+    warning = t('draft.leftOver', { time: formatDraftTime(draft, now) });
 
   return (
     <View testID="feed-draft" style={styles.notice}>
       <View style={styles.text}>
         <Message
           tone={warning ? 'amber' : 'neutral'}
-          text={warning ?? draftText(draft, now, 'kept')}
+          text={warning ?? formatDraft(draft, now, 'kept')}
         />
       </View>
       {draft && (
@@ -79,7 +79,7 @@ export function CalculatorFields({ patient, send }) {
         testID="feed-note"
         value={note}
         onChange={(text) => send('noteTyped', { text })}
-        error={problemText(parseNote(note))}
+        error={formatError(parseNote(note))}
       />
     </>
   );

@@ -4,12 +4,12 @@ import { Keyboard } from 'react-native';
 
 import { CalculatorFields, CalculatorFooter, FeedFormContext } from './CalculatorForm';
 import useFeedDraft from './useFeedDraft';
-import { currentDraft, draftOf, takenAtOf } from '../../clinical/feedDraft';
-import { feedOfValues } from '../../clinical/input/feed';
+import { currentDraft, findDraft, getTakenAt } from '../../clinical/feedDraft';
+import { parseFeedValues } from '../../clinical/input/feed';
 import { parseWeight } from '../../clinical/input/numbers';
 import { parseNote } from '../../clinical/input/text';
 import { validateEntryTime } from '../../clinical/input/times';
-import { continuationsOf } from '../../clinical/transfer';
+import { getContinuations } from '../../clinical/transfer';
 import ContinueButtons from '../../components/feeds/ContinueButtons';
 import ConfirmSheet from '../../components/ui/ConfirmSheet';
 import Header from '../../components/ui/Header';
@@ -18,8 +18,8 @@ import Screen from '../../components/ui/Screen';
 import ScrollBody from '../../components/ui/ScrollBody';
 import Sheet from '../../components/ui/Sheet';
 import { useShowToast } from '../../components/ui/Toast';
-import { draftTimeText, draftWeightText } from '../../format/feeds';
-import { mrnText } from '../../format/patients';
+import { formatDraftTime, formatDraftWeight } from '../../format/feeds';
+import { formatMrn } from '../../format/patients';
 import { now, useNow } from '../../services/clock';
 import { newId } from '../../services/ids';
 import { useActions, useRecordSnapshot } from '../../store/hooks';
@@ -31,10 +31,10 @@ function WeightConflictSheet({ state, send }) {
   const { t } = useTranslation();
   const { patient } = useRecordSnapshot(state.conflictId);
   const thisMinute = useNow();
-  const waiting = draftOf(state.drafts, patient.id);
+  const waiting = findDraft(state.drafts, patient.id);
   const weights = {
-    waiting: draftWeightText(waiting),
-    typed: draftWeightText(currentDraft(state)),
+    waiting: formatDraftWeight(waiting),
+    typed: formatDraftWeight(currentDraft(state)),
   };
   return (
     <ConfirmSheet
@@ -42,7 +42,7 @@ function WeightConflictSheet({ state, send }) {
       body={t('draft.conflict.body', {
         ...weights,
         mrn: patient.mrn,
-        time: draftTimeText(waiting, thisMinute),
+        time: formatDraftTime(waiting, thisMinute),
       })}
       confirmLabel={t('draft.conflict.useWaiting', weights)}
       onConfirm={() => send('waitingWeightChosen')}
@@ -59,10 +59,10 @@ function CalculatorLayout({ record, isLinked, hasDraft, sheet, send, onPickPatie
   const { t } = useTranslation();
   const thisMinute = useNow();
   const patient = record?.patient;
-  const continuations = record && !hasDraft && !isLinked && continuationsOf(record, thisMinute);
+  const continuations = record && !hasDraft && !isLinked && getContinuations(record, thisMinute);
   return (
     <Screen
-      header={<Header title={t('feed.calculator')} subtitle={patient && mrnText(patient)} />}
+      header={<Header title={t('feed.calculator')} subtitle={patient && formatMrn(patient)} />}
       footer={<CalculatorFooter hasPatient={patient !== undefined} />}
       sheet={sheet}
     >
@@ -73,7 +73,7 @@ function CalculatorLayout({ record, isLinked, hasDraft, sheet, send, onPickPatie
             icon="person-outline"
             optional
             label={t('feed.patient')}
-            text={patient ? mrnText(patient) : t('feed.choosePatient')}
+            text={patient ? formatMrn(patient) : t('feed.choosePatient')}
             onPress={onPickPatient}
           />
         )}
@@ -96,7 +96,7 @@ export default function CalculatorScreen({ navigation, route }) {
   const linked = useRecordSnapshot(linkedId);
   const { state, hasFailed, send } = useFeedDraft(
     linkedId,
-    continueWith && continuationsOf(linked, thisMinute)?.[continueWith],
+    continueWith && getContinuations(linked, thisMinute)?.[continueWith],
   );
   const [isPicking, setPicking] = useState(false);
   const [wasRefused, setRefused] = useState(false);
@@ -106,14 +106,14 @@ export default function CalculatorScreen({ navigation, route }) {
   const patient = record?.patient;
   const birthAt = patient?.birthAt;
   const draft = currentDraft(state);
-  const values = { ...state.values, at: state.values.at ?? takenAtOf(state) };
+  const values = { ...state.values, at: state.values.at ?? getTakenAt(state) };
   const preview = useFeedPreview({ id: draft?.id, values, record });
 
   async function save() {
     const time = validateEntryTime(values.at ?? now(), { birthAt, now: now() });
     if (
       [time, parseWeight(values.pre), parseWeight(values.post), parseNote(values.note)].some(
-        ({ problem }) => problem,
+        ({ error }) => error,
       )
     ) {
       Keyboard.dismiss();
@@ -121,7 +121,7 @@ export default function CalculatorScreen({ navigation, route }) {
     }
     if (!patient) return setPicking(true);
     const feed = {
-      ...feedOfValues(values),
+      ...parseFeedValues(values),
       id: draft?.id ?? newId(),
       patientId,
       measuredAt: time.value,

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import ConfirmSheet from '../../components/ui/ConfirmSheet';
 import { useShowToast } from '../../components/ui/Toast';
-import { dateTimeText } from '../../format/dates';
-import { weighingsText } from '../../format/feeds';
-import { gramsText, joinParts } from '../../format/quantities';
+import { formatDateTime } from '../../format/dates';
+import { formatWeighings } from '../../format/feeds';
+import { formatGrams, joinParts } from '../../format/quantities';
 import { useActions } from '../../store/hooks';
 
 /** Asks before deleting a weight or a feed. */
@@ -13,8 +13,8 @@ export default function DeleteEntrySheet({ entry, onDeleted, onClose }) {
   const { deleteEntry } = useActions();
   const showToast = useShowToast();
   const [kind, amount] = entry.weightG
-    ? ['weight', gramsText(entry.weightG)]
-    : ['feed', weighingsText(entry)];
+    ? ['weight', formatGrams(entry.weightG)]
+    : ['feed', formatWeighings(entry)];
 
   async function confirm() {
     await deleteEntry(entry.id);
@@ -25,7 +25,7 @@ export default function DeleteEntrySheet({ entry, onDeleted, onClose }) {
   return (
     <ConfirmSheet
       title={t(`${kind}.deleteTitle`)}
-      body={t('entry.deleteBody', { entry: joinParts(amount, dateTimeText(entry.measuredAt)) })}
+      body={t('entry.deleteBody', { entry: joinParts(amount, formatDateTime(entry.measuredAt)) })}
       confirmLabel={t(`${kind}.delete`)}
       onConfirm={confirm}
       onClose={onClose}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import EntrySheet, { DeleteEntryButton } from './EntrySheet';
 import useFeedPreview from './useFeedPreview';
 import { isWaiting } from '../../clinical/feedDraft';
-import { feedOfValues, valuesOfFeed } from '../../clinical/input/feed';
+import { parseFeedValues, getFeedValues } from '../../clinical/input/feed';
 import { parseWeight } from '../../clinical/input/numbers';
 import { parseNote } from '../../clinical/input/text';
 import { validateEntryTime } from '../../clinical/input/times';
@@ -20,8 +20,8 @@ import DateTimeField from '../../components/ui/DateTimeField';
 import ScrollBody from '../../components/ui/ScrollBody';
 import { SheetFooter } from '../../components/ui/Sheet';
 import { useShowToast } from '../../components/ui/Toast';
-import { mrnText } from '../../format/patients';
-import { gramsText } from '../../format/quantities';
+import { formatMrn } from '../../format/patients';
+import { formatGrams } from '../../format/quantities';
 import { now } from '../../services/clock';
 import { useActions, useDraft } from '../../store/hooks';
 
@@ -89,7 +89,7 @@ export default function FeedSheet({ record, entry, onClose }) {
   const { saveFeed } = useActions();
   const showToast = useShowToast();
   const draft = useDraft(patient.id);
-  const form = useForm({ defaultValues: valuesOfFeed(entry) });
+  const form = useForm({ defaultValues: getFeedValues(entry) });
   const [question, setQuestion] = useState(null);
   // The edited feed and the one that follows it, while she is asked about that one's pre weight.
   const [correction, setCorrection] = useState(null);
@@ -101,7 +101,7 @@ export default function FeedSheet({ record, entry, onClose }) {
   }
 
   function submit(values) {
-    const feed = { id: entry.id, patientId: patient.id, ...feedOfValues(values) };
+    const feed = { id: entry.id, patientId: patient.id, ...parseFeedValues(values) };
     const waiting = isWaiting(draft, now())
       ? [{ ...draft, measuredAt: draft.measuredAt ?? draft.takenAt }]
       : [];
@@ -115,7 +115,10 @@ export default function FeedSheet({ record, entry, onClose }) {
     return (
       <ConfirmSheet
         title={t('sitting.correctTitle')}
-        body={t('sitting.correctBody', { from: gramsText(next.preG), to: gramsText(feed.postG) })}
+        body={t('sitting.correctBody', {
+          from: formatGrams(next.preG),
+          to: formatGrams(feed.postG),
+        })}
         confirmLabel={t('sitting.correctBoth')}
         onConfirm={() => save({ ...feed, nextId: next.id })}
         alternative={{ label: t('sitting.correctOne'), onPress: () => save(feed) }}
@@ -130,7 +133,7 @@ export default function FeedSheet({ record, entry, onClose }) {
       entry={entry}
       height={790}
       title={t('feed.edit')}
-      subtitle={mrnText(patient)}
+      subtitle={formatMrn(patient)}
       question={question}
       setQuestion={setQuestion}
       onClose={onClose}

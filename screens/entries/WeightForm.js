@@ -16,7 +16,7 @@ import { SheetFooter } from '../../components/ui/Sheet';
 import Text from '../../components/ui/Text';
 import WeightResult from '../../components/weights/WeightResult';
 import { isAgeInWeeks } from '../../format/dates';
-import { problemText } from '../../format/problems';
+import { formatError } from '../../format/errors';
 import { largeChangeWarning } from '../../format/weights';
 import { t } from '../../i18n';
 import { now, useNow } from '../../services/clock';
@@ -63,7 +63,7 @@ export function TypedWeightProvider({ control, id, record, children }) {
     setTyping,
     measuredAt,
     setTime: at.onChange,
-    timeError: problemText(time),
+    timeError: formatError(time),
     isNewborn: !isAgeInWeeks(elapsed(birthAt, time.value ?? thisMinute)),
     result: isHeldBack ? undefined : preview,
     warning: isHeldBack ? undefined : warning,

@@ -7,7 +7,7 @@ import WeightForm, { TypedWeightProvider } from './WeightForm';
 import { parseWeight } from '../../clinical/input/numbers';
 import { parseNote } from '../../clinical/input/text';
 import { useShowToast } from '../../components/ui/Toast';
-import { mrnText, sexAndAgeText } from '../../format/patients';
+import { formatMrn, formatSexAndAge } from '../../format/patients';
 import { joinParts } from '../../format/quantities';
 import { useNow } from '../../services/clock';
 import { newId } from '../../services/ids';
@@ -49,7 +49,7 @@ export default function WeightSheet({ record, entry, onClose }) {
         entry={entry}
         height={entry ? 740 : 690}
         title={t(entry ? 'weight.edit' : 'weight.add')}
-        subtitle={joinParts(mrnText(patient), sexAndAgeText(patient, thisMinute))}
+        subtitle={joinParts(formatMrn(patient), formatSexAndAge(patient, thisMinute))}
         question={question}
         setQuestion={setQuestion}
         onClose={onClose}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { feedOfValues } from '../../clinical/input/feed';
+import { parseFeedValues } from '../../clinical/input/feed';
 import { mayBeUnfinished, MIN_USUAL_WEIGHT_G } from '../../clinical/input/numbers';
 import { validateEntryTime } from '../../clinical/input/times';
 import { upsertById } from '../../clinical/records';
@@ -10,14 +10,14 @@ import {
   bodyWeightNear,
   mayBeAnotherBaby,
 } from '../../clinical/transfer';
-import { dateText } from '../../format/dates';
-import { problemText } from '../../format/problems';
-import { gramsText } from '../../format/quantities';
+import { formatCalendarDate } from '../../format/dates';
+import { formatError } from '../../format/errors';
+import { formatGrams } from '../../format/quantities';
 import { t } from '../../i18n';
 import { useNow } from '../../services/clock';
 import { useSettings } from '../../store/hooks';
 
-function resultOf(feed, record, bands) {
+function getResult(feed, record, bands) {
   if (!feed.preG || !feed.postG) return undefined;
   if (!record)
     return { transfer: assessTransfer(feed.postG - feed.preG, { side: feed.side, bands }) };
@@ -31,8 +31,8 @@ function preWeightWarning(preG, bodyWeight) {
   if (!bodyWeight) return preG < MIN_USUAL_WEIGHT_G ? t('weight.threeDigits') : undefined;
   if (!mayBeAnotherBaby(preG, bodyWeight)) return undefined;
   return t('feed.anotherBaby', {
-    weight: gramsText(bodyWeight.weightG),
-    date: dateText(bodyWeight.measuredAt),
+    weight: formatGrams(bodyWeight.weightG),
+    date: formatCalendarDate(bodyWeight.measuredAt),
   });
 }
 
@@ -45,11 +45,11 @@ export default function useFeedPreview({ id, values, record }) {
   const now = useNow();
   const [typing, setTyping] = useState(null);
   const time = validateEntryTime(values.at ?? now, { birthAt: record?.patient.birthAt, now });
-  const feed = { ...feedOfValues(values), id, measuredAt: time.value };
+  const feed = { ...parseFeedValues(values), id, measuredAt: time.value };
   const { preG, postG } = feed;
   const bodyWeight = record && bodyWeightNear(record.patient, record.weights, time.value ?? now);
 
-  const result = resultOf(feed, record, bands);
+  const result = getResult(feed, record, bands);
   const warning = preG && preWeightWarning(preG, bodyWeight);
   const isPreHeldBack = typing === 'pre' && mayBeUnfinished(preG, postG ?? bodyWeight?.weightG);
   const isHeldBack = isPreHeldBack || (typing === 'post' && mayBeUnfinished(postG, preG));
@@ -58,7 +58,7 @@ export default function useFeedPreview({ id, values, record }) {
   return {
     result: isHeldBack ? undefined : result,
     warning: isPreHeldBack ? undefined : warning,
-    timeError: problemText(time),
+    timeError: formatError(time),
     typing,
     setTyping,
     showWarning: hasHiddenWarning ? () => setTyping(null) : undefined,

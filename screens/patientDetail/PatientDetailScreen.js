@@ -4,15 +4,15 @@ import { useTranslation } from 'react-i18next';
 
 import DeletePatientSheet from './DeletePatientSheet';
 import PatientTabs from './PatientTabs';
-import { draftOf, isWaiting } from '../../clinical/feedDraft';
-import { continuationsOf } from '../../clinical/transfer';
+import { findDraft, isWaiting } from '../../clinical/feedDraft';
+import { getContinuations } from '../../clinical/transfer';
 import ContinueButtons from '../../components/feeds/ContinueButtons';
 import Button from '../../components/ui/Button';
 import Header from '../../components/ui/Header';
 import IconButton from '../../components/ui/IconButton';
 import Message from '../../components/ui/Message';
 import Screen from '../../components/ui/Screen';
-import { draftText } from '../../format/feeds';
+import { formatDraft } from '../../format/feeds';
 import { useNow } from '../../services/clock';
 import { useStateWhileFocused, useRecord, useRecordSnapshot } from '../../store/hooks';
 import DeleteEntrySheet from '../entries/DeleteEntrySheet';
@@ -65,15 +65,15 @@ function FeedButtons({ record }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const patientId = record.patient.id;
-  const draft = draftOf(useStateWhileFocused().drafts, patientId);
+  const draft = findDraft(useStateWhileFocused().drafts, patientId);
   const now = useNow();
   const hasDraft = isWaiting(draft, now);
   const weigh = (continueWith) => navigation.navigate('Calculator', { patientId, continueWith });
   return (
     <>
-      {hasDraft && <Message tone="neutral" text={draftText(draft, now, 'waiting')} />}
+      {hasDraft && <Message tone="neutral" text={formatDraft(draft, now, 'waiting')} />}
       {draft && !hasDraft && <Message tone="amber" text={t('draft.lapsed')} />}
-      {!hasDraft && continuationsOf(record, now) && <ContinueButtons onPress={weigh} />}
+      {!hasDraft && getContinuations(record, now) && <ContinueButtons onPress={weigh} />}
       <Button
         testID="feed-new"
         icon={hasDraft ? 'time-outline' : 'add'}

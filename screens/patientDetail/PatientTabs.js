@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { assessWeight, assessWeights, historyOf } from '../../clinical/assessment';
-import { ageCorrectionOf } from '../../clinical/gestation';
+import { assessWeight, assessWeights, buildHistory } from '../../clinical/assessment';
+import { getAgeCorrection } from '../../clinical/gestation';
 import { assessFeeds } from '../../clinical/transfer';
 import GrowthChart from '../../components/chart/GrowthChart';
 import RangeTable from '../../components/expected/RangeTable';
@@ -13,13 +13,13 @@ import RowList from '../../components/ui/RowList';
 import SegmentedControl from '../../components/ui/SegmentedControl';
 import Text from '../../components/ui/Text';
 import WeightRow from '../../components/weights/WeightRow';
-import { bandLimitsText } from '../../format/feeds';
-import { mrnText } from '../../format/patients';
-import { percentileCaptions } from '../../format/weights';
+import { formatBandLimits } from '../../format/feeds';
+import { formatMrn } from '../../format/patients';
+import { getPercentileCaptions } from '../../format/weights';
 import { t } from '../../i18n';
-import { exportStatusOf } from '../../store/exportStatus';
+import { getExportStatus } from '../../store/exportStatus';
 import { useSettings } from '../../store/hooks';
-import { latestWeightOf } from '../../store/selectors';
+import { getLatestWeight } from '../../store/selectors';
 import { space } from '../../theme';
 
 function ChartTab({ record: { patient, weights }, settings: { chartRef } }) {
@@ -42,7 +42,7 @@ function ExpectedRangeTab({ record: { patient, weights }, settings: { chartRef }
 function WeightsCaption({ record, settings }) {
   return (
     <Text variant="caption" muted>
-      {percentileCaptions(settings.chartRef, ageCorrectionOf(record.patient) > 0).join(' ')}
+      {getPercentileCaptions(settings.chartRef, getAgeCorrection(record.patient) > 0).join(' ')}
     </Text>
   );
 }
@@ -52,7 +52,7 @@ function FeedsCaption({ record, settings }) {
     <EmptyState icon="water-outline" title={t('feeds.empty')} hint={t('feeds.emptyHint')} />
   ) : (
     <Text variant="caption" muted>
-      {bandLimitsText(settings)}
+      {formatBandLimits(settings)}
     </Text>
   );
 }
@@ -66,8 +66,8 @@ function AssessedWeightRow({ entry: { history, index }, onEdit, onDelete }) {
 const TABS = {
   chart: { Content: ChartTab },
   weights: {
-    entriesOf(record, { chartRef }) {
-      const history = historyOf(record.patient, record.weights, chartRef);
+    getEntries(record, { chartRef }) {
+      const history = buildHistory(record.patient, record.weights, chartRef);
       return history.entries.map(({ id }, index) => ({ id, history, index }));
     },
     Row: AssessedWeightRow,
@@ -75,7 +75,7 @@ const TABS = {
   },
   expected: { Content: ExpectedRangeTab },
   feeds: {
-    entriesOf: ({ patient, feeds }, settings) => assessFeeds(patient, feeds, settings),
+    getEntries: ({ patient, feeds }, settings) => assessFeeds(patient, feeds, settings),
     Row: FeedRow,
     Content: FeedsCaption,
   },
@@ -91,8 +91,8 @@ function Summary({ record, chartRef }) {
   return (
     <PatientHeader
       patient={record.patient}
-      latest={latestWeightOf(record, chartRef)}
-      exportStatus={exportStatusOf(record)}
+      latest={getLatestWeight(record, chartRef)}
+      exportStatus={getExportStatus(record)}
     />
   );
 }
@@ -100,16 +100,16 @@ function Summary({ record, chartRef }) {
 /** The header and its four tabs. One list serves them all, so the header stays mounted and keeps focus. */
 export default function PatientTabs({ record, tab, onTabChange, onEdit, onDelete }) {
   const settings = useSettings();
-  const { entriesOf, Row, Content } = TABS[tab];
+  const { getEntries, Row, Content } = TABS[tab];
   return (
     <RowList
-      pinnedTitle={mrnText(record.patient)}
+      pinnedTitle={formatMrn(record.patient)}
       scrollToTopKey={`${record.weights.at(-1)?.id} ${record.feeds.at(-1)?.id}`}
       // A usual record is drawn whole, so that its first scroll meets no blank.
       initialNumToRender={7}
       // By id, so that a save builds one row and leaves the others as they are.
       keyExtractor={({ id }) => id}
-      data={entriesOf ? entriesOf(record, settings).reverse() : []}
+      data={getEntries ? getEntries(record, settings).reverse() : []}
       renderItem={({ item }) => <Row entry={item} onEdit={onEdit} onDelete={onDelete} />}
       ListHeaderComponent={
         <>

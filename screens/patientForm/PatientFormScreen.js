@@ -2,7 +2,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 
-import { patientOfValues, valuesOfPatient } from './patientValues';
+import { parsePatientValues, getPatientValues } from './patientValues';
 import { birthTimeWarning, birthWeightWarning, mrnWarning } from './warnings';
 import {
   mayBeUnfinished,
@@ -28,9 +28,9 @@ import Screen from '../../components/ui/Screen';
 import ScrollBody from '../../components/ui/ScrollBody';
 import TextField from '../../components/ui/TextField';
 import { useShowToast } from '../../components/ui/Toast';
-import { ageText } from '../../format/dates';
-import { mrnText } from '../../format/patients';
-import { problemText } from '../../format/problems';
+import { formatAge } from '../../format/dates';
+import { formatError } from '../../format/errors';
+import { formatMrn } from '../../format/patients';
 import { t } from '../../i18n';
 import { now, useNow } from '../../services/clock';
 import { newId } from '../../services/ids';
@@ -45,7 +45,7 @@ const SEX_OPTIONS = SEXES.map((sex) => ({
 
 const NEW_RECORD = { weights: [], feeds: [] };
 
-const requireSex = (sex) => (sex ? {} : { problem: 'sexMissing' });
+const requireSex = (sex) => (sex ? {} : { error: 'sexMissing' });
 
 export default function PatientFormScreen({ navigation, route }) {
   const { savePatient } = useActions();
@@ -59,7 +59,7 @@ export default function PatientFormScreen({ navigation, route }) {
     id,
   );
 
-  const form = useForm({ defaultValues: valuesOfPatient(patient) });
+  const form = useForm({ defaultValues: getPatientValues(patient) });
   const { control } = form;
   const mrn = useFormField(control, 'mrn', (text) => parseMrn(text, otherPatients));
   const sex = useFormField(control, 'sex', requireSex);
@@ -74,7 +74,7 @@ export default function PatientFormScreen({ navigation, route }) {
   const [typing, setTyping] = useState(null);
 
   const birth = at.value ? validateBirthTime(at.value, { weights, feeds, now: thisMinute }) : {};
-  const typed = patientOfValues({
+  const typed = parsePatientValues({
     mrn: mrn.value,
     sex: sex.value,
     at: birth.value ?? patient?.birthAt ?? thisMinute,
@@ -85,11 +85,11 @@ export default function PatientFormScreen({ navigation, route }) {
   const weightWarning = birthWeightWarning(typed, weights, chartRef);
   const isHeldBack =
     typing === 'pounds' || (typing === 'grams' && mayBeUnfinished(typed.birthWeightG));
-  const hasName = parseMrn(mrn.value).problem === 'mrnSpace';
+  const hasName = parseMrn(mrn.value).error === 'mrnSpace';
 
   const isSaved = useRef(false);
   async function save(values) {
-    await savePatient({ id, ...patientOfValues(values) });
+    await savePatient({ id, ...parsePatientValues(values) });
     isSaved.current = true;
     showToast(t('patient.saved'));
     if (patient) navigation.goBack();
@@ -99,7 +99,7 @@ export default function PatientFormScreen({ navigation, route }) {
   // A new patient who turns out to exist already is not work worth keeping.
   const [exit, setExit] = useState(null);
   const { isDirty } = useFormState({ control });
-  const isDuplicate = !patient && mrn.error === t('problem.mrnTaken');
+  const isDuplicate = !patient && mrn.error === t('error.mrnTaken');
   usePreventRemove(isDirty && !isDuplicate, ({ data: { action } }) =>
     isSaved.current ? navigation.dispatch(action) : setExit(action),
   );
@@ -109,7 +109,7 @@ export default function PatientFormScreen({ navigation, route }) {
       header={
         <Header
           title={t(patient ? 'patient.edit' : 'patients.add')}
-          subtitle={typed.mrn && mrnText(typed)}
+          subtitle={typed.mrn && formatMrn(typed)}
         />
       }
       footer={
@@ -136,7 +136,7 @@ export default function PatientFormScreen({ navigation, route }) {
           hint={t('patient.mrnHint')}
           warning={mrnWarning(mrn.value, otherPatients)}
           {...mrn}
-          error={hasName ? t('problem.mrnSpace') : mrn.error}
+          error={hasName ? t('error.mrnSpace') : mrn.error}
         />
         <RadioGroup
           layout="cards"
@@ -154,10 +154,10 @@ export default function PatientFormScreen({ navigation, route }) {
           original={patient?.birthAt}
           value={at.value}
           onChange={at.onChange}
-          error={problemText(birth) ?? at.error}
+          error={formatError(birth) ?? at.error}
           warning={birth.value && birthTimeWarning(birth.value, thisMinute)}
           hint={
-            birth.value && t('patient.ageNow', { age: ageText(elapsed(birth.value, thisMinute)) })
+            birth.value && t('patient.ageNow', { age: formatAge(elapsed(birth.value, thisMinute)) })
           }
         />
         <BodyWeightField

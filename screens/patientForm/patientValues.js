@@ -1,9 +1,9 @@
-import { gestationNote, gestationOf } from '../../clinical/gestation';
+import { gestationNote, getGestation } from '../../clinical/gestation';
 import { parseGestationDays, parseGestationWeeks, parseWeight } from '../../clinical/input/numbers';
 import { parseMrn } from '../../clinical/input/text';
 
-export function valuesOfPatient(patient) {
-  const gestation = patient && gestationOf(patient);
+export function getPatientValues(patient) {
+  const gestation = patient && getGestation(patient);
   return {
     mrn: patient?.mrn ?? '',
     sex: patient?.sex ?? null,
@@ -15,7 +15,7 @@ export function valuesOfPatient(patient) {
 }
 
 /** Whatever is empty or invalid is left undefined. */
-export function patientOfValues({ mrn, sex, at, grams, weeks, days }) {
+export function parsePatientValues({ mrn, sex, at, grams, weeks, days }) {
   const gestationWeeks = parseGestationWeeks(weeks, days).value;
   return {
     mrn: parseMrn(mrn).value,

@@ -1,9 +1,9 @@
 // What the patient form points out while it is filled in. None of it blocks Save.
-import { historyOf } from '../../clinical/assessment';
+import { buildHistory } from '../../clinical/assessment';
 import { MIN_USUAL_WEIGHT_G } from '../../clinical/input/numbers';
 import { parseMrn, patientWithLikeMrn } from '../../clinical/input/text';
 import { CHARTED_DAYS, SEXES } from '../../clinical/lms';
-import { dayOf, elapsed } from '../../clinical/time';
+import { getWholeDays, elapsed } from '../../clinical/time';
 import { t } from '../../i18n';
 
 export function mrnWarning(text, otherPatients) {
@@ -14,14 +14,14 @@ export function mrnWarning(text, otherPatients) {
 }
 
 export const birthTimeWarning = (birthAt, now) =>
-  dayOf(elapsed(birthAt, now)) >= CHARTED_DAYS ? t('patient.birthLongAgo') : undefined;
+  getWholeDays(elapsed(birthAt, now)) >= CHARTED_DAYS ? t('patient.birthLongAgo') : undefined;
 
 /** Until the sex is chosen, it speaks only of a weight that is doubtful for both. */
 export function birthWeightWarning(patient, weights, chartRef) {
   if (!patient.birthWeightG) return undefined;
   const sexes = patient.sex ? [patient.sex] : SEXES;
   const isDoubtful = (sex) =>
-    historyOf({ ...patient, sex }, weights, chartRef).isBirthWeightDoubtful;
+    buildHistory({ ...patient, sex }, weights, chartRef).isBirthWeightDoubtful;
   const isShort = patient.birthWeightG < MIN_USUAL_WEIGHT_G;
   if (sexes.every(isDoubtful))
     return t(isShort ? 'patient.checkShortWeight' : 'patient.checkBirthWeight');

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { draftOf, isWaiting } from '../../clinical/feedDraft';
+import { findDraft, isWaiting } from '../../clinical/feedDraft';
 import PatientRow from '../../components/patients/PatientRow';
 import Chip from '../../components/ui/Chip';
 import EmptyState from '../../components/ui/EmptyState';
@@ -11,7 +11,7 @@ import RowList from '../../components/ui/RowList';
 import SearchBox from '../../components/ui/SearchBox';
 import { useNow } from '../../services/clock';
 import { useStateWhileFocused } from '../../store/hooks';
-import { findRecords, latestWeightOf, needingAttention } from '../../store/selectors';
+import { findRecords, getLatestWeight, needingAttention } from '../../store/selectors';
 import { space } from '../../theme';
 
 function NoPatients({ isStoreEmpty, isFiltered }) {
@@ -105,8 +105,8 @@ export default function PatientSearch({ searchTestID, header, onSelect, onDelete
         renderItem={({ item }) => (
           <PatientRow
             patient={item.patient}
-            latest={latestWeightOf(item, chartRef)}
-            hasWaitingFeed={isWaiting(draftOf(drafts, item.patient.id), now)}
+            latest={getLatestWeight(item, chartRef)}
+            hasWaitingFeed={isWaiting(findDraft(drafts, item.patient.id), now)}
             now={now}
             onSelect={onSelect}
             onDelete={onDelete}

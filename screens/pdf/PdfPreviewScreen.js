@@ -11,8 +11,8 @@ import ScrollBody from '../../components/ui/ScrollBody';
 import Text from '../../components/ui/Text';
 import { useShowToast } from '../../components/ui/Toast';
 import useAsyncAction from '../../components/ui/useAsyncAction';
-import { pdfFileName, summaryOf } from '../../format/summary';
-import { summaryHtml } from '../../format/summaryHtml';
+import { buildPdfFileName, buildSummary } from '../../format/summary';
+import { buildSummaryHtml } from '../../format/summaryHtml';
 import { LockedError } from '../../services/appLock';
 import { captureChart } from '../../services/chartImage';
 import { now, useNow } from '../../services/clock';
@@ -32,11 +32,11 @@ export default function PdfPreviewScreen({ route: { params } }) {
   const [wasLocked, setWasLocked] = useState(false);
   const settings = useSettings();
   const thisMinute = useNow();
-  const summary = summaryOf({ patient, weights, feeds, settings, now: thisMinute });
+  const summary = buildSummary({ patient, weights, feeds, settings, now: thisMinute });
 
   const scroller = useRef(null);
   const chart = useRef(null);
-  const buildHtml = async () => summaryHtml(summary, await captureChart(chart.current));
+  const buildHtml = async () => buildSummaryHtml(summary, await captureChart(chart.current));
 
   const { run, busy } = useAsyncAction();
   async function send(deliver, onReady) {
@@ -44,7 +44,7 @@ export default function PdfPreviewScreen({ route: { params } }) {
     try {
       // iOS can capture a view that is off screen as blank.
       scroller.current.scrollIntoView(chart.current);
-      const name = pdfFileName(now(), newId().slice(0, 4));
+      const name = buildPdfFileName(now(), newId().slice(0, 4));
       const outcome = await deliver({ html: await buildHtml(), name, onReady });
       showToast(t(`pdf.outcome.${outcome}`), OUTCOME_TONES[outcome]);
       // If this is not stored, the PDF only goes on reading as out of date.

@@ -9,12 +9,12 @@ import Field from '../../components/ui/Field';
 import FieldRow from '../../components/ui/FieldRow';
 import TextField from '../../components/ui/TextField';
 import { useShowToast } from '../../components/ui/Toast';
-import { bandLimitsText } from '../../format/feeds';
+import { formatBandLimits } from '../../format/feeds';
 import { useSettings } from '../../store/hooks';
 
 function parseLowLimit(text, { good }) {
   const parsed = parseBandLimit(text);
-  return parsed.problem ? parsed : checkBandOrder(parsed.value, parseBandLimit(good).value);
+  return parsed.error ? parsed : checkBandOrder(parsed.value, parseBandLimit(good).value);
 }
 
 /** Saved as a field is left, like every other setting. The line under them is what is in force. */
@@ -51,7 +51,7 @@ export default function BandLimits({ onSave }) {
 
   const shared = { numeric: true, unit: t('unit.g'), onBlur: handleSubmit(store) };
   return (
-    <Field label={t('settings.bands')} hint={bandLimitsText(settings)}>
+    <Field label={t('settings.bands')} hint={formatBandLimits(settings)}>
       <FieldRow>
         <TextField testID="band-low" label={t('settings.bandLow')} {...lowField} {...shared} />
         <TextField testID="band-good" label={t('settings.bandGood')} {...goodField} {...shared} />

@@ -17,7 +17,7 @@ import Screen from '../../components/ui/Screen';
 import SwitchRow from '../../components/ui/SwitchRow';
 import Text from '../../components/ui/Text';
 import { useShowToast } from '../../components/ui/Toast';
-import { dateText } from '../../format/dates';
+import { formatCalendarDate } from '../../format/dates';
 import { localTimestamp, nowMs } from '../../services/clock';
 import { useActions, useStoreSelector } from '../../store/hooks';
 import { inactiveSince } from '../../store/selectors';
@@ -49,7 +49,7 @@ function CandidateRow({ patient, lastActivity, exportStatus, isChosen, onToggle 
           </Text>
         </Inline>
         <Text variant="caption" muted>
-          {t('clearOut.lastEntry', { date: dateText(localTimestamp(lastActivity)) })}
+          {t('clearOut.lastEntry', { date: formatCalendarDate(localTimestamp(lastActivity)) })}
         </Text>
         <Text
           variant="caption"

@@ -5,7 +5,7 @@ import { isConfirmationWord } from '../../clinical/input/text';
 import ConfirmSheet from '../../components/ui/ConfirmSheet';
 import TextField from '../../components/ui/TextField';
 import { useShowToast } from '../../components/ui/Toast';
-import { problemText } from '../../format/problems';
+import { formatError } from '../../format/errors';
 import { useActions } from '../../store/hooks';
 
 export default function DeleteAllSheet({ onClose }) {
@@ -17,7 +17,7 @@ export default function DeleteAllSheet({ onClose }) {
   async function erase() {
     const { isFinished } = await deleteAllData();
     if (isFinished) showToast(t('erase.done'));
-    else showToast(problemText({ problem: 'eraseUnfinished' }), 'amber');
+    else showToast(formatError({ error: 'eraseUnfinished' }), 'amber');
     onClose();
   }
 

@@ -16,7 +16,7 @@ import ScrollBody from '../../components/ui/ScrollBody';
 import SwitchRow from '../../components/ui/SwitchRow';
 import Text from '../../components/ui/Text';
 import { useShowToast } from '../../components/ui/Toast';
-import { problemText } from '../../format/problems';
+import { formatError } from '../../format/errors';
 import { appInfo } from '../../services/appInfo';
 import { authenticate } from '../../services/deviceLock';
 import { useActions, useSettings, useStoreSelector } from '../../store/hooks';
@@ -32,7 +32,7 @@ export default function SettingsScreen({ navigation }) {
   const save = (fields) =>
     saveSettings(fields).then(
       () => showToast(t('settings.saved')),
-      (error) => showToast(problemText(error), 'red'),
+      (error) => showToast(formatError(error), 'red'),
     );
 
   async function switchLock(lockEnabled) {

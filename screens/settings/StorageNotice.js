@@ -4,20 +4,20 @@ import Message from '../../components/ui/Message';
 import Notice from '../../components/ui/Notice';
 import useAnnouncement from '../../components/ui/useAnnouncement';
 import useAsyncAction from '../../components/ui/useAsyncAction';
-import { dateTimeText } from '../../format/dates';
+import { formatDateTime } from '../../format/dates';
 import { t } from '../../i18n';
 import { localTimestamp } from '../../services/clock';
 import { useActions, useSettings, useStoreSelector } from '../../store/hooks';
 
-/** One time, or each spare's own: the newest alone would hide a save that another spare missed. */
-function spareTimesText(times) {
-  const spares = Object.entries(times).map(([name, at]) => ({
+/** One time, or each backup's own: the newest alone would hide a save that another backup missed. */
+function backupTimesText(times) {
+  const backups = Object.entries(times).map(([name, at]) => ({
     name,
-    time: dateTimeText(localTimestamp(at)),
+    time: formatDateTime(localTimestamp(at)),
   }));
-  return spares.every(({ time }) => time === spares[0].time)
-    ? spares[0]?.time
-    : spares.map(({ name, time }) => t(`storage.spare.${name}`, { time })).join('; ');
+  return backups.every(({ time }) => time === backups[0].time)
+    ? backups[0]?.time
+    : backups.map(({ name, time }) => t(`storage.spare.${name}`, { time })).join('; ');
 }
 
 /** What the launch could not read, and the ways forward. It cannot be dismissed while saving is off. */
@@ -38,7 +38,7 @@ export default function StorageNotice({ style, onDeleteAll }) {
       tone={fault ? 'red' : 'amber'}
       title={t('storage.title')}
       lines={causes.map(({ cause, times }) =>
-        t(`storage.${cause}`, { time: times && spareTimesText(times) }),
+        t(`storage.${cause}`, { time: times && backupTimesText(times) }),
       )}
     >
       <Message text={failure} />

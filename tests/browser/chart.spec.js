@@ -16,7 +16,7 @@ test('a pinch zooms about the fingers, a drag pans, and neither passes the limit
   expect(Math.abs((from + to) / 2 - 94)).toBeLessThan(4);
   expect(to - from).toBeLessThan(120);
 
-  const { x, y, width } = await app.boxOf(app.locate('chart'));
+  const { x, y, width } = await app.getBox(app.locate('chart'));
   await app.drag({ from: [x + 40, y + 100], to: [x + width - 20, y + 100] });
   await app.see('chart-window', /^Birth to/);
 

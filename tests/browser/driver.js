@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 
 import { COLOURS } from '../journeys/consultant';
-import { recordsOf } from '../support/records';
-import { sealStore, storeInBrowser } from '../support/sealing';
+import { encryptStore, storeInBrowser } from '../support/encryption';
+import { buildRecords } from '../support/records';
 import { moveFingers } from '../support/touch';
 
 // Gesture handler starts measuring a pinch once the fingers have spread by this much.
@@ -23,19 +23,19 @@ export async function browserDriver(page, secrets) {
   const all = (id) => page.getByTestId(id).and(inUse);
   const one = (id, text) => (text ? all(id).filter({ hasText: text }) : all(id));
   const drag = (...fingers) => moveFingers(cdp, fingers, () => page.waitForTimeout(16));
-  const boxOf = async (locator) => {
+  const getBox = async (locator) => {
     await locator.scrollIntoViewIfNeeded();
     return locator.boundingBox();
   };
   const setClock = async (wallClock) =>
     page.clock.setSystemTime(await page.evaluate((text) => Date.parse(text), wallClock));
 
-  const spareNames = () =>
+  const backupNames = () =>
     page.evaluate(async () => {
-      const resultOf = (request) =>
+      const getResult = (request) =>
         new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-      const database = await resultOf(indexedDB.open('keyval-store'));
-      return resultOf(database.transaction('keyval').objectStore('keyval').getAllKeys());
+      const database = await getResult(indexedDB.open('keyval-store'));
+      return getResult(database.transaction('keyval').objectStore('keyval').getAllKeys());
     });
 
   async function restart() {
@@ -47,7 +47,7 @@ export async function browserDriver(page, secrets) {
     page,
     expect,
     drag,
-    boxOf,
+    getBox,
     locate: one,
     setClock,
     eventually: (check) => expect(check).toPass({ timeout: 10_000, intervals: [30, 100, 250] }),
@@ -56,10 +56,10 @@ export async function browserDriver(page, secrets) {
       (id ? all(id) : page.locator('body')).evaluateAll((nodes) =>
         nodes.map((node) => `${node.innerText ?? ''}`.replace(/[\ue000-\uf8ff]/g, '')),
       ),
-    valueOf: (id) => one(id).inputValue(),
+    getValue: (id) => one(id).inputValue(),
     isChecked: (id) => one(id).isChecked(),
     isDisabled: (id) => one(id).isDisabled(),
-    colourOf: async (id, text) =>
+    getColour: async (id, text) =>
       hex(
         await all(id)
           .getByText(text, { exact: true })
@@ -74,10 +74,10 @@ export async function browserDriver(page, secrets) {
     },
     storedKeys: async () => [
       ...(await page.evaluate(() => Object.keys(localStorage))),
-      ...(await spareNames()),
+      ...(await backupNames()),
     ],
     async dropDatabase() {
-      // Spares are written just after a save.
+      // Backups are written just after a save.
       await page.waitForTimeout(500);
       await page.evaluate(() => {
         for (const name of Object.keys(localStorage))
@@ -95,16 +95,16 @@ export async function browserDriver(page, secrets) {
     leave: (id) => one(id).blur(),
     setTime: (id, wallClock) => one(id).fill(wallClock),
     async swipe(id, text, action) {
-      const { x, y, width, height } = await boxOf(one(id, text));
+      const { x, y, width, height } = await getBox(one(id, text));
       await drag({ from: [x + width - 20, y + height / 2], to: [x + 60, y + height / 2] });
       await page.getByRole('button', { name: action, exact: true }).tap();
     },
     async tapPoint(index) {
-      const { x, y, width, height } = await boxOf(all('chart-point').nth(index));
+      const { x, y, width, height } = await getBox(all('chart-point').nth(index));
       await page.touchscreen.tap(x + width / 2 + 8, y + height / 2 - 8);
     },
     async pinch({ at, scale }) {
-      const { x, y, width, height } = await boxOf(one('chart'));
+      const { x, y, width, height } = await getBox(one('chart'));
       const [centreX, centreY] = [x + width * at, y + height / 2];
       const [start, end] =
         scale > 1 ? [40, (40 + PINCH_SLOP) * scale] : [200, (200 - PINCH_SLOP) * scale];
@@ -139,7 +139,7 @@ export async function browserDriver(page, secrets) {
     restart,
     async seed(babies, settings) {
       babies.forEach(({ mrn }) => secrets.add(mrn));
-      await storeInBrowser(page, sealStore({ ...recordsOf(babies), settings }));
+      await storeInBrowser(page, encryptStore({ ...buildRecords(babies), settings }));
       await restart();
     },
   };

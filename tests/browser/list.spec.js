@@ -2,9 +2,9 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { expect, test } from './fixtures';
 import { ago, TODAY } from '../journeys/consultant';
-import { caseloadOf } from '../support/records';
+import { buildCaseload } from '../support/records';
 
-const CASELOAD = caseloadOf(100, TODAY).map((baby) => ({ ...baby, born: ago(30) }));
+const CASELOAD = buildCaseload(100, TODAY).map((baby) => ({ ...baby, born: ago(30) }));
 
 test.beforeEach(({ app }) => app.seed(CASELOAD));
 
@@ -39,7 +39,7 @@ test('a double tap on Delete does not also confirm it', async ({ app, page }) =>
 });
 
 test('an open row closes when a search gives it another patient', async ({ app, page }) => {
-  const { y } = await app.boxOf(app.locate('patient-row', CASELOAD[99].mrn));
+  const { y } = await app.getBox(app.locate('patient-row', CASELOAD[99].mrn));
   await app.drag({ from: [340, y + 30], to: [100, y + 30] });
   const action = page.getByRole('button', { name: 'Delete', exact: true });
   await expect(action).toBeInViewport();

@@ -1,7 +1,7 @@
 // FlatList builds every remaining row if the edge of its window falls between two of them.
 import { expect, test } from './fixtures';
 import { ago, TODAY } from '../journeys/consultant';
-import { caseloadOf } from '../support/records';
+import { buildCaseload } from '../support/records';
 
 const MOST_ROWS = 40;
 
@@ -74,7 +74,7 @@ const POSITIONS = [
 
 for (const [name, [row, open]] of Object.entries(LISTS)) {
   test(`${name}: at rest, at most ${MOST_ROWS} rows are mounted`, async ({ app }) => {
-    await app.seed([...caseloadOf(400, TODAY), LONG_RECORD]);
+    await app.seed([...buildCaseload(400, TODAY), LONG_RECORD]);
     await open(app);
     const results = await app.locate(row).first().evaluate(restAtEach, POSITIONS, { timeout: 0 });
     expect(results.filter(({ mounted, inView }) => mounted > MOST_ROWS || inView === 0)).toEqual(

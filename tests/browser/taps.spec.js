@@ -8,7 +8,7 @@ import { ago } from '../journeys/consultant';
 /** Two real touches at one place, whatever has come up there in between. */
 async function doubleTap(app, locator, gapMs) {
   await sleep(600);
-  const { x, y, width, height } = await app.boxOf(locator);
+  const { x, y, width, height } = await app.getBox(locator);
   const tap = () => app.page.touchscreen.tap(x + width / 2, y + height / 2);
   await tap();
   await sleep(gapMs);

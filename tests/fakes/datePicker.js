@@ -29,7 +29,7 @@ export const library = {
 };
 
 /** The picker's own clock is in the offset it was given, or else in the phone's current zone. */
-function offsetMsOf({ timeZoneName, timeZoneOffsetInMinutes }) {
+function getOffsetMs({ timeZoneName, timeZoneOffsetInMinutes }) {
   if (timeZoneName === 'UTC') return 0;
   // iOS cannot tell an offset of 0 from none.
   const given =
@@ -38,11 +38,11 @@ function offsetMsOf({ timeZoneName, timeZoneOffsetInMinutes }) {
 }
 
 export const clockShownBy = (props) =>
-  new Date(+props.value + offsetMsOf(props)).toISOString().slice(0, 16);
+  new Date(+props.value + getOffsetMs(props)).toISOString().slice(0, 16);
 
 /** What a picker reports when it is set to read `wallClock`. */
 export const datePickedIn = (props, wallClock) =>
-  new Date(Date.parse(`${wallClock}Z`) - offsetMsOf(props));
+  new Date(Date.parse(`${wallClock}Z`) - getOffsetMs(props));
 
 /** Confirms the Android dialog, which changes only its own half of the value it was given. */
 export function confirmDialog(wallClock) {

@@ -8,7 +8,7 @@ const CACHE = 'file:///cache';
 const DOCUMENTS = 'file:///documents';
 export const PICKED_FOLDER = 'file:///picked';
 
-const isSpare = (uri) => uri.includes('/spares/');
+const isBackup = (uri) => uri.includes('/spares/');
 
 /**
  * `picker` and `printer` are 'answers', 'fails' or 'waits', which lasts until `answer` is called. In
@@ -30,10 +30,10 @@ export const files = {
       readFails: false,
     });
   },
-  pdfs: () => [...files.contents.keys()].filter((uri) => !isSpare(uri)),
+  pdfs: () => [...files.contents.keys()].filter((uri) => !isBackup(uri)),
   temporary: () => files.pdfs().filter((uri) => uri.startsWith(CACHE)),
-  spares: () => [...files.contents.keys()].filter(isSpare),
-  spareOf: (name) => files.spares().find((uri) => uri.endsWith(`/${name}`)),
+  backups: () => [...files.contents.keys()].filter(isBackup),
+  getBackup: (name) => files.backups().find((uri) => uri.endsWith(`/${name}`)),
 };
 
 const join = (parts) => parts.map((part) => part.uri ?? part).join('/');

@@ -11,7 +11,7 @@ import { region } from './region';
 import { display } from './screen';
 import { keychain } from './secureStore';
 import { reactNativeShare, shareSheet } from './shareSheet';
-import { sealStore } from '../support/sealing';
+import { encryptStore } from '../support/encryption';
 
 /** A phone with nothing on it. */
 export function resetPhone() {
@@ -37,6 +37,6 @@ export function installStore({ key, values }) {
   keychain.items.set('records-key', key);
 }
 
-export const installRecords = (records) => installStore(sealStore(records));
+export const installRecords = (records) => installStore(encryptStore(records));
 
 export const storedKey = () => Buffer.from(keychain.items.get('records-key'), 'base64');

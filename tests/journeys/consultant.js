@@ -36,9 +36,9 @@ export function consultantOn(driver) {
         expect(texts).toHaveLength(rows.length);
         rows.forEach((row, index) => row.forEach((text) => matches(texts[index], text)));
       }),
-    seeValue: (id, value) => eventually(async () => expect(await driver.valueOf(id)).toBe(value)),
+    seeValue: (id, value) => eventually(async () => expect(await driver.getValue(id)).toBe(value)),
     seeColour: (id, text, tone) =>
-      eventually(async () => expect(await driver.colourOf(id, text)).toBe(COLOURS[tone])),
+      eventually(async () => expect(await driver.getColour(id, text)).toBe(COLOURS[tone])),
 
     async setUp(reference = 'WHO') {
       await app.tap(`setup-ref-${reference}`);

@@ -10,7 +10,7 @@ async function exportPdf(app, mrn) {
 }
 
 export const keeping = {
-  async 'a dropped database is restored from the spares, under a notice'(app) {
+  async 'a dropped database is restored from the backups, under a notice'(app) {
     await app.setUp();
     await app.addPatient({ mrn: 'A-100', born: ago(3) });
     await app.addWeight('3150');

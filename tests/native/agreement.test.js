@@ -7,9 +7,9 @@ import { assessWeights, previewWeight } from '../../clinical/assessment';
 import PatientHeader from '../../components/patients/PatientHeader';
 import PatientRow from '../../components/patients/PatientRow';
 import WeightResult from '../../components/weights/WeightResult';
-import { summaryOf } from '../../format/summary';
-import { summaryHtml } from '../../format/summaryHtml';
-import { latestWeightOf } from '../../store/selectors';
+import { buildSummary } from '../../format/summary';
+import { buildSummaryHtml } from '../../format/summaryHtml';
+import { getLatestWeight } from '../../store/selectors';
 import { COLOURS } from '../journeys/consultant';
 import { atAge, babyWith, BANDS, SEEDED, weightsAt } from '../support/examples';
 
@@ -43,12 +43,12 @@ const histories = fc
     return { patient: babyWith(fields), weights: weightsAt(pairs), feeds: [], chartRef };
   });
 
-const textOf = (node) => (typeof node === 'string' ? node : node.children.map(textOf).join(' '));
+const getText = (node) => (typeof node === 'string' ? node : node.children.map(getText).join(' '));
 
 function shownIn(id) {
   const view = screen.getByTestId(id);
   const isGreen = ({ props }) => StyleSheet.flatten(props.style)?.color === COLOURS.green;
-  return { text: textOf(view), hasGreen: view.findAll(isGreen).length > 0 };
+  return { text: getText(view), hasGreen: view.findAll(isGreen).length > 0 };
 }
 
 test('they show the same flags, loss and percentile, and a flagged baby shows no tick', () => {
@@ -60,7 +60,7 @@ test('they show the same flags, loss and percentile, and a flagged baby shows no
       const saved = { patient, weights: weights.slice(0, -1) };
       render(
         <View>
-          <PatientRow patient={patient} latest={latestWeightOf(record, chartRef)} now={now} />
+          <PatientRow patient={patient} latest={getLatestWeight(record, chartRef)} now={now} />
           <PatientHeader
             patient={patient}
             latest={assessWeights(patient, weights, chartRef).at(-1)}
@@ -73,7 +73,10 @@ test('they show the same flags, loss and percentile, and a flagged baby shows no
       );
       const [row, header, live] = ['patient-row', 'patient-header', 'weight-result'].map(shownIn);
       screen.unmount();
-      const html = summaryHtml(summaryOf({ ...record, settings: { chartRef, ...BANDS }, now }), '');
+      const html = buildSummaryHtml(
+        buildSummary({ ...record, settings: { chartRef, ...BANDS }, now }),
+        '',
+      );
       const pdfAlerts = /class="alerts.*?<\/div>/.exec(html)?.[0] ?? '';
       const [, loss, percentile] =
         /Latest weight.*? · ([\d.]+%).*?Percentile<\/dt><dd>(?:.*?percentile )??(Before due date|Over 12 months|(?:&[lg]t;)?\d+\.\d)/s.exec(
@@ -107,9 +110,9 @@ test('the order in which weights were typed changes nothing', () => {
   );
   fc.assert(
     fc.property(shuffled, ([{ chartRef, ...record }, weights]) => {
-      const htmlOf = (typed) =>
-        summaryHtml(
-          summaryOf({
+      const getHtml = (typed) =>
+        buildSummaryHtml(
+          buildSummary({
             ...record,
             weights: typed,
             settings: { chartRef, ...BANDS },
@@ -117,7 +120,7 @@ test('the order in which weights were typed changes nothing', () => {
           }),
           '',
         );
-      expect(htmlOf(weights)).toBe(htmlOf(record.weights));
+      expect(getHtml(weights)).toBe(getHtml(record.weights));
     }),
     SEEDED,
   );

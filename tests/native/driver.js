@@ -14,7 +14,7 @@ import { installRecords, resetPhone } from '../fakes/phone';
 import { keychain } from '../fakes/secureStore';
 import { shareSheet } from '../fakes/shareSheet';
 import { COLOURS, consultantOn, TODAY } from '../journeys/consultant';
-import { recordsOf } from '../support/records';
+import { buildRecords } from '../support/records';
 
 const settle = (ms = 60) => act(() => jest.advanceTimersByTimeAsync(ms));
 
@@ -23,7 +23,7 @@ async function perform(action) {
   await settle();
 }
 
-function textOf(node) {
+function getText(node) {
   if (typeof node === 'string') return node;
   // An SVG is hidden from screen readers, but its text is on show.
   const isHidden =
@@ -31,7 +31,7 @@ function textOf(node) {
   if (isHidden && !node.props.bbWidth && !node.props.width) return '';
   if (node.type === 'RNSVGTSpan') return `${node.props.content}\n`;
   return (
-    node.children.map(textOf).join('') + (node.type === 'View' || node.type === 'Text' ? '\n' : '')
+    node.children.map(getText).join('') + (node.type === 'View' || node.type === 'Text' ? '\n' : '')
   );
 }
 
@@ -46,9 +46,9 @@ const chartPoints = () =>
     .sort((a, b) => a[0] - b[0]);
 
 function one(id, text = '') {
-  const found = all(id).filter((node) => textOf(node).includes(text));
+  const found = all(id).filter((node) => getText(node).includes(text));
   if (found.length !== 1)
-    throw new Error(`${found.length} views match ${id} ${text} in:\n${textOf(screen.root)}`);
+    throw new Error(`${found.length} views match ${id} ${text} in:\n${getText(screen.root)}`);
   return found[0];
 }
 
@@ -86,12 +86,14 @@ function driver() {
     setClock: async (wallClock) => jest.setSystemTime(new Date(wallClock)),
 
     texts: async (id) =>
-      id === 'chart-point' ? chartPoints().map(String) : (id ? all(id) : [screen.root]).map(textOf),
-    liveTexts: () => screen.root.findAll(({ props }) => props['aria-live']).map(textOf),
-    valueOf: async (id) => one(id).props.value,
+      id === 'chart-point'
+        ? chartPoints().map(String)
+        : (id ? all(id) : [screen.root]).map(getText),
+    liveTexts: () => screen.root.findAll(({ props }) => props['aria-live']).map(getText),
+    getValue: async (id) => one(id).props.value,
     isChecked: async (id) => one(id).props.accessibilityState.checked,
     isDisabled: async (id) => one(id).props.accessibilityState.disabled,
-    colourOf: async (id, text) =>
+    getColour: async (id, text) =>
       StyleSheet.flatten(within(one(id, text)).getByText(text).props.style).color,
     /** Whether anything in the first view with this id is green: a tick, a figure or a badge. */
     hasGreen: async (id) =>
@@ -159,7 +161,7 @@ function driver() {
     restart,
     async seed(babies, settings) {
       resetPhone();
-      installRecords({ ...recordsOf(babies), settings });
+      installRecords({ ...buildRecords(babies), settings });
       await restart();
     },
     /** Leaves the app for some minutes, during which its timers do not run. */

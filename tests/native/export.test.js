@@ -10,7 +10,7 @@ import { region } from '../fakes/region';
 import { display } from '../fakes/screen';
 import { shareSheet } from '../fakes/shareSheet';
 import { ago } from '../journeys/consultant';
-import { recordsOf } from '../support/records';
+import { buildRecords } from '../support/records';
 
 const app = onEmptyPhone();
 const isIos = Platform.OS === 'ios';
@@ -19,7 +19,7 @@ const GRACE_MS = 10 * 60_000;
 const savedFiles = () => [...files.contents].filter(([uri]) => uri.startsWith(PICKED_FOLDER));
 
 beforeEach(async () => {
-  installRecords(recordsOf([{ mrn: 'A-100', born: ago(3), weights: [[2, 3150]] }]));
+  installRecords(buildRecords([{ mrn: 'A-100', born: ago(3), weights: [[2, 3150]] }]));
   await app.launch();
 });
 

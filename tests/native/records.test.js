@@ -9,20 +9,23 @@ import { installRecords, installStore, storedKey } from '../fakes/phone';
 import { keychain } from '../fakes/secureStore';
 import format1 from '../fixtures/format-1.json';
 import { ago } from '../journeys/consultant';
-import { recordsOf } from '../support/records';
-import { sealEnvelope } from '../support/sealing';
+import { encryptEnvelope } from '../support/encryption';
+import { buildRecords } from '../support/records';
 
 const app = onEmptyPhone();
 const TITLE = 'Stored records could not be read';
 
-beforeEach(() => installRecords(recordsOf([{ mrn: 'A-100', born: ago(3), weights: [[2, 3150]] }])));
+beforeEach(() =>
+  installRecords(buildRecords([{ mrn: 'A-100', born: ago(3), weights: [[2, 3150]] }])),
+);
 
 test.each([
   ['a failed read', () => disk.unreadable.add('growth.patients'), 'open it again'],
   ['a missing key', () => keychain.items.clear(), 'encryption key is missing'],
   [
     'a newer format',
-    () => disk.values.set('growth.patients', sealEnvelope(storedKey(), 'patients', { format: 2 })),
+    () =>
+      disk.values.set('growth.patients', encryptEnvelope(storedKey(), 'patients', { format: 2 })),
     'Update the app',
   ],
   [
@@ -71,7 +74,7 @@ test('a corrupt value is reported until acknowledged, and the history stays mark
   expect(await app.share()).toContain('may be incomplete');
 });
 
-test('a restore gives each spare’s own time when they differ', async () => {
+test('a restore gives each backup’s own time when they differ', async () => {
   await app.launch();
   await app.setClock(ago(0, -6));
   await app.addPatient({ mrn: 'B-200' });
@@ -90,7 +93,7 @@ test('a key with no records says so at setup, and is kept', async () => {
 });
 
 test('from 80% full the list says so, and leads to clearing out', async () => {
-  const records = recordsOf([{ mrn: 'A-100', born: ago(3), weights: [[2, 3150]] }]);
+  const records = buildRecords([{ mrn: 'A-100', born: ago(3), weights: [[2, 3150]] }]);
   const fill = (length) => ({
     ...records,
     weights: [{ ...records.weights[0], note: 'x'.repeat(length) }],
@@ -113,7 +116,7 @@ test('corrupt settings ask for setup again, under a notice, and keep the records
 });
 
 test('an edit is read in the entry’s own offset, unless it moves to another date', async () => {
-  installRecords(recordsOf([{ mrn: 'A-100', born: ago(3), birthAt: '2026-06-17T01:30+09:00' }]));
+  installRecords(buildRecords([{ mrn: 'A-100', born: ago(3), birthAt: '2026-06-17T01:30+09:00' }]));
   await app.launch();
   await app.openPatient('A-100');
   await app.see('patient-header', 'Born 17 Jun 2026, 1:30 AM', '3 d 21 h');
@@ -133,7 +136,7 @@ test.each(['+00:00', '-04:00'])(
   'a picker opens on the clock reading of a %s time',
   async (offset) => {
     installRecords(
-      recordsOf([{ mrn: 'A-100', born: ago(3), birthAt: `2026-06-17T01:30${offset}` }]),
+      buildRecords([{ mrn: 'A-100', born: ago(3), birthAt: `2026-06-17T01:30${offset}` }]),
     );
     await app.launch();
     await app.openPatient('A-100');

@@ -18,7 +18,7 @@ export const babyWith = (fields) => ({
 });
 
 export const weightsAt = (pairs) =>
-  (typeof pairs === 'string' ? pairsOf(pairs) : pairs).map(([days, weightG], index) => ({
+  (typeof pairs === 'string' ? parsePairs(pairs) : pairs).map(([days, weightG], index) => ({
     id: `w${index}`,
     patientId: 'baby',
     measuredAt: atAge(days),
@@ -36,7 +36,7 @@ export const feedsAt = (rows) =>
   }));
 
 /** "3: 3100; 20h: 3170" as [age in days, grams] pairs. */
-export const pairsOf = (text) =>
+export const parsePairs = (text) =>
   [...text.matchAll(/([\d.]+)(h?): (\d+)/g)].map(([, age, inHours, grams]) => [
     Number(age) / (inHours ? 24 : 1),
     Number(grams),

@@ -1,7 +1,7 @@
 const DAY_MS = 86_400_000;
 const NEW_YORK_SUMMER = '-04:00';
 
-const timestampOf = (wallClock, days = 0) =>
+const getTimestamp = (wallClock, days = 0) =>
   new Date(Date.parse(`${wallClock}Z`) + Math.round(days * DAY_MS)).toISOString().slice(0, 16) +
   NEW_YORK_SUMMER;
 
@@ -9,12 +9,12 @@ const timestampOf = (wallClock, days = 0) =>
  * Stored records from babies written as { mrn, born, weights, feeds, ...patient }, where a weight is
  * [age in days, grams] and a feed is [age in days, pre, post, side].
  */
-exports.recordsOf = (babies) => {
+exports.buildRecords = (babies) => {
   const records = { patients: [], weights: [], feeds: [] };
   let count = 0;
   const nextId = () => String((count += 1)).padStart(10, '0');
   for (const { born, weights = [], feeds = [], ...fields } of babies) {
-    const birthAt = timestampOf(born);
+    const birthAt = getTimestamp(born);
     const patient = {
       id: nextId(),
       sex: 'female',
@@ -27,7 +27,7 @@ exports.recordsOf = (babies) => {
     const entry = (days) => ({
       id: nextId(),
       patientId: patient.id,
-      measuredAt: timestampOf(born, days),
+      measuredAt: getTimestamp(born, days),
     });
     records.patients.push(patient);
     records.weights.push(...weights.map(([days, weightG]) => ({ ...entry(days), weightG })));
@@ -45,7 +45,7 @@ exports.recordsOf = (babies) => {
 };
 
 /** A repeatable caseload of `size` patients, each with five weights and three feeds. */
-exports.caseloadOf = (size, today, seed = 1) => {
+exports.buildCaseload = (size, today, seed = 1) => {
   let state = seed;
   const random = (below) => (state = (state * 48271) % 2147483647) % below;
   return Array.from({ length: size }, (_, index) => {
@@ -55,7 +55,7 @@ exports.caseloadOf = (size, today, seed = 1) => {
     return {
       mrn: `${100 + random(900)}-${String(index).padStart(4, '0')}`,
       sex: random(2) ? 'male' : 'female',
-      born: timestampOf(today, -22 - random(300)).slice(0, 16),
+      born: getTimestamp(today, -22 - random(300)).slice(0, 16),
       birthWeightG,
       weights: [
         [1, weightAt(94)],

@@ -1,5 +1,5 @@
+import { decrypt, encryptEnvelope } from './encryption';
 import { atAge, babyWith, feedsAt, weightsAt } from './examples';
-import { decrypt, sealEnvelope } from './sealing';
 import { createStore } from '../../store/createStore';
 import { disk } from '../fakes/asyncStorage';
 import { files } from '../fakes/files';
@@ -16,7 +16,7 @@ export const RECORDS = {
   drafts: [{ id: 'draft', patientId: 'baby', takenAt: atAge(3), preG: 3300 }],
 };
 
-/** Gives each test a phone that holds RECORDS as the first release stored them, with no spares. */
+/** Gives each test a phone that holds RECORDS as the first release stored them, with no backups. */
 export function onPhoneWithRecords() {
   beforeEach(() => {
     jest.useFakeTimers({ now: new Date(atAge(4)) });
@@ -25,7 +25,7 @@ export function onPhoneWithRecords() {
   });
 }
 
-export const writeSpares = () => jest.runAllTimersAsync();
+export const writeBackups = () => jest.runAllTimersAsync();
 
 /** A new launch. Whatever the last one had yet to do is lost with it. */
 export function launch() {
@@ -44,23 +44,23 @@ export const snapshot = () => [
 ];
 
 export const replace = (name, envelope) =>
-  disk.values.set(`growth.${name}`, sealEnvelope(storedKey(), name, envelope));
+  disk.values.set(`growth.${name}`, encryptEnvelope(storedKey(), name, envelope));
 
 const decrypted = (name, text) =>
   decrypt(storedKey(), Buffer.from(text, 'base64'), name).toString();
 
-export const plainTextOf = (key) => decrypted(key.replace('growth.', ''), disk.values.get(key));
+export const getPlainText = (key) => decrypted(key.replace('growth.', ''), disk.values.get(key));
 
-export const plainTextOfSpares = () =>
+export const getBackupsPlainText = () =>
   files
-    .spares()
+    .backups()
     .map((uri) => decrypted(uri.split('/').at(-1), files.contents.get(uri)))
     .join();
 
 export const keysLike = (part) => [...disk.values.keys()].filter((key) => key.includes(part));
 
-export const problemOf = (promise) =>
+export const getErrorCode = (promise) =>
   promise.then(
     () => 'saved',
-    (error) => error.problem,
+    (error) => error.error,
   );

@@ -5,37 +5,37 @@ import { Platform } from 'react-native';
 // clears a cache far more readily.
 const folder = () => new Directory(Platform.OS === 'ios' ? Paths.cache : Paths.document, 'spares');
 
-const fileOf = (name, suffix = '') => new File(folder(), name + suffix);
+const getFile = (name, suffix = '') => new File(folder(), name + suffix);
 
 function remove(file) {
   if (file.exists) file.delete();
 }
 
 /** Text files that no backup includes, kept apart from AsyncStorage. */
-export const spareFiles = {
+export const backupFiles = {
   /** Resolves to { text, savedAt }, or undefined if there is no such file. */
   async read(name) {
-    const file = [fileOf(name), fileOf(name, '.old')].find(({ exists }) => exists);
+    const file = [getFile(name), getFile(name, '.old')].find(({ exists }) => exists);
     return file && { text: await file.text(), savedAt: file.modificationTime };
   },
 
-  // A write is not atomic, and neither is a move over a file. So the new spare is written whole
+  // A write is not atomic, and neither is a move over a file. So the new backup is written whole
   // first, and the old one stands in for it until it has its name.
   async write(name, text) {
     folder().create({ idempotent: true });
-    const next = fileOf(name, '.new');
+    const next = getFile(name, '.new');
     try {
       next.write(text);
     } catch (error) {
       remove(next);
       throw error;
     }
-    if (fileOf(name).exists) {
-      remove(fileOf(name, '.old'));
-      fileOf(name).rename(`${name}.old`);
+    if (getFile(name).exists) {
+      remove(getFile(name, '.old'));
+      getFile(name).rename(`${name}.old`);
     }
     next.rename(name);
-    remove(fileOf(name, '.old'));
+    remove(getFile(name, '.old'));
   },
 
   async clear() {

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 
-import { createSpares } from './spares';
-import { spareFiles } from '../services/spareFiles';
+import { createBackups } from './backups';
+import { backupFiles } from '../services/backupFiles';
 import { disk } from '../tests/fakes/asyncStorage';
 import { decryption } from '../tests/fakes/crypto';
 import { files } from '../tests/fakes/files';
@@ -14,44 +14,44 @@ import {
   keysLike,
   launch,
   onPhoneWithRecords,
-  plainTextOfSpares,
-  problemOf,
+  getBackupsPlainText,
+  getErrorCode,
   RECORDS,
   reopened,
   replace,
   snapshot,
-  writeSpares,
+  writeBackups,
 } from '../tests/support/stores';
 
 const { patients, weights, feeds } = RECORDS;
 const NEW_WEIGHT = { ...weights[0], id: 'new' };
 const NAMES = ['patients', 'weights', 'feeds'];
 
-const spareTexts = () => NAMES.map((name) => files.contents.get(files.spareOf(name)));
+const backupTexts = () => NAMES.map((name) => files.contents.get(files.getBackup(name)));
 const storedTexts = () => NAMES.map((name) => disk.values.get(`growth.${name}`));
 
-async function launchWithSpares() {
+async function launchWithBackups() {
   const store = await launch();
-  await writeSpares();
+  await writeBackups();
   return store;
 }
 
 onPhoneWithRecords();
 
 describe('writing', () => {
-  test('a launch writes spares that are missing or stale, and leaves the others', async () => {
-    await launchWithSpares();
-    expect(spareTexts()).toEqual(storedTexts());
+  test('a launch writes backups that are missing or stale, and leaves the others', async () => {
+    await launchWithBackups();
+    expect(backupTexts()).toEqual(storedTexts());
     replace('feeds', { format: 1, data: [] });
     jest.setSystemTime(new Date(atAge(5)));
-    await launchWithSpares();
-    expect(spareTexts()).toEqual(storedTexts());
-    expect(files.modified.get(files.spareOf('patients'))).toBe(Date.parse(atAge(4)));
+    await launchWithBackups();
+    expect(backupTexts()).toEqual(storedTexts());
+    expect(files.modified.get(files.getBackup('patients'))).toBe(Date.parse(atAge(4)));
   });
 
   test('they lie where no backup reaches, and nothing in them is readable', async () => {
-    await launchWithSpares();
-    for (const uri of files.spares())
+    await launchWithBackups();
+    for (const uri of files.backups())
       expect(uri).toMatch(Platform.OS === 'ios' ? '/cache/' : '/documents/');
     const written = [...files.contents].map(
       ([uri, text]) => uri + text + Buffer.from(text, 'base64').toString('latin1'),
@@ -59,57 +59,57 @@ describe('writing', () => {
     expect(written.join()).not.toMatch(/A-100|2026-06|:3150|:3238/);
   });
 
-  test('a save is confirmed before its spare is written, and even if that fails', async () => {
-    const { actions } = await launchWithSpares();
-    const before = spareTexts();
+  test('a save is confirmed before its backup is written, and even if that fails', async () => {
+    const { actions } = await launchWithBackups();
+    const before = backupTexts();
     await actions.saveWeight(NEW_WEIGHT);
-    expect(spareTexts()).toEqual(before);
+    expect(backupTexts()).toEqual(before);
     files.writeFails = true;
-    await writeSpares();
-    expect([spareTexts(), files.spares().length]).toEqual([before, 3]);
+    await writeBackups();
+    expect([backupTexts(), files.backups().length]).toEqual([before, 3]);
 
     files.writeFails = false;
     await actions.saveFeed(feeds[0]);
-    await writeSpares();
-    expect(spareTexts()).toEqual(storedTexts());
+    await writeBackups();
+    expect(backupTexts()).toEqual(storedTexts());
   });
 
-  test('a deletion is confirmed only once no spare holds the record', async () => {
-    const { actions, getState } = await launchWithSpares();
+  test('a deletion is confirmed only once no backup holds the record', async () => {
+    const { actions, getState } = await launchWithBackups();
     files.writeFails = true;
-    expect(await problemOf(actions.deleteEntry('w-other'))).toBe('writeFailed');
+    expect(await getErrorCode(actions.deleteEntry('w-other'))).toBe('writeFailed');
     expect(getState().weights).toEqual(weights);
     files.writeFails = false;
-    await writeSpares();
-    expect(plainTextOfSpares()).toContain('w-other');
+    await writeBackups();
+    expect(getBackupsPlainText()).toContain('w-other');
 
     await actions.deleteEntry('w-other');
     await actions.deletePatients(['baby']);
-    expect(plainTextOfSpares()).not.toMatch(/w-other|A-100|3150|3238/);
+    expect(getBackupsPlainText()).not.toMatch(/w-other|A-100|3150|3238/);
   });
 
-  test('a save made while its spare is being written gets a spare too', async () => {
-    const spares = createSpares();
+  test('a save made while its backup is being written gets a backup too', async () => {
+    const backups = createBackups();
     jest
-      .spyOn(spareFiles, 'write')
-      .mockImplementationOnce(async () => spares.writeLater([['weights', 'second']]));
-    spares.writeLater([['weights', 'first']]);
-    await writeSpares();
-    expect(spareTexts()[1]).toBe('second');
+      .spyOn(backupFiles, 'write')
+      .mockImplementationOnce(async () => backups.writeLater([['weights', 'second']]));
+    backups.writeLater([['weights', 'first']]);
+    await writeBackups();
+    expect(backupTexts()[1]).toBe('second');
   });
 
-  test('a phone that can hold no spare can still delete', async () => {
+  test('a phone that can hold no backup can still delete', async () => {
     files.writeFails = true;
-    const { actions } = await launchWithSpares();
-    expect(await problemOf(actions.deletePatients(['baby']))).toBe('saved');
+    const { actions } = await launchWithBackups();
+    expect(await getErrorCode(actions.deletePatients(['baby']))).toBe('saved');
   });
 
-  test('a spare left under its temporary name survives a second interrupted write', async () => {
-    const { actions } = await launchWithSpares();
+  test('a backup left under its temporary name survives a second interrupted write', async () => {
+    const { actions } = await launchWithBackups();
     for (const skip of [2, 1]) {
       await actions.saveWeight(NEW_WEIGHT);
       interruptions.plan(skip, 'kill');
-      await writeSpares();
+      await writeBackups();
       interruptions.reset();
     }
     disk.drop();
@@ -119,12 +119,12 @@ describe('writing', () => {
   test.each([false, true])(
     'deleting all data leaves no file (the disk is full: %s)',
     async (isFull) => {
-      const { actions } = await launchWithSpares();
+      const { actions } = await launchWithBackups();
       await actions.saveWeight(NEW_WEIGHT);
       interruptions.isFull = isFull;
       expect(await actions.deleteAllData()).toEqual({ isFinished: true });
       interruptions.reset();
-      await writeSpares();
+      await writeBackups();
       expect(snapshot()).toEqual([new Map(), new Map(), new Map()]);
     },
   );
@@ -133,7 +133,7 @@ describe('writing', () => {
     const { actions, getState } = await launch();
     interruptions.isFull = true;
     interruptions.plan(0, 'fail');
-    expect(await problemOf(actions.deleteAllData())).toBe('writeFailed');
+    expect(await getErrorCode(actions.deleteAllData())).toBe('writeFailed');
     interruptions.plan(0, 'failLate');
     await actions.deleteAllData();
     expect(getState().patients).toEqual([]);
@@ -141,7 +141,7 @@ describe('writing', () => {
 });
 
 describe('restoring', () => {
-  beforeEach(launchWithSpares);
+  beforeEach(launchWithBackups);
 
   test.each([
     ['the database is dropped', () => disk.drop(), ['restored', 'settings', 'drafts']],
@@ -150,7 +150,7 @@ describe('restoring', () => {
     ['a collection is corrupt', () => disk.values.set('growth.patients', 'garbled'), ['restored']],
     ['patients fail to decrypt twice', () => (decryption.failures = { patients: 2 }), ['restored']],
   ])(
-    '%s: the spare serves, under a notice with its time, and the key is kept',
+    '%s: the backup serves, under a notice with its time, and the key is kept',
     async (_name, damage, causes) => {
       const key = storedKey();
       damage();
@@ -174,17 +174,17 @@ describe('restoring', () => {
       'missingKey',
       () => (decryption.failures = { patients: 2, weights: 2, feeds: 2 }),
     ],
-  ])('a spare is left alone if %s', async (_name, fault, damage) => {
+  ])('a backup is left alone if %s', async (_name, fault, damage) => {
     disk.drop();
     damage();
     const before = snapshot();
-    expect((await launchWithSpares()).getState().health).toEqual({ fault, hasOnlyKey: false });
+    expect((await launchWithBackups()).getState().health).toEqual({ fault, hasOnlyKey: false });
     expect(snapshot()).toEqual(before);
   });
 
-  test('with one spare lost too, the rest are restored and marked as incomplete', async () => {
+  test('with one backup lost too, the rest are restored and marked as incomplete', async () => {
     disk.drop();
-    files.contents.delete(files.spareOf('feeds'));
+    files.contents.delete(files.getBackup('feeds'));
     interruptions.plan(2, 'kill');
     await launch();
     interruptions.reset();
@@ -198,10 +198,10 @@ describe('restoring', () => {
     expect(causesIn(state)).toContain('setAside');
   });
 
-  test('a spare that does not open is copied before it is replaced', async () => {
+  test('a backup that does not open is copied before it is replaced', async () => {
     disk.drop();
     decryption.failures = { weights: 2 };
-    expect((await launchWithSpares()).getState().weights).toEqual([]);
+    expect((await launchWithBackups()).getState().weights).toEqual([]);
     expect((await reopened()).weights).toEqual(weights);
   });
 });
@@ -248,7 +248,7 @@ describe('a copy that opens again', () => {
   });
 
   test('does not undo an export made since', async () => {
-    await (await launchWithSpares()).actions.savePatient(babyWith({ id: 'new', mrn: 'C-300' }));
+    await (await launchWithBackups()).actions.savePatient(babyWith({ id: 'new', mrn: 'C-300' }));
     decryption.failures = { patients: 2 };
     const { actions, getState } = await launch();
     await actions.markExported(getState().records.get('baby'));
@@ -259,8 +259,8 @@ describe('a copy that opens again', () => {
     ]);
   });
 
-  test('brings back an edit that the spare missed', async () => {
-    await (await launchWithSpares()).actions.saveWeight({ ...weights[0], weightG: 2950 });
+  test('brings back an edit that the backup missed', async () => {
+    await (await launchWithBackups()).actions.saveWeight({ ...weights[0], weightG: 2950 });
     decryption.failures = { weights: 2 };
     await launch();
     const state = await reopened();
@@ -268,8 +268,8 @@ describe('a copy that opens again', () => {
     expect(causesIn(state)).toContain('recovered');
   });
 
-  test('adds what the spare lacked, but no entry deleted or edited since', async () => {
-    await (await launchWithSpares()).actions.saveWeight(NEW_WEIGHT);
+  test('adds what the backup lacked, but no entry deleted or edited since', async () => {
+    await (await launchWithBackups()).actions.saveWeight(NEW_WEIGHT);
     decryption.failures = { weights: 2 };
     const { actions } = await launch();
     const edited = { ...weights[1], weightG: 3300, updatedAt: atAge(4) };

@@ -7,13 +7,13 @@ exports.encrypt = (key, plain, additionalData) => {
   return Buffer.concat([nonce, cipher.update(plain), cipher.final(), cipher.getAuthTag()]);
 };
 
-exports.decrypt = (key, sealed, additionalData) => {
-  const decipher = createDecipheriv('aes-256-gcm', key, sealed.subarray(0, 12));
-  decipher.setAAD(Buffer.from(additionalData)).setAuthTag(sealed.subarray(-16));
-  return Buffer.concat([decipher.update(sealed.subarray(12, -16)), decipher.final()]);
+exports.decrypt = (key, encrypted, additionalData) => {
+  const decipher = createDecipheriv('aes-256-gcm', key, encrypted.subarray(0, 12));
+  decipher.setAAD(Buffer.from(additionalData)).setAuthTag(encrypted.subarray(-16));
+  return Buffer.concat([decipher.update(encrypted.subarray(12, -16)), decipher.final()]);
 };
 
-exports.sealEnvelope = (key, name, envelope) =>
+exports.encryptEnvelope = (key, name, envelope) =>
   exports.encrypt(key, JSON.stringify(envelope), name).toString('base64');
 
 const SETTINGS = {
@@ -27,12 +27,18 @@ const SETTINGS = {
 };
 
 /** A set-up store holding these records, as its base64 key and its stored values. */
-exports.sealStore = ({ patients = [], weights = [], feeds = [], drafts = [], settings } = {}) => {
+exports.encryptStore = ({
+  patients = [],
+  weights = [],
+  feeds = [],
+  drafts = [],
+  settings,
+} = {}) => {
   const key = randomBytes(32);
   const collections = { patients, weights, feeds, drafts, settings: { ...SETTINGS, ...settings } };
   const values = Object.entries(collections).map(([name, data]) => [
     `growth.${name}`,
-    exports.sealEnvelope(key, name, { format: 1, data }),
+    exports.encryptEnvelope(key, name, { format: 1, data }),
   ]);
   return { key: key.toString('base64'), values: Object.fromEntries(values) };
 };
