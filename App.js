@@ -1,21 +1,19 @@
-import './i18n';
-
 import { loadAsync } from 'expo-font';
 import { hide } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { AppState, KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import DoubleTapGuard from './components/ui/DoubleTapGuard';
 import MessageScreen from './components/ui/MessageScreen';
 import { ToastContextProvider } from './components/ui/Toast';
+import { t } from './i18n';
 import PrivacyGate from './navigation/PrivacyGate';
 import Routes from './navigation/Routes';
-import { createAppLock } from './services/appLock';
+import { appLock } from './services/appLock';
 import { watchPdfs } from './services/temporaryPdfs';
 import { createStore } from './store/createStore';
 import { StoreContext } from './store/hooks';
@@ -26,12 +24,12 @@ async function start() {
   // The system's font will do if the app's own fail to load.
   const fonts = loadAsync(fontFiles).catch(() => {});
   const [store] = await Promise.all([createStore(), fonts]);
-  return { store, lock: createAppLock(() => isLockEnabled(store.getState())) };
+  appLock.start(() => isLockEnabled(store.getState()));
+  return store;
 }
 
 /** Shown when a screen throws. The error itself is not, since it could quote a record. */
 function ErrorScreen({ resetErrorBoundary }) {
-  const { t } = useTranslation();
   return (
     <MessageScreen
       icon="refresh-outline"
@@ -43,19 +41,25 @@ function ErrorScreen({ resetErrorBoundary }) {
 }
 
 export default function App() {
-  const [app, setApp] = useState(null);
-  useEffect(() => void start().then(setApp), []);
+  const [store, setStore] = useState(null);
+  useEffect(() => void start().then(setStore), []);
   useEffect(() => watchPdfs(), []);
-  if (!app) return null;
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') store?.actions.checkBackups();
+    });
+    return () => subscription.remove();
+  }, [store]);
+  if (!store) return null;
 
   // The whole app shrinks above the keyboard, so screens and sheets need no handling of their own.
   return (
     <GestureHandlerRootView style={styles.fill} onLayout={() => hide()}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <StoreContext value={app.store}>
+        <StoreContext value={store}>
           <StatusBar style="dark" />
           <DoubleTapGuard>
-            <PrivacyGate lock={app.lock}>
+            <PrivacyGate>
               <KeyboardAvoidingView behavior="padding" style={styles.fill}>
                 {/* Measured again in here, so that the keyboard replaces the bottom inset. */}
                 <SafeAreaProvider>

@@ -27,6 +27,8 @@ module.exports = {
   slug: 'infant-growth-tracking',
   version,
   orientation: 'portrait',
+  // With expo-system-ui, this also keeps Android's own dialogs light.
+  userInterfaceStyle: 'light',
   icon: './assets/icon.png',
   updates: { enabled: false },
   ios: {

@@ -23,7 +23,7 @@ export function buildHistory(patient, weights, chartRef) {
   const birthScore = getScore(birth, reference, correction);
   const firstFromDueDate = entries.find(({ age }) => age >= correction);
   const isFarOverBirth = (entry) =>
-    entry.age < WEEK && entry.weightG > birthWeightG && changeBetween(birth, entry).isSurprising;
+    entry.age < WEEK && entry.weightG > birthWeightG && changeBetween(birth, entry).isLarge;
   return {
     chartRef,
     sex,
@@ -86,8 +86,8 @@ export function previewWeight({ patient, weights }, weight, chartRef) {
 
 export const needsAttention = ({ tone }) => tone === 'amber' || tone === 'red';
 
-/** Roughly what a follow-up should weigh: the median for its age, or the previous weight if more. */
-export function expectedGrams({ age, fromPrevious }, { sex }) {
-  const { M } = lmsAt('WHO', sex, Math.min(age / DAY, CHARTED_DAYS - 1));
-  return Math.max(1000 * M, fromPrevious.fromG);
+/** Roughly what a follow-up should weigh: the previous weight, or the median at its corrected age if more. */
+export function getExpectedGrams({ age, fromPrevious }, patient) {
+  const day = Math.min((age - getAgeCorrection(patient)) / DAY, CHARTED_DAYS - 1);
+  return Math.max(1000 * (lmsAt('UKWHO', patient.sex, day)?.M ?? 0), fromPrevious.fromG);
 }

@@ -3,7 +3,8 @@ import { DAY, HOUR } from './time';
 
 const AMBER_FROM_TENTHS = 70;
 const RED_FROM_TENTHS = 100;
-const SURPRISING_CHANGE_PERCENT = 15;
+const LARGE_CHANGE_PERCENT = 15;
+const MOST_USUAL_GAIN_PER_DAY = 60;
 
 /** Birth weight should be regained by this day, which ends the newborn loss. */
 export const REGAIN_TARGET_DAY = 14;
@@ -32,11 +33,14 @@ export function changeFromBirth(birthWeightG, weightG) {
 export function changeBetween(earlier, later) {
   const grams = later.weightG - earlier.weightG;
   const gap = later.age - earlier.age;
+  const isLarge = Math.abs(grams) * 100 > earlier.weightG * LARGE_CHANGE_PERCENT;
   return {
     grams,
     gramsPerDay: gap >= SHORTEST_TREND ? roundedRatio(grams * DAY, gap) : null,
     fromG: earlier.weightG,
     gap,
-    isSurprising: Math.abs(grams) * 100 > earlier.weightG * SURPRISING_CHANGE_PERCENT,
+    isLarge,
+    // Weeks of normal growth also pass 15%.
+    needsCheck: isLarge && (grams < 0 || grams * DAY > MOST_USUAL_GAIN_PER_DAY * gap),
   };
 }

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { describeChange, largeChangeWarning, formatStep } from '../format/weights';
+import { describeChange, describeLargeChange, formatStep } from '../format/weights';
 import { assessmentsWith, SEEDED } from '../tests/support/examples';
 
 function latest(pairs, fields) {
@@ -82,16 +82,24 @@ test.each([
 
 test('the 15% warning compares with the entry before it in time', () => {
   const warningOn = (grams) =>
-    largeChangeWarning(
+    describeLargeChange(
       assessmentsWith([
         [60, 6000],
         [10, 4000],
         [20, grams],
       ])[2],
     );
-  expect([4600, 3400].map(warningOn)).toEqual([undefined, undefined]);
-  expect(warningOn(4601)).toContain('4,000 g');
-  expect(warningOn(3399)).toContain('4,000 g, taken 10 days earlier');
+  expect([4600, 3400].map(warningOn)).toEqual([{}, {}]);
+  expect(warningOn(4601).warning).toContain('Check the scale');
+  expect(warningOn(3399).warning).toContain('4,000 g, taken 10 days earlier');
+});
+
+test('a gain of over 15% at up to 60 g/day is neutral, and asks for no check', () => {
+  const describeOn = (grams) => describeLargeChange(assessmentsWith([[30, grams]])[1]);
+  expect(describeOn(5200)).toEqual({
+    hint: 'More than 15% from the previous weight, 3,400 g, taken 30 days earlier.',
+  });
+  expect(describeOn(5201).warning).toContain('Check the scale');
 });
 
 test('a rate that rounds to nothing is not negative', () => {

@@ -38,7 +38,13 @@ test.each([
     { original: '2026-06-01T01:30-07:00' },
     '-07:00',
   ],
-  ['a move to another date', '2026-01-31T01:30', { original: '2026-06-01T01:30-07:00' }, '-05:00'],
+  ['a move to another date', '2026-01-31T01:30', { original: '2026-06-01T01:30-07:00' }, '-07:00'],
+  [
+    'the day the clocks change',
+    '2026-03-08T01:00',
+    { original: '2026-03-08T04:00-04:00' },
+    '-05:00',
+  ],
   ['the repeated hour', '2026-11-01T01:30', {}, '-04:00'],
   [
     'the repeated hour, at the birth',

@@ -18,3 +18,6 @@ export function poundsAndOunces(grams) {
     ounceTenths: tenths % OUNCE_TENTHS_PER_POUND,
   };
 }
+
+/** Unrounded. */
+export const gramsToOunces = (grams) => (grams * OUNCES_PER_POUND) / GRAMS_PER_POUND;

@@ -1,77 +1,63 @@
+import { formatClockTime, formatDateTime, formatTimeAgo } from './dates';
+import { formatGrams, formatInteger, formatOunces, joinParts } from './quantities';
+import { parseFeedValues } from '../clinical/input/feed';
 import { getCalendarDate } from '../clinical/time';
+import { getTransfer, isWeighed } from '../clinical/transfer';
 import { t } from '../i18n';
-import { formatDateTime, formatClockTime } from './dates';
-import { formatGrams, joinParts, formatOunces, formatSigned, formatInteger } from './quantities';
 
-/** `verdict` and `band` are badges. A verdict for age leads, and takes the colour from the band. */
-export function describeTransfer({ grams, band, tone, usual, verdict, needsReweigh }) {
-  const amounts =
-    grams > 0
-      ? [
-          formatGrams(grams),
-          t('unit.millilitres', { value: formatInteger(grams) }),
-          formatOunces(grams),
-        ]
-      : [t('transfer.none')];
-  return {
-    amounts,
-    label: joinParts(...amounts),
-    verdict: verdict && { tone, label: t(`transfer.${verdict}`, usual) },
-    band: { tone: verdict ? 'neutral' : tone, label: t(`transfer.${band}`) },
-    usual:
-      usual && !verdict
-        ? t(usual.isEarly ? 'transfer.usualEarly' : 'transfer.usual', usual)
-        : undefined,
-    reweigh: needsReweigh ? t('transfer.reweigh', { difference: formatSigned(grams) }) : undefined,
-  };
+const formatMillilitres = (grams) => t('unit.millilitres', { value: formatInteger(grams) });
+
+/** A transfer in g, mL and oz, or that there was none. */
+export const formatTransfer = (grams) =>
+  grams > 0
+    ? [formatGrams(grams), formatMillilitres(grams), formatOunces(grams)]
+    : [t('transfer.none')];
+
+export const formatWeighings = (feed) =>
+  isWeighed(feed)
+    ? t('transfer.weighings', { pre: formatInteger(feed.preG), post: formatGrams(feed.postG) })
+    : t('transfer.notWeighed');
+
+/** Such as "Left 18 g", or "Bottle 60 mL" for a top-up that was not weighed. */
+export function formatFeed(feed) {
+  const amount = (isWeighed(feed) ? formatGrams : formatMillilitres)(getTransfer(feed));
+  return `${t(`side.${feed.side ?? 'none'}`)} ${amount}`;
 }
 
 export const formatBandLimits = ({ lowBandMaxG, goodBandMinG }) =>
   t('transfer.limits', { low: lowBandMaxG, good: goodBandMinG });
 
-const formatSum = (parts) => parts.map(formatInteger).join(' + ').replaceAll('+ −', '− ');
-
-/** A sitting's breast total with its judgement, then the sum with any bottle. */
-export function describeTotal({ breastParts, breast, bottleG }) {
-  // A baby cannot take less than nothing, so a fall takes nothing from the other part.
-  const [breastMl, bottleMl] = [breast?.grams ?? 0, bottleG].map((g) => Math.max(0, g));
-  const grams = breastMl > 0 ? formatGrams(breastMl) : t('transfer.none');
+/** What the card, the calculator and the PDF say of an assessed sitting. */
+export function describeSitting({ breastG, totalG, verdict }) {
+  const describeTotal = (key, grams) => ({
+    text: t(`sitting.${key}`, { amount: formatMillilitres(grams) }),
+    ounces: formatOunces(grams),
+  });
+  if (!verdict) return { lead: describeTotal('bottle', totalG) };
   return {
-    breast: breast && {
-      ...describeTransfer(breast),
-      grams,
-      sum: breastParts.length > 1 && breastMl > 0 ? `${formatSum(breastParts)} = ${grams}` : grams,
-    },
-    withBottle:
-      bottleG === undefined
-        ? undefined
-        : t('sitting.withBottle', {
-            breast: formatInteger(breastMl),
-            bottle: formatInteger(bottleMl),
-            total: formatInteger(breastMl + bottleMl),
-          }),
+    lead: describeTotal('breast', breastG),
+    verdict: { tone: verdict.tone, label: t(`sitting.verdict.${verdict.name}`, verdict.usual) },
+    total: totalG === undefined ? undefined : describeTotal('total', totalG),
   };
 }
 
-export const formatWeighings = ({ side, preG, postG }) =>
-  joinParts(
-    side && t(`side.${side}`),
-    t('transfer.weighings', { pre: formatInteger(preG), post: formatGrams(postG) }),
-  );
-
-/** With its date unless it is from today, since a finished feed can wait for days. */
-export function formatDraftTime({ measuredAt, takenAt }, now) {
-  const at = measuredAt ?? takenAt;
-  return getCalendarDate(at) === getCalendarDate(now) ? formatClockTime(at) : formatDateTime(at);
+/** A draft's weights, as typed where they are not valid. */
+export function formatDraftWeights(draft) {
+  const { preG, postG } = parseFeedValues(draft);
+  if (preG && postG) return formatWeighings({ preG, postG });
+  const describe = (name, grams) =>
+    draft[name].trim() && `${t(`feed.${name}`)} ${grams ? formatGrams(grams) : `“${draft[name]}”`}`;
+  return joinParts(describe('pre', preG), describe('post', postG)) || t('draft.noWeights');
 }
 
-export const formatDraftWeight = (draft) =>
-  draft.postG ? formatWeighings({ ...draft, side: null }) : formatGrams(draft.preG);
+const getDraftTime = ({ at, takenAt, touchedAt }) => at || takenAt || touchedAt;
 
-/** `wording` is 'kept' or 'waiting'. */
-export const formatDraft = (draft, now, wording) =>
-  t(`draft.${wording}`, {
-    context: draft.postG ? 'finished' : undefined,
-    weight: formatDraftWeight(draft),
-    time: formatDraftTime(draft, now),
-  });
+export const formatDraftTime = (draft, now) =>
+  joinParts(formatDateTime(getDraftTime(draft)), formatTimeAgo(getDraftTime(draft), now));
+
+/** Its weights and time, with the date unless that is today's. */
+export function formatDraft(draft, now) {
+  const at = getDraftTime(draft);
+  const isToday = getCalendarDate(at) === getCalendarDate(now);
+  return joinParts(formatDraftWeights(draft), isToday ? formatClockTime(at) : formatDateTime(at));
+}

@@ -1,26 +1,30 @@
-import { assessWeights } from '../clinical/assessment';
-import { getAgeCorrection } from '../clinical/gestation';
-import { CREDITS } from '../clinical/lms';
-import { getLowest } from '../clinical/regain';
-import { getCalendarDate } from '../clinical/time';
-import { assessFeeds } from '../clinical/transfer';
-import { t } from '../i18n';
 import { formatChartTitle } from './chart';
 import { formatAge, formatDateTime } from './dates';
-import { formatBandLimits, describeTotal, describeTransfer, formatWeighings } from './feeds';
+import { describeSitting, formatBandLimits, formatTransfer, formatWeighings } from './feeds';
 import { formatCorrectedAge, formatGestation, formatMrn, formatSex } from './patients';
-import { formatGrams, joinParts, formatPounds } from './quantities';
+import { formatGrams, formatPounds, joinParts } from './quantities';
 import { describeRegain } from './regain';
 import {
   describeAlerts,
   describeChange,
   describePercentile,
   flagLabel,
-  getPercentileCaptions,
   formatStep,
+  getPercentileCaptions,
 } from './weights';
+import { assessWeights } from '../clinical/assessment';
+import { getAgeCorrection } from '../clinical/gestation';
+import { CREDITS } from '../clinical/lms';
+import { getLowest } from '../clinical/regain';
+import { assessSitting, groupIntoSittings } from '../clinical/sitting';
+import { getCalendarDate } from '../clinical/time';
+import { t } from '../i18n';
 
 const MAX_ROWS = 20;
+
+/** Whether a record is too long for its PDF. The birth weight takes a row too. */
+export const omitsEntries = ({ weights, feeds }) =>
+  Math.max(weights.length + 1, feeds.length) > MAX_ROWS;
 
 const lines = (...texts) => texts.filter(Boolean).join('\n');
 
@@ -49,31 +53,14 @@ function weightRow(assessment) {
   return { cells };
 }
 
-function totalLine(total) {
-  const { breast, withBottle } = describeTotal(total);
-  // Beside a bottle the range would take a second line, and the feed above already gives it.
-  const verdict =
-    breast?.verdict &&
-    (withBottle ? t(`pdf.verdict.${total.breast.verdict}`) : breast.verdict.label);
-  const judged = breast && joinParts(breast.grams, verdict, breast.band.label);
-  return {
-    text: joinParts(judged && t('pdf.sitting', { judged }), withBottle),
-    tone: total.breast?.tone,
-  };
-}
-
-function feedRow(feed) {
-  const { label, band, verdict, usual, reweigh } = describeTransfer(feed.transfer);
+function feedRow({ feed, sitting }) {
+  const { lead, verdict, total } = describeSitting(sitting);
   const cells = [
     { main: formatDateTime(feed.measuredAt), sub: formatWeighings(feed) },
-    {
-      main: joinParts(label, band.label, reweigh && t('transfer.reweighShort')),
-      tone: reweigh ? 'amber' : band.tone,
-      sub: verdict?.label ?? usual,
-      subTone: verdict?.tone,
-    },
+    { main: joinParts(...formatTransfer(feed.transferG), t(`transfer.${feed.band}`)) },
   ];
-  return { cells, total: feed.total && totalLine(feed.total) };
+  const line = { text: joinParts(lead.text, verdict?.label, total?.text), tone: verdict?.tone };
+  return { cells, total: feed === sitting.feeds.at(-1) && line };
 }
 
 function table(title, columns, entries, toRow, notes) {
@@ -125,7 +112,9 @@ function buildFacts(patient, assessments, now) {
 export function buildSummary({ patient, weights, feeds, settings, now }) {
   const { chartRef } = settings;
   const assessments = assessWeights(patient, weights, chartRef);
-  const assessedFeeds = assessFeeds(patient, feeds, settings);
+  const assessedFeeds = groupIntoSittings({ patient, feeds })
+    .map((group) => assessSitting(group, patient, settings))
+    .flatMap((sitting) => sitting.feeds.map((feed) => ({ feed, sitting })));
   const isCorrected = getAgeCorrection(patient) > 0;
   const { facts, credits } = buildFacts(patient, assessments, now);
   const weightColumns = [

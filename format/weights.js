@@ -100,13 +100,12 @@ export const describeAlerts = (latest, { hasGaps }) => [
 
 export const formatAlert = ({ label, detail }) => (detail ? `${label}: ${detail}` : label);
 
-export const largeChangeWarning = ({ fromPrevious }) =>
-  fromPrevious?.isSurprising
-    ? t('weight.largeChange', {
-        weight: formatGrams(fromPrevious.fromG),
-        gap: formatElapsed(fromPrevious.gap),
-      })
-    : undefined;
+/** A change of over 15%, as a field's `warning` or, if normal growth explains it, its `hint`. */
+export function describeLargeChange({ fromPrevious: { isLarge, needsCheck, fromG, gap } }) {
+  if (!isLarge) return {};
+  const text = t('weight.largeChange', { weight: formatGrams(fromG), gap: formatElapsed(gap) });
+  return needsCheck ? { warning: `${text} ${t('weight.checkScale')}` } : { hint: text };
+}
 
 /** What a reader must know of any run of percentiles that starts at birth. */
 export const getPercentileCaptions = (chartRef, isCorrected) => [

@@ -1,22 +1,22 @@
 import { useEffect, useRef, useSyncExternalStore } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 
 import InertView from '../components/ui/InertView';
 import MessageScreen from '../components/ui/MessageScreen';
 import useBackButton from '../components/ui/useBackButton';
+import { t } from '../i18n';
+import { appLock } from '../services/appLock';
 import { authenticate } from '../services/deviceLock';
 import { blockScreenshots, blurAppSwitcher } from '../services/screenCapture';
 import { discardUnsharedPdfs } from '../services/temporaryPdfs';
 
-async function askToUnlock(lock) {
-  if (await authenticate()) lock.unlock();
+async function askToUnlock() {
+  if (await authenticate()) appLock.unlock();
 }
 
 /** Draws the lock, or the app switcher's cover, over the app. What is under it stays as it was. */
-export default function PrivacyGate({ lock, children }) {
-  const { t } = useTranslation();
-  const { isLocked, isAway } = useSyncExternalStore(lock.subscribe, lock.getSnapshot);
+export default function PrivacyGate({ children }) {
+  const { isLocked, isAway } = useSyncExternalStore(appLock.subscribe, appLock.getSnapshot);
   const isCovered = isLocked || isAway;
 
   // Once for each locking: the prompt itself takes the app away and back, and may be cancelled.
@@ -25,8 +25,8 @@ export default function PrivacyGate({ lock, children }) {
     if (!isLocked) hasPrompted.current = false;
     if (!isLocked || isAway || hasPrompted.current) return;
     hasPrompted.current = true;
-    askToUnlock(lock);
-  }, [isLocked, isAway, lock]);
+    askToUnlock();
+  }, [isLocked, isAway]);
 
   useEffect(() => {
     if (!isLocked) return;
@@ -48,7 +48,7 @@ export default function PrivacyGate({ lock, children }) {
     ? {
         title: t('lock.title'),
         body: t('lock.body'),
-        action: { testID: 'unlock', label: t('lock.unlock'), onPress: () => askToUnlock(lock) },
+        action: { testID: 'unlock', label: t('lock.unlock'), onPress: askToUnlock },
       }
     : { title: t('appName') };
 

@@ -23,7 +23,7 @@ const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: c
 export default function Routes() {
   // Setup cannot be stored while saving is off, so the list and its notice come first.
   const needsSetup = useStoreSelector(
-    ({ settings, health }) => !settings.setupDone && !health.fault,
+    ({ settings, damage }) => !settings.setupDone && damage.length === 0,
   );
   const screenOptions = {
     headerShown: false,

@@ -1,77 +1,69 @@
-import { AppState, Platform } from 'react-native';
+import { AppState } from 'react-native';
 
 import { nowMs } from './clock';
 import { MINUTE } from '../clinical/time';
 
 const LOCK_AFTER = 5 * MINUTE;
-// Android reports its share sheet and pickers as leaving the app. Writing a mail takes a while,
-// but a phone put down on that screen must still lock.
-export const LOCK_AFTER_SYSTEM_DIALOG = 30 * MINUTE;
 const CLOCK_TOLERANCE_MS = 5000;
 
-let openDialogs = 0;
-let current = null;
+const listeners = new Set();
+let isEnabled;
+let state;
+let subscription;
+let leftAt = null;
 
-/** Runs a task that shows the system's own UI: its passcode prompt, share sheet or folder picker. */
-export async function withSystemDialog(task) {
-  openDialogs += 1;
-  try {
-    return await task();
-  } finally {
-    openDialogs -= 1;
-  }
+const readClocks = () => ({ wall: nowMs(), monotonic: performance.now() });
+
+// The phone's clock can be set back, and the monotonic one stops while the phone sleeps, so neither is
+// trusted alone.
+function isDue() {
+  if (!leftAt || !isEnabled()) return false;
+  const clocks = readClocks();
+  const [wall, monotonic] = [clocks.wall - leftAt.wall, clocks.monotonic - leftAt.monotonic];
+  return Math.max(wall, monotonic) >= LOCK_AFTER || monotonic - wall > CLOCK_TOLERANCE_MS;
 }
 
-const isAppAway = () => ['inactive', 'background'].includes(AppState.currentState);
+function update(changes) {
+  state = { ...state, ...changes };
+  listeners.forEach((listener) => listener());
+}
 
-// The phone's clock can be set back, and the monotonic one stops while an Android phone sleeps, so
-// neither is trusted alone.
-function isLong({ wallStart, monotonicStart, limit }) {
-  const wall = nowMs() - wallStart;
-  const monotonic = performance.now() - monotonicStart;
-  return Math.max(wall, monotonic) >= limit || Math.abs(wall - monotonic) > CLOCK_TOLERANCE_MS;
+function handleAppState(appState) {
+  if (appState === 'background') leftAt ??= readClocks();
+  if (appState !== 'active') return update({ isAway: true });
+  const isLocked = appLock.isLockedOrDue();
+  leftAt = null;
+  return update({ isLocked, isAway: false });
 }
 
 /** The lock's state, { isLocked, isAway }. It starts locked, and locks again after a long absence. */
-export function createAppLock(isEnabled) {
-  let state = { isLocked: isEnabled(), isAway: isAppAway() };
-  let absence = null;
-  const listeners = new Set();
-  const shouldBeLocked = () =>
-    state.isLocked || (absence !== null && isEnabled() && isLong(absence));
+export const appLock = {
+  start(getIsEnabled) {
+    isEnabled = getIsEnabled;
+    leftAt = null;
+    state = {
+      isLocked: isEnabled(),
+      isAway: ['inactive', 'background'].includes(AppState.currentState),
+    };
+    subscription?.remove();
+    subscription = AppState.addEventListener('change', handleAppState);
+  },
 
-  function update(changes) {
-    state = { ...state, ...changes };
-    listeners.forEach((listener) => listener());
-  }
+  getSnapshot: () => state,
 
-  const subscription = AppState.addEventListener('change', (appState) => {
-    if (appState === 'background' && !absence) {
-      const isInDialog = Platform.OS === 'android' && openDialogs > 0;
-      const limit = isInDialog ? LOCK_AFTER_SYSTEM_DIALOG : LOCK_AFTER;
-      absence = { wallStart: nowMs(), monotonicStart: performance.now(), limit };
-    }
-    if (appState !== 'active') return update({ isAway: true });
-    const isLocked = shouldBeLocked();
-    absence = null;
-    return update({ isLocked, isAway: false });
-  });
+  subscribe(listener) {
+    listeners.add(listener);
+    return () => listeners.delete(listener);
+  },
 
-  current?.stop();
-  current = {
-    shouldBeLocked,
-    getSnapshot: () => state,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-    unlock: () => update({ isLocked: false }),
-    stop: () => subscription.remove(),
-  };
-  return current;
-}
+  /** Asks the clocks, not the screen: on Android a picker answers before the app hears that it is back. */
+  isLockedOrDue: () => state.isLocked || isDue(),
+
+  unlock() {
+    // Android counts its passcode screen as time away.
+    leftAt &&= readClocks();
+    update({ isLocked: false });
+  },
+};
 
 export class LockedError extends Error {}
-
-/** Asks the clocks, not the screen: on Android a picker answers before the app hears that it is back. */
-export const isLockedOrDue = () => current.shouldBeLocked();

@@ -1,44 +1,66 @@
+import Constants from 'expo-constants';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
-// iOS backs up the documents folder but not the cache. Android backs up neither for this app, and
-// clears a cache far more readily.
-const folder = () => new Directory(Platform.OS === 'ios' ? Paths.cache : Paths.document, 'spares');
+// A backup has its plain name only while it holds every save. `.new` is one being written.
+const SUFFIXES = ['', '.old', '.new'];
 
-const getFile = (name, suffix = '') => new File(folder(), name + suffix);
-
-function remove(file) {
-  if (file.exists) file.delete();
+/** Where backups are written, then where an earlier release may have left them. */
+function getFolders() {
+  if (Platform.OS === 'android') return [new Directory(Paths.document, 'spares')];
+  const cache = new Directory(Paths.cache, 'spares');
+  if (Constants.executionEnvironment === 'storeClient') return [cache];
+  // iOS purges the cache and copies documents to iCloud. It does neither to AsyncStorage's folder.
+  const { bundleIdentifier } = Constants.expoConfig.ios;
+  const path = ['Application Support', bundleIdentifier, 'RCTAsyncLocalStorage_V1', 'spares'];
+  return [new Directory(Paths.cache.parentDirectory, ...path), cache];
 }
 
-/** Text files that no backup includes, kept apart from AsyncStorage. */
+const getFiles = (name) =>
+  getFolders().flatMap((folder) => SUFFIXES.map((suffix) => new File(folder, name + suffix)));
+
+function remove(path) {
+  if (path.exists) path.delete();
+}
+
+/** Text files that never leave the phone, and that outlast a dropped AsyncStorage database. */
 export const backupFiles = {
-  /** Resolves to { text, savedAt }, or undefined if there is no such file. */
+  /** Resolves to { text, savedAt, isCurrent }, or undefined if there is no such file. */
   async read(name) {
-    const file = [getFile(name), getFile(name, '.old')].find(({ exists }) => exists);
-    return file && { text: await file.text(), savedAt: file.modificationTime };
+    const files = getFiles(name);
+    const file = files.find(({ exists }) => exists);
+    if (!file) return undefined;
+    return { text: await file.text(), savedAt: file.lastModified, isCurrent: file === files[0] };
   },
 
-  // A write is not atomic, and neither is a move over a file. So the new backup is written whole
-  // first, and the old one stands in for it until it has its name.
+  /** Leaves the backup marked as outdated. A write is not atomic, so the old one goes after it. */
   async write(name, text) {
-    folder().create({ idempotent: true });
-    const next = getFile(name, '.new');
+    getFolders()[0].create({ idempotent: true });
+    const [current, outdated, next, ...elsewhere] = getFiles(name);
+    // After an interruption this may be the only one.
+    if (next.exists && ![current, outdated, ...elsewhere].some(({ exists }) => exists))
+      next.rename(outdated.name);
+    const file = getFiles(name)[2];
     try {
-      next.write(text);
+      await file.write(text);
     } catch (error) {
-      remove(next);
+      remove(file);
       throw error;
     }
-    if (getFile(name).exists) {
-      remove(getFile(name, '.old'));
-      getFile(name).rename(`${name}.old`);
-    }
-    next.rename(name);
-    remove(getFile(name, '.old'));
+    [...elsewhere, outdated, current].forEach(remove);
+    file.rename(outdated.name);
   },
 
-  async clear() {
-    if (folder().exists) folder().delete();
+  async markCurrent(name) {
+    getFiles(name)[1].rename(name);
   },
+
+  async markOutdated(name) {
+    const [current, outdated] = getFiles(name);
+    if (!current.exists) return;
+    remove(outdated);
+    current.rename(outdated.name);
+  },
+
+  clear: async () => getFolders().forEach(remove),
 };

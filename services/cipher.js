@@ -23,8 +23,8 @@ export async function createKey() {
 export const destroyKey = () => keystore.remove();
 
 /** AES-GCM, as base64 of nonce, ciphertext and tag. The name is bound in, so values cannot swap. */
-export async function encrypt(key, name, bytes) {
-  const encrypted = await aesEncryptAsync(bytes, key, { additionalData: toBytes(name) });
+export async function encrypt(key, name, text) {
+  const encrypted = await aesEncryptAsync(toBytes(text), key, { additionalData: toBytes(name) });
   return toBase64(encrypted);
 }
 

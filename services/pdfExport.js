@@ -1,10 +1,11 @@
-// Each export resolves to 'sent', 'saved' or 'handedOver' (the outcome cannot be seen),
-// and rejects if it fails, is cancelled or meets the lock.
+// Each export resolves to 'sent', 'saved' or 'unconfirmed' (the outcome cannot be seen), and rejects if
+// it fails, is cancelled or meets the lock.
+
 import { Directory } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 
-import { isLockedOrDue, LockedError, LOCK_AFTER_SYSTEM_DIALOG, withSystemDialog } from './appLock';
+import { appLock, LockedError } from './appLock';
 import {
   discardPdf,
   GRACE_PERIOD,
@@ -13,44 +14,60 @@ import {
   printPdf,
   writeTemporaryPdf,
 } from './temporaryPdfs';
+import { MINUTE } from '../clinical/time';
 
 const MIME_TYPE = 'application/pdf';
+const COPY_ACTIVITY = 'com.apple.UIKit.activity.CopyToPasteboard';
+const TIME_TO_WRITE_MAIL = 30 * MINUTE;
+
+function assertUnlocked() {
+  if (appLock.isLockedOrDue()) throw new LockedError();
+}
 
 // A picker stands above the lock and can answer hours later, and printing takes time too.
 async function printWhileUnlocked(html) {
-  if (isLockedOrDue()) throw new LockedError();
+  assertUnlocked();
   const base64 = await printPdf(html);
-  if (isLockedOrDue()) throw new LockedError();
+  assertUnlocked();
   return base64;
 }
 
 // expo-sharing cannot see a cancel; React Native's Share can, but sends files on iOS only.
 async function shareOnIos(uri, name) {
-  // Share never answers if a target is picked and then cancelled.
-  keepPdf(name, GRACE_PERIOD);
-  const { action } = await Share.share({ url: uri });
-  if (action !== Share.sharedAction) throw new Error('share dismissed');
+  const { action, activityType } = await Share.share(
+    { url: uri },
+    { excludedActivityTypes: [COPY_ACTIVITY] },
+  );
+  if (action !== Share.sharedAction || activityType === COPY_ACTIVITY)
+    throw new Error('not shared');
   // Locking takes the file from an open sheet, so this cannot count as an export.
-  if (isLockedOrDue()) throw new LockedError();
+  assertUnlocked();
   if (!isPdfKept(name)) throw new Error('file removed');
   discardPdf(name);
   return 'sent';
 }
 
 async function shareOnAndroid(uri, name) {
-  keepPdf(name, LOCK_AFTER_SYSTEM_DIALOG);
-  await withSystemDialog(() => shareAsync(uri, { mimeType: MIME_TYPE }));
+  keepPdf(name, TIME_TO_WRITE_MAIL);
+  await shareAsync(uri, { mimeType: MIME_TYPE });
   if (!isPdfKept(name)) throw new LockedError();
   // Mail apps read the file after the share sheet has closed.
   keepPdf(name, GRACE_PERIOD, { isShared: true });
-  return 'handedOver';
+  return 'unconfirmed';
 }
 
-/** `onReady` runs once the PDF exists, so that no screen waits on the share sheet's answer. */
-export async function sharePdf({ html, name, onReady }) {
+/**
+ * The share sheet opens only if the export `isWanted` still. `onReady` runs as it opens, so that no
+ * screen waits on its answer.
+ */
+export async function sharePdf({ html, name, isWanted, onReady }) {
   const base64 = await printWhileUnlocked(html);
   try {
-    const uri = writeTemporaryPdf(name, base64);
+    // iOS never answers if a target is picked and then cancelled.
+    keepPdf(name, GRACE_PERIOD);
+    const uri = await writeTemporaryPdf(name, base64);
+    assertUnlocked();
+    if (!isWanted()) throw new Error('cancelled');
     onReady();
     return await (Platform.OS === 'ios' ? shareOnIos : shareOnAndroid)(uri, name);
   } catch (error) {
@@ -60,11 +77,12 @@ export async function sharePdf({ html, name, onReady }) {
 }
 
 export async function savePdf({ html, name }) {
-  const folder = await withSystemDialog(() => Directory.pickDirectoryAsync());
+  assertUnlocked();
+  const folder = await Directory.pickDirectoryAsync();
   const base64 = await printWhileUnlocked(html);
   const file = folder.createFile(name, MIME_TYPE);
   try {
-    file.write(base64, { encoding: 'base64' });
+    await file.write(base64, { encoding: 'base64' });
     return 'saved';
   } catch (error) {
     // A cut-off PDF could be attached to the record by mistake.

@@ -54,12 +54,12 @@ export function keepPdf(name, duration, { isShared = false } = {}) {
 
 export const isPdfKept = (name) => kept.get(name)?.until > nowMs();
 
-/** Returns the file's URI. */
-export function writeTemporaryPdf(name, base64) {
+/** Resolves to the file's URI. */
+export async function writeTemporaryPdf(name, base64) {
   const folder = pdfFolder();
   folder.create({ idempotent: true });
   const file = new File(folder, name);
-  file.write(base64, { encoding: 'base64' });
+  await file.write(base64, { encoding: 'base64' });
   return file.uri;
 }
 

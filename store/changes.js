@@ -1,59 +1,46 @@
 // Each change maps the stored data to the collections it replaces. The first one commits it.
-import { isValid, RECORD_COLLECTIONS, getQuarantineNames } from './collections';
+
+import { getQuarantineNames, isValid, RECORD_COLLECTIONS } from './collections';
 import { hashRecord } from './exportStatus';
-import { StoreError } from './StoreError';
 import { isSavedBy } from '../clinical/feedDraft';
 import { parseMrn } from '../clinical/input/text';
 import { removeById, upsertById } from '../clinical/records';
 import { elapsed } from '../clinical/time';
+import { getTransfer } from '../clinical/transfer';
+import { SaveError } from '../services/SaveError';
 
 // The forms check these rules too. Here they hold against changes that waited in the queue.
-function getOwner(data, { patientId }) {
+function getPatient(data, patientId) {
   const patient = data.patients.find(({ id }) => id === patientId);
-  if (!patient) throw new StoreError('patientGone');
+  if (!patient) throw new SaveError('patientGone');
   return patient;
 }
 
 function assertAfterBirth(patient, entry) {
-  if (elapsed(patient.birthAt, entry.measuredAt) < 0) throw new StoreError('entryBeforeBirth');
+  if (elapsed(patient.birthAt, entry.measuredAt) < 0) throw new SaveError('entryBeforeBirth');
 }
 
-// A launch would set such a record aside, after she had been told that it was saved.
+// A launch would quarantine such a record, after she had been told that it was saved.
 function assertValid(name, record) {
-  if (!isValid[name](record)) throw new StoreError('recordIncomplete');
+  if (!isValid[name](record)) throw new SaveError('recordIncomplete');
 }
 
-/** The collections that hold any of these records, or anything of these patients, without it. */
+/** Leaves out these records, and anything of these patients. */
+export function withoutIds(records, ids) {
+  const deleted = new Set(ids);
+  return records.filter((record) => !deleted.has(record?.id) && !deleted.has(record?.patientId));
+}
+
+/** The collections that lose something when these ids are deleted. */
 export function sweepDeleted(data, ids) {
   const swept = {};
   if (ids.length === 0) return swept;
-  const deleted = new Set(ids);
   for (const name of [...RECORD_COLLECTIONS, 'drafts', ...getQuarantineNames(data)]) {
-    const kept = data[name].filter(
-      (record) => !deleted.has(record?.id) && !deleted.has(record?.patientId),
-    );
+    const kept = withoutIds(data[name], ids);
     if (kept.length < data[name].length) swept[name] = kept;
   }
   return swept;
 }
-
-/** The ids are recorded with the patients, whose write commits the deletion. */
-const deleteAll = (data, ids) => ({
-  patients: data.patients,
-  deleting: [...data.deleting, ...ids],
-  ...sweepDeleted(data, ids),
-});
-
-/** An edit is timed, so that a copy that opens later can tell which version is the newer. */
-function putEntry(entries, entry, now) {
-  const index = entries.findIndex(({ id }) => id === entry.id);
-  const next = entries.slice();
-  if (index < 0) next.push(entry);
-  else next[index] = { ...entry, updatedAt: now };
-  return next;
-}
-
-const withTransfer = (feed) => ({ ...feed, transferG: feed.postG - feed.preG });
 
 /** A feed takes its draft's id, so a draft left behind by an interrupted save can be told apart. */
 export const isUsableDraft = (draft, { patients, feeds }) =>
@@ -61,20 +48,18 @@ export const isUsableDraft = (draft, { patients, feeds }) =>
   (!draft.patientId || patients.some(({ id }) => id === draft.patientId)) &&
   !feeds.some(({ id }) => id === draft.id);
 
-/** The drafts, if they differ from those stored. */
-function changedDrafts(data, drafts) {
-  const isSame =
-    drafts.length === data.drafts.length &&
-    drafts.every((draft, index) => draft === data.drafts[index]);
-  return isSame ? {} : { drafts };
-}
+const updatePatient = (data, patientId, fields) => ({
+  patients: upsertById(data.patients, { ...getPatient(data, patientId), ...fields }),
+});
+
+const upsertFeed = (feeds, feed) => upsertById(feeds, { ...feed, transferG: getTransfer(feed) });
 
 export const changes = {
   saveSettings: (data, fields) => ({ settings: { ...data.settings, ...fields } }),
 
   savePatient(data, fields, now) {
     const { error } = parseMrn(fields.mrn, removeById(data.patients, fields.id));
-    if (error) throw new StoreError(error);
+    if (error) throw new SaveError(error);
     const old = data.patients.find(({ id }) => id === fields.id);
     const patient = { createdAt: now, ...old, ...fields, updatedAt: now };
     assertValid('patients', patient);
@@ -84,48 +69,42 @@ export const changes = {
     return { patients: upsertById(data.patients, patient) };
   },
 
-  deletePatients: deleteAll,
-
-  /** One write is enough, unless an unreadable copy could bring the entry back. */
-  deleteEntry: (data, id) =>
-    data.unreadableCopies.length > 0 ? deleteAll(data, [id]) : sweepDeleted(data, [id]),
-
-  /** `record` is what the PDF was made from, which may no longer be what is stored. */
-  markExported: (data, record, now) => ({
-    patients: upsertById(data.patients, {
-      ...getOwner(data, { patientId: record.patient.id }),
-      exportedAt: now,
-      exportHash: hashRecord(record),
-    }),
+  /** The ids are recorded with the patients, whose write commits the deletion. */
+  deletePatients: (data, ids) => ({
+    patients: data.patients,
+    deleting: [...data.deleting, ...ids],
+    ...sweepDeleted(data, ids),
   }),
 
-  saveWeight(data, weight, now) {
+  deleteEntry: (data, id) => sweepDeleted(data, [id]),
+
+  /** `record` is what the PDF was made from, which may no longer be what is stored. */
+  markExported: (data, record, now) =>
+    updatePatient(data, record.patient.id, { exportedAt: now, exportHash: hashRecord(record) }),
+
+  markComplete: (data, patientId) => updatePatient(data, patientId, { hasGaps: undefined }),
+
+  saveWeight(data, weight) {
     assertValid('weights', weight);
-    assertAfterBirth(getOwner(data, weight), weight);
-    return { weights: putEntry(data.weights, weight, now) };
+    assertAfterBirth(getPatient(data, weight.patientId), weight);
+    return { weights: upsertById(data.weights, weight) };
   },
 
   /** `nextId` names a later feed or draft whose pre weight is to follow this post weight. */
-  saveFeed(data, { nextId, ...feed }, now) {
+  saveFeed(data, { nextId, ...feed }) {
     assertValid('feeds', feed);
-    assertAfterBirth(getOwner(data, feed), feed);
-    const feeds = putEntry(data.feeds, withTransfer(feed), now);
+    assertAfterBirth(getPatient(data, feed.patientId), feed);
+    const feeds = upsertFeed(data.feeds, feed);
     const isNew = feeds.length > data.feeds.length;
-    const drafts = data.drafts.filter((draft) => !(isNew && isSavedBy(draft, feed)));
-    const follow = (next) => ({ ...next, preG: feed.postG });
     const nextFeed = nextId && feeds.find(({ id }) => id === nextId);
+    const drafts = data.drafts
+      .filter((draft) => !(isNew && isSavedBy(draft, feed)))
+      .map((draft) => (draft.id === nextId ? { ...draft, pre: String(feed.postG) } : draft));
     return {
-      feeds: nextFeed ? putEntry(feeds, withTransfer(follow(nextFeed)), now) : feeds,
-      ...changedDrafts(
-        data,
-        drafts.map((draft) => (draft.id === nextId ? follow(draft) : draft)),
-      ),
+      feeds: nextFeed ? upsertFeed(feeds, { ...nextFeed, preG: feed.postG }) : feeds,
+      ...(data.drafts.some((draft) => !drafts.includes(draft)) && { drafts }),
     };
   },
 
-  saveDrafts: (data, drafts) =>
-    changedDrafts(
-      data,
-      drafts.filter((draft) => data.drafts.includes(draft) || isUsableDraft(draft, data)),
-    ),
+  discardDraft: (data, id) => ({ drafts: removeById(data.drafts, id) }),
 };

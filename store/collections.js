@@ -1,7 +1,8 @@
 import { isGestationNote } from '../clinical/gestation';
+import { WEIGHT_UNITS } from '../clinical/input/weight';
 import { CHART_REFS, SEXES } from '../clinical/lms';
 import { isTimestamp } from '../clinical/time';
-import { SIDES } from '../clinical/transfer';
+import { isWeighed, SIDES } from '../clinical/transfer';
 
 export const RECORD_COLLECTIONS = ['patients', 'weights', 'feeds'];
 
@@ -10,10 +11,8 @@ export const COLLECTIONS = [...RECORD_COLLECTIONS, 'drafts', 'settings'];
 
 export const EMPTY_DATA = {
   patients: [],
-  // Ids whose deletion is committed, but which another stored value or an unreadable copy may hold.
+  // Ids whose deletion is committed, but which another stored value may still hold.
   deleting: [],
-  // The names of those copies. This list is not itself stored.
-  unreadableCopies: [],
   weights: [],
   feeds: [],
   drafts: [],
@@ -24,26 +23,25 @@ export const EMPTY_DATA = {
     setupDone: false,
     disclaimerAccepted: false,
     lockEnabled: true,
-    // Damage found at a launch and not yet dismissed, each as { cause, times? }.
-    notices: [],
+    weightUnit: 'grams',
   },
 };
 
 /** Encrypted lists of records that could be read but not used. */
 export const QUARANTINE = 'aside.';
+
 /** Untouched copies of values that could not be read at all. */
 export const UNREADABLE = 'unreadable.';
-export const ERASE_MARKER = 'erasing';
 
-/** The collection that a set-aside list or an unreadable copy came from. */
-export const getSource = (name) => name.split('.')[1];
+export const ERASE_MARKER = 'erasing';
 
 export const getQuarantineNames = (data) =>
   Object.keys(data).filter((name) => name.startsWith(QUARANTINE));
 
-const isText = (value) => typeof value === 'string' && value !== '';
+const isString = (value) => typeof value === 'string';
+const isText = (value) => isString(value) && value !== '';
 const isGrams = (value) => Number.isInteger(value) && value > 0;
-const isFlag = (value) => typeof value === 'boolean';
+const isBoolean = (value) => typeof value === 'boolean';
 const isSide = (value) => SIDES.includes(value);
 const optional = (value, check) => value === undefined || check(value);
 
@@ -65,24 +63,23 @@ export const isValid = {
     optional(patient.exportedAt, isTimestamp),
   weights: (weight) => isEntry(weight) && isGrams(weight.weightG),
   feeds: (feed) =>
-    isEntry(feed) && isGrams(feed.preG) && isGrams(feed.postG) && optional(feed.side, isSide),
+    isEntry(feed) &&
+    (isWeighed(feed)
+      ? isGrams(feed.preG) && isGrams(feed.postG) && optional(feed.side, isSide)
+      : isGrams(feed.transferG) && feed.side === 'bottle'),
   drafts: (draft) =>
     isText(draft?.id) &&
-    isTimestamp(draft.takenAt) &&
-    isGrams(draft.preG) &&
+    [draft.pre, draft.post, draft.note].every(isString) &&
+    isTimestamp(draft.touchedAt) &&
+    optional(draft.takenAt, isTimestamp) &&
     optional(draft.patientId, isText) &&
-    optional(draft.measuredAt, isTimestamp) &&
-    optional(draft.postG, isGrams) &&
-    optional(draft.side, isSide) &&
-    optional(draft.note, isText),
+    (!draft.at || isTimestamp(draft.at)) &&
+    (!draft.side || isSide(draft.side)),
   settings: (settings) =>
-    CHART_REFS.includes(settings?.chartRef) &&
+    CHART_REFS.includes(settings.chartRef) &&
+    WEIGHT_UNITS.includes(settings.weightUnit) &&
     isGrams(settings.lowBandMaxG) &&
     isGrams(settings.goodBandMinG) &&
     settings.lowBandMaxG < settings.goodBandMinG &&
-    [settings.setupDone, settings.disclaimerAccepted, settings.lockEnabled].every(isFlag) &&
-    Array.isArray(settings.notices) &&
-    settings.notices.every(
-      (notice) => isText(notice?.cause) && Object.values(notice.times ?? {}).every(Number.isFinite),
-    ),
+    [settings.setupDone, settings.disclaimerAccepted, settings.lockEnabled].every(isBoolean),
 };

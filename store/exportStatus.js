@@ -1,5 +1,7 @@
 import hash from '@emotion/hash';
 
+import { getTransfer } from '../clinical/transfer';
+
 /**
  * A short hash of all that is recorded of a patient. Comparing it with the one kept at export shows
  * any later change, with no second write that could fail apart from the change itself.
@@ -10,7 +12,7 @@ export function hashRecord({ patient, weights, feeds }) {
     JSON.stringify([
       [mrn, sex, birthAt, birthWeightG, note, hasGaps],
       weights.map((weight) => [weight.measuredAt, weight.weightG, weight.note]),
-      feeds.map((feed) => [feed.measuredAt, feed.preG, feed.postG, feed.side, feed.note]),
+      feeds.map((feed) => [feed.measuredAt, feed.preG, getTransfer(feed), feed.side, feed.note]),
     ]),
   );
 }

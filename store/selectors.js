@@ -2,6 +2,7 @@ import { getExportStatus } from './exportStatus';
 import { assessWeight, buildHistory, needsAttention } from '../clinical/assessment';
 import { normalizeInput } from '../clinical/input/normalize';
 import { getSearchKey } from '../clinical/input/text';
+import { omitsEntries } from '../format/summary';
 
 /** Computes once for each object and argument. A change replaces the object, which drops its result. */
 function memoizeByObject(compute) {
@@ -67,20 +68,20 @@ export function inactiveSince(records, waitingDrafts, time) {
   const withDraft = new Set(waitingDrafts.map(({ patientId }) => patientId));
   return byLastActivity(records)
     .filter((record) => getLastActivity(record) <= time)
-    .map((record) => ({
-      patient: record.patient,
-      lastActivity: getLastActivity(record),
-      exportStatus: withDraft.has(record.patient.id)
+    .map((record) => {
+      const exportStatus = withDraft.has(record.patient.id)
         ? 'unsavedFeed'
-        : getCachedExportStatus(record),
-    }))
+        : getCachedExportStatus(record);
+      const isPartial = exportStatus === 'current' && omitsEntries(record);
+      return {
+        patient: record.patient,
+        lastActivity: getLastActivity(record),
+        exportStatus: isPartial ? 'partial' : exportStatus,
+      };
+    })
     .reverse();
 }
 
 /** The lock is on by default, from the moment there is anything to guard. */
-export const isLockEnabled = ({ settings, patients, health }) =>
-  settings.lockEnabled &&
-  (settings.setupDone ||
-    patients.length > 0 ||
-    settings.notices.length > 0 ||
-    health.fault !== null);
+export const isLockEnabled = ({ settings, patients, damage }) =>
+  settings.lockEnabled && (settings.setupDone || patients.length > 0 || damage.length > 0);

@@ -1,18 +1,21 @@
 import { COLLECTIONS, EMPTY_DATA, ERASE_MARKER, RECORD_COLLECTIONS } from './collections';
 import { encryptCollection } from './envelope';
-import { StoreError } from './StoreError';
+import { backupFiles } from '../services/backupFiles';
 import { createKey, destroyKey, loadKey } from '../services/cipher';
+import { SaveError } from '../services/SaveError';
 import { storage } from '../services/storage';
 
 // Android writes a larger value but cannot read back one over 2 MB.
 const MAX_VALUE_LENGTH = 1_900_000;
 const NEARLY_FULL_LENGTH = 0.8 * MAX_VALUE_LENGTH;
 
-const UNWRITTEN = COLLECTIONS.filter((name) => name !== 'settings');
-
-const recordsIn = (entries) => entries.filter(([name]) => RECORD_COLLECTIONS.includes(name));
-
+const isRecordCollection = (name) => RECORD_COLLECTIONS.includes(name);
 const writeMarker = () => storage.set([[ERASE_MARKER, '1']]);
+
+// A library's error could quote what it failed to write, so only a code leaves the writer.
+function throwWriteFailed() {
+  throw new SaveError('writeFailed');
+}
 
 // A keystore can report a failure after removing the key. Nothing more may be encrypted with it then.
 const loseKey = () =>
@@ -21,132 +24,153 @@ const loseKey = () =>
   });
 
 /**
- * Keeps storage in step with the data in memory. Its calls must not overlap. `outdated` names the
- * values that storage may not hold as memory does, and `obsolete` those to remove once it does.
+ * Keeps storage and the backups in step with the data in memory. Its calls must not overlap. `pending`
+ * names the values that storage may not hold as memory does.
  */
-export function createWriter({ key, data, outdated, obsolete, sizes, backups, isErasing }) {
+export function createWriter({ key, values, isErasing }, { data, pending, copies }) {
+  // The text of each value, and of each backup that is known to be current.
+  let stored = Object.fromEntries(COLLECTIONS.map((name) => [name, values[name]?.text]));
+  const backedUp = {};
+  let mayHaveMarker = false;
+
   async function encryptAll(names, source) {
-    key ??= await createKey();
-    return Promise.all(
-      names.map(async (name) => [name, await encryptCollection(key, name, source)]),
-    );
+    key ??= await createKey().catch(throwWriteFailed);
+    const toEntry = async (name) => [name, await encryptCollection(key, name, source)];
+    return Promise.all(names.map(toEntry)).catch(throwWriteFailed);
   }
 
   /** Resolves to the number of leading entries that were stored. */
   async function write(entries) {
-    outdated = entries.map(([name]) => name);
-    try {
-      await storage.set(entries);
-      outdated = [];
-    } catch (failure) {
-      outdated = outdated.slice(failure.written);
-    }
-    const stored = entries.slice(0, entries.length - outdated.length);
-    for (const [name, text] of stored) sizes[name] = text.length;
-    backups.writeLater(recordsIn(stored));
-    return stored.length;
+    const count = await storage.set(entries).then(
+      () => entries.length,
+      (error) => error.written,
+    );
+    pending = entries.slice(count).map(([name]) => name);
+    for (const [name, text] of entries.slice(0, count)) stored[name] = text;
+    return count;
   }
 
-  /** Resolves to whether it finished. If not, it is tried again before the next write. */
+  /** Patients first, stopping at an error, so that no backup holds an entry of a patient they lack. */
+  async function writeBackups(texts) {
+    for (const name of RECORD_COLLECTIONS) {
+      if (texts[name] === backedUp[name]) continue;
+      backedUp[name] = undefined;
+      await backupFiles.write(name, texts[name]);
+      if (texts[name] !== stored[name]) continue;
+      await backupFiles.markCurrent(name);
+      backedUp[name] = texts[name];
+    }
+  }
+
+  /** With `shouldReread`, it trusts only what the files hold now. */
+  async function updateBackups({ shouldReread } = {}) {
+    if (RECORD_COLLECTIONS.some((name) => !stored[name] || pending.includes(name))) return;
+    for (const name of shouldReread ? RECORD_COLLECTIONS : []) {
+      const backup = await backupFiles.read(name).catch(() => undefined);
+      backedUp[name] = backup?.isCurrent && backup.text === stored[name] ? stored[name] : undefined;
+    }
+    await writeBackups(stored);
+  }
+
+  /** A launch can then tell a backup that missed a change from one that holds everything. */
+  async function markBackupsOutdated(names) {
+    for (const name of names) {
+      backedUp[name] = undefined;
+      await backupFiles.markOutdated(name).catch(() => {});
+    }
+  }
+
+  /** The backups lose a record first, so that nothing deleted can be restored. */
+  const deleteFromBackups = (entries) =>
+    writeBackups({ ...stored, ...Object.fromEntries(entries) }).catch(async (error) => {
+      for (const name of RECORD_COLLECTIONS) if (await backupFiles.read(name)) throw error;
+    });
+
   async function finishErasing() {
+    // Backups go first, which frees the room that the database needs to delete.
+    await backupFiles.clear();
+    const names = (await storage.names()).filter((name) => name !== ERASE_MARKER);
+    if (names.length > 0) await storage.remove(names);
+    await destroyKey();
+    await storage.remove([ERASE_MARKER]);
+    isErasing = false;
+  }
+
+  /** No new change is written on top of what earlier failures left undone. */
+  async function writePending() {
+    if (isErasing) await finishErasing().catch(throwWriteFailed);
+    if (pending.length > 0) await write(await encryptAll(pending, data));
+    if (pending.length > 0) throwWriteFailed();
+    if (mayHaveMarker) await storage.remove([ERASE_MARKER]).catch(throwWriteFailed);
+    mayHaveMarker = false;
+  }
+
+  /** Ends any deletion under way. Resolves to false if the next change or launch must try again. */
+  async function finishPendingWork() {
     try {
-      // Backups go first, which frees the room that the database needs to delete.
-      await backups.clear();
-      const names = (await storage.names()).filter((name) => name !== ERASE_MARKER);
-      if (names.length > 0) await storage.remove(names);
-      await destroyKey();
-      await storage.remove([ERASE_MARKER]);
-      isErasing = false;
-      return true;
+      await writePending();
+      if (data.deleting.length === 0) return true;
+      data = { ...data, deleting: [] };
+      pending = ['patients'];
+      return await finishPendingWork();
     } catch {
       return false;
     }
   }
 
-  /** No new change is written on top of what earlier failures left undone. */
-  async function retryPendingWrites() {
-    if (isErasing && !(await finishErasing())) throw new StoreError('writeFailed');
-    if (outdated.length > 0) await write(await encryptAll(outdated, data));
-    if (outdated.length > 0) throw new StoreError('writeFailed');
-    if (obsolete.length > 0) await storage.remove(obsolete);
-    obsolete = [];
-  }
-
-  /** Ends any deletion under way. What fails here is retried by the next change or launch. */
-  async function finishPendingWork() {
-    try {
-      await retryPendingWrites();
-      // A copy that opens later must not bring back what has been deleted since.
-      if (data.deleting.length === 0 || data.unreadableCopies.length > 0) return;
-      data = { ...data, deleting: [] };
-      outdated = ['patients'];
-      await retryPendingWrites();
-    } catch {
-      // The change itself is already committed.
-    }
-  }
-
-  async function writeOrThrow(entries) {
-    if ((await write(entries)) === 0) throw new StoreError('writeFailed');
-  }
-
-  /** The backups lose a record first, so that nothing deleted can be restored. */
-  async function writeDeletion(entries) {
-    try {
-      await backups.writeNow(recordsIn(entries));
-      await writeOrThrow(entries);
-    } catch (error) {
-      // Nothing was deleted, so the backups must hold it again.
-      backups.writeLater(
-        await encryptAll(
-          recordsIn(entries).map(([name]) => name),
-          data,
-        ),
-      );
-      throw error;
-    }
-  }
-
   /** Resolves once the first changed collection is stored; otherwise nothing changes. */
   async function commit(changed, { isDeletion } = {}) {
+    // Setup writes every collection, settings last.
+    if (!stored.settings) pending = COLLECTIONS.filter((name) => name !== 'settings');
+    await writePending();
     const names = Object.keys(changed).filter((name) => name !== 'deleting');
-    await retryPendingWrites();
     if (names.length === 0) return;
+
     const next = { ...data, ...changed };
     const entries = await encryptAll(names, next);
-    const isTooBig = ([name, text]) => text.length > Math.max(MAX_VALUE_LENGTH, sizes[name] ?? 0);
-    if (!isDeletion && entries.some(isTooBig)) throw new StoreError('storeFull');
-    await (isDeletion ? writeDeletion(entries) : writeOrThrow(entries));
+    const isTooBig = ([name, text]) =>
+      text.length > Math.max(MAX_VALUE_LENGTH, stored[name]?.length ?? 0);
+    if (isDeletion) await deleteFromBackups(entries).catch(throwWriteFailed);
+    else if (entries.some(isTooBig)) throw new SaveError('storeFull');
+
+    await markBackupsOutdated(names.filter(isRecordCollection));
+    if ((await write(entries)) === 0) throwWriteFailed();
     data = next;
+    await finishPendingWork();
+  }
+
+  /** Copies what cannot be used, before anything replaces it. */
+  async function repair() {
+    if (copies.length > 0) await storage.set(copies).catch(throwWriteFailed);
+    if (data.patients.some(({ hasGaps }) => hasGaps)) await markBackupsOutdated(['patients']);
+    await writePending();
     await finishPendingWork();
   }
 
   /** The marker commits the erasure: a launch that finds it finishes the job. */
   async function beginErasing() {
-    // A write that reports failure may still have left the marker behind.
-    obsolete = [...obsolete, ERASE_MARKER];
     try {
       await writeMarker();
     } catch {
+      // A write that reports failure may still have left the marker behind.
+      mayHaveMarker = true;
       // The disk may be full. Removing the backups makes room; failing that, losing the key commits it.
-      outdated = [...new Set([...RECORD_COLLECTIONS, ...outdated])];
-      await backups.clear();
-      await writeMarker().catch(loseKey);
+      await markBackupsOutdated(RECORD_COLLECTIONS);
+      await backupFiles.clear().catch(throwWriteFailed);
+      await writeMarker().catch(loseKey).catch(throwWriteFailed);
     }
-    isErasing = true;
-    key = null;
-    data = EMPTY_DATA;
-    outdated = UNWRITTEN;
-    obsolete = [];
-    sizes = {};
+    [isErasing, mayHaveMarker] = [true, false];
+    [key, data, pending, stored] = [null, EMPTY_DATA, [], {}];
   }
 
   return {
-    current: () => data,
-    isNearlyFull: () => RECORD_COLLECTIONS.some((name) => sizes[name] >= NEARLY_FULL_LENGTH),
+    getData: () => data,
+    isNearlyFull: () =>
+      RECORD_COLLECTIONS.some((name) => stored[name]?.length >= NEARLY_FULL_LENGTH),
     commit,
+    repair,
+    updateBackups,
     finishPendingWork,
     beginErasing,
-    finishErasing,
   };
 }

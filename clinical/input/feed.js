@@ -1,6 +1,6 @@
 // A feed form's values are its texts `pre`, `post` and `note`, and its `side` and `at`, or null.
-import { parseWeight } from './numbers';
 import { parseNote } from './text';
+import { parseWeight } from './weight';
 
 export const getFeedValues = (feed) => ({
   pre: String(feed?.preG ?? ''),
@@ -18,3 +18,9 @@ export const parseFeedValues = ({ pre, post, side, at, note }) => ({
   side: side ?? undefined,
   note: parseNote(note).value,
 });
+
+/** The form's values alone, from a draft. */
+export const pickFeedValues = ({ pre, post, side, at, note }) => ({ pre, post, side, at, note });
+
+export const hasSameValues = (a, b) =>
+  Object.keys(pickFeedValues(a)).every((name) => a[name] === b[name]);

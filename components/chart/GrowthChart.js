@@ -72,7 +72,6 @@ function Toolbar({ controller }) {
         <IconButton
           key={name}
           flat
-          repeatable
           icon={icon}
           color={colors.accent}
           label={t(`chart.${name}`)}

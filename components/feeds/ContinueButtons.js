@@ -2,23 +2,25 @@ import { t } from '../../i18n';
 import Button from '../ui/Button';
 import FieldRow from '../ui/FieldRow';
 
-/** The two ways to go on with a sitting. `onPress` is handed 'otherSide' or 'topUp'. */
-export default function ContinueButtons({ onPress }) {
+/** The two ways to go on with a sitting. */
+export default function ContinueButtons({ onOtherSide, onTopUp }) {
   return (
     <FieldRow>
       <Button
         testID="feed-other-side"
         kind="tile"
+        guarded
         icon="swap-horizontal"
         label={t('feeds.otherSide')}
-        onPress={() => onPress('otherSide')}
+        onPress={onOtherSide}
       />
       <Button
         testID="feed-top-up"
         kind="tile"
+        guarded
         icon="water-outline"
         label={t('feeds.topUp')}
-        onPress={() => onPress('topUp')}
+        onPress={onTopUp}
       />
     </FieldRow>
   );

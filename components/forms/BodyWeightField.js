@@ -1,92 +1,139 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import GramsField from './GramsField';
-import { ouncesMayBeUnfinished, parsePoundsAndOunces } from '../../clinical/input/numbers';
-import { formatError } from '../../format/errors';
+import { parseBodyWeight, switchUnit, WEIGHT_UNITS } from '../../clinical/input/weight';
+import { formatGrams, formatPounds, joinParts } from '../../format/quantities';
 import { t } from '../../i18n';
-import { colors, radii, space } from '../../theme';
-import Button from '../ui/Button';
+import { space } from '../../theme';
 import Field from '../ui/Field';
 import FieldRow from '../ui/FieldRow';
+import Inline from '../ui/Inline';
+import SegmentedControl from '../ui/SegmentedControl';
+import Text from '../ui/Text';
 import TextField from '../ui/TextField';
 
-const EMPTY = { pounds: '', ounces: '' };
+const UNIT_OPTIONS = WEIGHT_UNITS.map((unit) => ({
+  value: unit,
+  label: t(`weightUnit.${unit}.name`),
+  testID: `use-${unit}`,
+}));
 
-/**
- * A birth or follow-up weight in grams, with pounds and ounces one tap away to fill them in. `typing`
- * is 'grams' while that field is in use, 'pounds' while the ounces may be still to come, or null.
- */
-export default function BodyWeightField({ typing, onTypingChange, onChange, error, ...grams }) {
-  const [imperial, setImperial] = useState(null);
-  const isUsed = imperial !== null && imperial.pounds + imperial.ounces !== '';
-  const parsed = isUsed ? parsePoundsAndOunces(imperial.pounds, imperial.ounces) : {};
-  // Android can report the next field's focus before this one's blur.
-  const leave = (name) => () => onTypingChange((current) => (current === name ? null : current));
-  const noteTyping = ({ pounds, ounces }) =>
-    onTypingChange(pounds !== '' && ouncesMayBeUnfinished(ounces) ? 'pounds' : null);
+// Long enough for the focus to pass from the pounds to the ounces.
+const FOCUS_MOVES_MS = 50;
 
-  function typeGrams(text) {
-    if (isUsed) setImperial(EMPTY);
-    onTypingChange('grams');
-    onChange(text);
+/** A birth or follow-up weight, in the unit that she picks, echoed in the others. */
+export default function BodyWeightField({
+  ref,
+  testID,
+  label,
+  size,
+  autoFocus,
+  value,
+  hint,
+  warning,
+  error,
+  onChange,
+  onBlur,
+  onUnitChange,
+}) {
+  const { unit, text, ounces } = value;
+  const isInPounds = unit === 'pounds';
+  const [hasSwitched, setSwitched] = useState(false);
+  const focused = useRef(null);
+  const grams = parseBodyWeight(value).value;
+  const echo = grams
+    ? [unit !== 'grams' && formatGrams(grams), !isInPounds && formatPounds(grams)]
+        .filter(Boolean)
+        .join('\n')
+    : undefined;
+
+  function switchTo(next) {
+    setSwitched(true);
+    onChange(switchUnit(value, next));
+    onUnitChange(next);
   }
 
-  function typeImperial(name, text) {
-    const next = { ...imperial, [name]: text };
-    setImperial(next);
-    noteTyping(next);
-    onChange(String(parsePoundsAndOunces(next.pounds, next.ounces).value ?? ''));
+  // Android can report the next input's focus before this one's blur.
+  function leave(name) {
+    if (focused.current === name) focused.current = null;
+    setTimeout(() => focused.current === null && onBlur(), FOCUS_MOVES_MS);
   }
 
-  const imperialField = (name) => ({
-    testID: name,
-    size: 'medium',
-    unit: t(`imperial.${name}.unit`),
-    'aria-label': t(`imperial.${name}.label`),
-    'aria-invalid': parsed.field === name,
-    value: imperial[name],
-    onChange: (text) => typeImperial(name, text),
-    onFocus: () => noteTyping(imperial),
-    onBlur: leave('pounds'),
-  });
+  const first = {
+    autoFocus: autoFocus || hasSwitched,
+    onFocus: () => void (focused.current = unit),
+    onBlur: () => leave(unit),
+  };
 
   return (
-    <View style={styles.fields}>
-      <GramsField
-        offersPounds
-        isTyping={typing === 'grams'}
-        error={parsed.error ? undefined : error}
-        onChange={typeGrams}
-        onFocus={() => onTypingChange('grams')}
-        onBlur={leave('grams')}
-        {...grams}
-        accessory={
-          !imperial && (
-            <Button
-              testID="use-pounds"
-              kind="text"
-              label={t('imperial.open')}
-              aria-label={t('imperial.openLabel')}
-              style={styles.toggle}
-              onPress={() => setImperial(EMPTY)}
-            />
-          )
-        }
-      />
-      {imperial && (
-        <Field error={formatError(parsed)}>
+    <View style={styles.field}>
+      <Inline spread>
+        <Text variant="label">{label}</Text>
+        <SegmentedControl
+          isChoice
+          label={t('weightUnit.label')}
+          options={UNIT_OPTIONS}
+          value={unit}
+          onChange={switchTo}
+        />
+      </Inline>
+      {isInPounds ? (
+        <Field ref={ref} hint={joinParts(echo, hint) || undefined} warning={warning} error={error}>
           <FieldRow>
-            <TextField numeric autoFocus {...imperialField('pounds')} />
-            <TextField keyboardType="decimal-pad" {...imperialField('ounces')} />
+            <TextField
+              testID="pounds"
+              numeric
+              size={size}
+              unit={t('unit.lb')}
+              aria-label={t('weightUnit.pounds.spoken')}
+              aria-invalid={Boolean(error)}
+              value={text}
+              onChange={(typed) => onChange({ unit, text: typed, ounces })}
+              {...first}
+            />
+            <TextField
+              testID="ounces"
+              keyboardType="decimal-pad"
+              size={size}
+              unit={t('unit.oz')}
+              aria-label={t('weightUnit.ounces')}
+              aria-invalid={Boolean(error)}
+              value={ounces}
+              onChange={(typed) => onChange({ unit, text, ounces: typed })}
+              onFocus={() => void (focused.current = 'ounces')}
+              onBlur={() => leave('ounces')}
+            />
           </FieldRow>
         </Field>
+      ) : (
+        <TextField
+          key={unit}
+          ref={ref}
+          testID={testID}
+          size={size}
+          keyboardType={unit === 'kilograms' ? 'decimal-pad' : 'number-pad'}
+          aria-label={`${label}, ${t(`weightUnit.${unit}.spoken`)}`}
+          unit={echo ? undefined : t(`weightUnit.${unit}.name`)}
+          accessory={
+            echo && (
+              <Text variant="caption" muted figures style={styles.echo}>
+                {echo}
+              </Text>
+            )
+          }
+          hint={hint}
+          warning={warning}
+          error={error}
+          value={text}
+          onChange={(typed) => onChange({ unit, text: typed, ounces: '' })}
+          {...first}
+        />
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  fields: { gap: space.sm },
-  toggle: { marginRight: -space.sm, borderRadius: radii.tile, backgroundColor: colors.page },
+  field: { gap: space.sm },
+  echo: { maxWidth: '40%', textAlign: 'right' },
 });

@@ -9,7 +9,7 @@ import useAsyncAction from '../ui/useAsyncAction';
  * While a warning is held back, the first tap calls `showWarning` and the second saves.
  */
 export default function SaveButton({ form, onSave, showWarning, ...rest }) {
-  const { run, busy, failure } = useAsyncAction();
+  const { run, busy, error } = useAsyncAction();
 
   function save() {
     // With the keyboard down, a warning or a refused form's errors have room to show.
@@ -21,8 +21,9 @@ export default function SaveButton({ form, onSave, showWarning, ...rest }) {
 
   return (
     <>
-      <Message text={failure} />
+      <Message text={error} />
       <Button
+        guarded
         busy={busy}
         onPress={save}
         // A browser would leave the field before the tap arrives. A phone does not.

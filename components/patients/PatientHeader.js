@@ -1,13 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
-import { formatTimeAgo, formatDateTime } from '../../format/dates';
+import { formatDateTime, formatTimeAgo } from '../../format/dates';
 import {
   formatCorrectedAge,
   formatGestation,
   formatMrn,
   formatSexAndFullAge,
 } from '../../format/patients';
-import { joinParts } from '../../format/quantities';
 import { describeAlerts } from '../../format/weights';
 import { t } from '../../i18n';
 import { useNow } from '../../services/clock';
@@ -17,7 +16,7 @@ import Text from '../ui/Text';
 import AlertList from '../weights/AlertList';
 import WeightStats from '../weights/WeightStats';
 
-export default function PatientHeader({ patient, latest, exportStatus }) {
+export default function PatientHeader({ patient, latest }) {
   const now = useNow();
   const correctedAge = formatCorrectedAge(patient, now);
   const born = t('patient.born', { time: formatDateTime(patient.birthAt) });
@@ -31,13 +30,6 @@ export default function PatientHeader({ patient, latest, exportStatus }) {
         {correctedAge && <Text variant="tag">{correctedAge}</Text>}
         <Text variant="caption" muted>
           {[born, formatGestation(patient)].join(' ').trim()}
-        </Text>
-        <Text testID="export-status" variant="caption" muted>
-          {joinParts(
-            t(`exportStatus.${exportStatus}`),
-            patient.exportedAt &&
-              t('patient.exported', { time: formatDateTime(patient.exportedAt) }),
-          )}
         </Text>
       </View>
       <AlertList alerts={describeAlerts(latest, patient)} />

@@ -1,7 +1,9 @@
 import Button from './Button';
+import { DOUBLE_TAP_MS } from './DoubleTapGuard';
+import Footer from './Footer';
 import Message from './Message';
 import ScrollBody from './ScrollBody';
-import Sheet, { SheetFooter } from './Sheet';
+import Sheet from './Sheet';
 import Text from './Text';
 import useAsyncAction from './useAsyncAction';
 import { t } from '../../i18n';
@@ -14,6 +16,8 @@ export default function ConfirmSheet({
   title,
   body,
   confirmLabel,
+  confirmTestID = 'confirm-delete',
+  danger = true,
   cancelLabel,
   alternative,
   disabled,
@@ -21,20 +25,22 @@ export default function ConfirmSheet({
   onClose,
   children,
 }) {
-  const { run, busy, failure } = useAsyncAction();
+  const { run, busy, error } = useAsyncAction();
+
   const close = () => !busy && onClose();
 
   return (
-    <Sheet title={title} preventDrag={busy} onClose={close}>
+    <Sheet title={title} guardMs={DOUBLE_TAP_MS} preventDrag={busy} onClose={close}>
       <ScrollBody>
         <Text muted>{body}</Text>
         {children}
       </ScrollBody>
-      <SheetFooter>
-        <Message text={failure} />
+      <Footer divided>
+        <Message text={error} />
         <Button
-          testID={alternative ? 'choice-first' : 'confirm-delete'}
-          danger={!alternative}
+          testID={confirmTestID}
+          guarded
+          danger={danger}
           label={confirmLabel}
           busy={busy}
           disabled={disabled}
@@ -43,10 +49,11 @@ export default function ConfirmSheet({
         <Button
           testID={alternative ? 'choice-second' : 'confirm-cancel'}
           kind="text"
+          guarded={Boolean(alternative)}
           label={alternative?.label ?? cancelLabel ?? t('action.cancel')}
           onPress={alternative ? () => run(alternative.onPress) : close}
         />
-      </SheetFooter>
+      </Footer>
     </Sheet>
   );
 }

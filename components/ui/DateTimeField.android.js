@@ -12,7 +12,16 @@ import { now } from '../../services/clock';
 const MODES = ['date', 'time'];
 
 /** A date dialog, then a time dialog. They cannot bound the time of day, so the form checks it. */
-export default function DateTimeField({ value, original, earliest, required, onChange, ...field }) {
+export default function DateTimeField({
+  value: chosen,
+  automatic,
+  original,
+  earliest,
+  required,
+  onChange,
+  ...field
+}) {
+  const value = chosen ?? automatic;
   // A dialog is a window of its own, which the lock could not cover.
   useEffect(() => {
     const subscription = AppState.addEventListener('change', () => {

@@ -12,9 +12,9 @@ import { now } from '../../services/clock';
 import { colors } from '../../theme';
 
 /** Each turn applies at once, so Save with the wheel open takes what it shows. */
-function Wheel({ value, original, earliest, required, onChange, onClose }) {
+function Wheel({ value, automatic, original, earliest, required, onChange, onClose }) {
   const [valueOnOpening] = useState(value);
-  const [start] = useState(() => value ?? now());
+  const [start] = useState(() => value ?? automatic ?? now());
   const [hasTurned, setTurned] = useState(false);
   const picker = fixedOffsetPicker(start, earliest);
 
@@ -51,7 +51,16 @@ function Wheel({ value, original, earliest, required, onChange, onClose }) {
   );
 }
 
-export default function DateTimeField({ value, original, earliest, required, onChange, ...field }) {
+export default function DateTimeField({
+  value,
+  automatic,
+  original,
+  earliest,
+  required,
+  onChange,
+  ...field
+}) {
+  const shown = value ?? automatic;
   const [isOpen, setOpen] = useState(false);
 
   function toggle() {
@@ -62,12 +71,14 @@ export default function DateTimeField({ value, original, earliest, required, onC
   return (
     <PickerField
       icon="calendar-outline"
-      text={value ? formatDateTime(value) : t(required ? 'entry.choose' : 'entry.now')}
+      text={shown ? formatDateTime(shown) : t(required ? 'entry.choose' : 'entry.now')}
       isActive={isOpen}
       onPress={toggle}
       {...field}
     >
-      {isOpen && <Wheel {...{ value, original, earliest, required, onChange }} onClose={toggle} />}
+      {isOpen && (
+        <Wheel {...{ value, automatic, original, earliest, required, onChange }} onClose={toggle} />
+      )}
     </PickerField>
   );
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { getPickedTimestamp } from './dateTimePicking';
 import Field, { boxStyle } from './Field';
 import { getWallClock } from '../../clinical/time';
+import { joinParts } from '../../format/quantities';
 import { t } from '../../i18n';
 import { useNow } from '../../services/clock';
 import { colors, sizes, type } from '../../theme';
@@ -11,13 +12,16 @@ import { colors, sizes, type } from '../../theme';
 /** The browser's own control. A half-typed time is reported as '', which the form refuses. */
 export default function DateTimeField({
   testID,
-  value,
+  value: chosen,
+  automatic = null,
   original,
   earliest,
   required,
+  aside,
   onChange,
   ...field
 }) {
+  const value = chosen ?? automatic;
   const now = useNow();
   const [isActive, setActive] = useState(false);
 
@@ -29,7 +33,7 @@ export default function DateTimeField({
 
   return (
     <Field
-      aside={value === null && !required ? t('entry.now') : undefined}
+      aside={value === null && !required ? joinParts(t('entry.now'), aside) : aside}
       isActive={isActive}
       {...field}
     >

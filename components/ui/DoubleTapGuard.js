@@ -1,17 +1,20 @@
-import { createContext, use, useEffect, useRef, useState } from 'react';
+import { createContext, use, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-const DOUBLE_TAP_MS = 450;
+export const DOUBLE_TAP_MS = 450;
 const REACH = 44;
 
 const BlockContext = createContext(null);
 
-/** Returns block(area), which keeps taps from an area of the screen for the length of a double tap. */
-export const useBlockTaps = () => use(BlockContext);
+/** Keeps taps from the whole screen while a sheet slides in under wherever the thumb happens to be. */
+export function useOpeningGuard(duration) {
+  const block = use(BlockContext);
+  useLayoutEffect(() => block({ area: StyleSheet.absoluteFill, duration }), [block, duration]);
+}
 
 /** Wraps an onPress, so that the second tap of a double tap reaches nothing that the first brought up. */
 export function useGuardedPress(onPress) {
-  const block = useBlockTaps();
+  const block = use(BlockContext);
   const lastPressAt = useRef(-Infinity);
   return (event) => {
     const { pageX, pageY, timestamp } = event?.nativeEvent ?? {};
@@ -19,8 +22,10 @@ export function useGuardedPress(onPress) {
     if (timestamp - lastPressAt.current < DOUBLE_TAP_MS) return;
     lastPressAt.current = timestamp;
     // A keyboard or a screen reader presses without a position.
-    if (pageX)
-      block({ left: pageX - REACH, top: pageY - REACH, width: 2 * REACH, height: 2 * REACH });
+    if (pageX) {
+      const area = { left: pageX - REACH, top: pageY - REACH, width: 2 * REACH, height: 2 * REACH };
+      block({ area, duration: DOUBLE_TAP_MS });
+    }
     onPress();
   };
 }
@@ -29,24 +34,24 @@ const takeTouch = () => true;
 
 /** Covers only the place that was tapped, so a quick tap anywhere else still counts. */
 export default function DoubleTapGuard({ children }) {
-  const [area, setArea] = useState(null);
+  const [cover, setCover] = useState(null);
   useEffect(() => {
-    if (!area) return undefined;
-    const timer = setTimeout(setArea, DOUBLE_TAP_MS, null);
+    if (!cover) return undefined;
+    const timer = setTimeout(setCover, cover.duration, null);
     return () => clearTimeout(timer);
-  }, [area]);
+  }, [cover]);
 
   return (
-    <BlockContext value={setArea}>
+    <BlockContext value={setCover}>
       {children}
-      {area && (
+      {cover && (
         <View
           testID="double-tap-guard"
           collapsable={false}
           onStartShouldSetResponder={takeTouch}
           // In a browser the tap would also take the focus from a field that has just opened.
           onMouseDown={(event) => event.preventDefault()}
-          style={[styles.guard, area]}
+          style={[styles.guard, cover.area]}
         />
       )}
     </BlockContext>

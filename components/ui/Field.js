@@ -1,4 +1,4 @@
-import { use, useEffect, useRef } from 'react';
+import { use, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import Inline from './Inline';
@@ -10,6 +10,7 @@ import { colors, radii, sizes, space, tones } from '../../theme';
 
 /** A label, a control, and under it the error, else the warning, else the hint. */
 export default function Field({
+  ref,
   label,
   aside,
   optional,
@@ -27,8 +28,15 @@ export default function Field({
   useEffect(() => (isActive ? keepVisible(view.current) : undefined), [isActive, keepVisible]);
 
   useEffect(() => {
-    if (!isActive && (error || warning)) scrollIntoView(view.current);
-  }, [isActive, error, warning, scrollIntoView]);
+    if (warning) scrollIntoView(view.current);
+  }, [warning, scrollIntoView]);
+
+  // A refused form focuses its first error. That scrolls here, once the errors are drawn.
+  const [refusals, setRefusals] = useState(0);
+  useImperativeHandle(ref, () => ({ focus: () => setRefusals((count) => count + 1) }), []);
+  useEffect(() => {
+    if (refusals > 0) scrollIntoView(view.current);
+  }, [refusals, scrollIntoView]);
 
   return (
     <View ref={view} collapsable={false} style={[styles.field, style]}>

@@ -7,12 +7,13 @@ import Touchable from './Touchable';
 import { colors } from '../../theme';
 
 /** A field whose value is chosen elsewhere. Children appear under its box. */
-export default function PickerField({ testID, icon, text, onPress, children, ...field }) {
+export default function PickerField({ testID, icon, text, guarded, onPress, children, ...field }) {
   return (
     <Field {...field}>
       <Touchable
         testID={testID}
-        aria-label={`${field.label}: ${text}`}
+        aria-label={`${field['aria-label'] ?? field.label}: ${text}`}
+        guarded={guarded}
         style={boxStyle(field)}
         onPress={onPress}
       >

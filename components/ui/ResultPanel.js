@@ -11,7 +11,7 @@ const LARGEST_SCALE = 1.3;
 export default function ResultPanel({ testID, placeholder, spoken, children }) {
   const live = useAnnouncement(spoken);
   return (
-    <View testID={testID} {...live} style={styles.panel}>
+    <View testID={testID} {...live} style={[styles.panel, !children && styles.empty]}>
       <TextScaleLimit value={LARGEST_SCALE}>
         {children || (
           <Text variant="caption" muted centered>
@@ -24,15 +24,12 @@ export default function ResultPanel({ testID, placeholder, spoken, children }) {
 }
 
 const styles = StyleSheet.create({
-  panel: {
-    minHeight: 96,
-    justifyContent: 'center',
-    gap: space.xs,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
+  panel: { minHeight: 86, justifyContent: 'center', gap: space.xs },
+  empty: {
+    padding: space.md,
     borderWidth: 1,
     borderColor: colors.divider,
-    borderRadius: radii.row,
+    borderRadius: radii.tile,
     backgroundColor: colors.tile,
   },
 });

@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import Footer from './Footer';
 import InertView from './InertView';
 import { ToastSlot } from './Toast';
-import { colors, sizes, space } from '../../theme';
+import { colors, sizes } from '../../theme';
 
 /**
  * The frame of every screen: header, body, toast, pinned footer, and the sheet open over them, if any.
@@ -20,7 +21,7 @@ export default function Screen({ header, footer, sheet, withoutToast, children }
         {header}
         <View style={styles.body}>{children}</View>
         {!withoutToast && <ToastSlot />}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && <Footer>{footer}</Footer>}
       </InertView>
       {sheet}
     </View>
@@ -31,10 +32,4 @@ const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page, overflow: 'hidden' },
   column: { width: '100%', maxWidth: sizes.column, alignSelf: 'center' },
   body: { flex: 1 },
-  footer: {
-    gap: space.sm,
-    paddingHorizontal: space.gutter,
-    paddingTop: space.sm,
-    paddingBottom: space.md,
-  },
 });

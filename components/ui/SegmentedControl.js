@@ -5,7 +5,7 @@ import Animated, { useReducedMotion } from 'react-native-reanimated';
 import Text from './Text';
 import Touchable from './Touchable';
 import { selectionHaptic } from '../../services/haptics';
-import { colors, radii, space } from '../../theme';
+import { colors, radii, sizes, space } from '../../theme';
 
 const SLIDE_MS = 190;
 const AT_REST = [{ translateX: 0 }, { translateY: 0 }, { scaleX: 1 }];
@@ -24,15 +24,16 @@ function slideBetween(from, to) {
   };
 }
 
-function Segment({ value, label, testID, isSelected, slide, onLayout, onSelect }) {
+function Segment({ value, label, testID, isChoice, isSelected, slide, onLayout, onSelect }) {
   return (
     <Touchable
       testID={testID}
-      role="tab"
-      repeatable
-      aria-selected={isSelected}
+      {...(isChoice
+        ? { role: 'radio', 'aria-checked': isSelected }
+        : { role: 'tab', 'aria-selected': isSelected })}
       style={[
         styles.segment,
+        isChoice && styles.choice,
         !isSelected && styles.unselected,
         isSelected && !slide && styles.selected,
       ]}
@@ -47,8 +48,8 @@ function Segment({ value, label, testID, isSelected, slide, onLayout, onSelect }
   );
 }
 
-/** Tabs sized to their labels. Each option is { value, label, testID }. */
-export default function SegmentedControl({ label, options, value, onChange }) {
+/** Tabs, or a form's choice, sized to their labels. Each option is { value, label, testID }. */
+export default function SegmentedControl({ label, options, value, isChoice, onChange }) {
   const layouts = useRef({});
   const [slide, setSlide] = useState(null);
   const isMotionReduced = useReducedMotion();
@@ -62,11 +63,16 @@ export default function SegmentedControl({ label, options, value, onChange }) {
   }
 
   return (
-    <View role="tablist" aria-label={label} style={styles.track}>
+    <View
+      role={isChoice ? 'radiogroup' : 'tablist'}
+      aria-label={label}
+      style={[styles.track, isChoice && styles.outlined]}
+    >
       {options.map((option) => (
         <Segment
           key={option.value}
           {...option}
+          isChoice={isChoice}
           isSelected={option.value === value}
           slide={option.value === value ? slide : null}
           onLayout={(name, layout) => (layouts.current[name] = layout)}
@@ -85,6 +91,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.tile + 3,
     backgroundColor: colors.card,
   },
+  outlined: { flexShrink: 1, padding: 1, borderWidth: 1, borderColor: colors.divider },
+  choice: { minWidth: sizes.button },
   segment: {
     flexGrow: 1,
     alignItems: 'center',

@@ -1,9 +1,9 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
-import { useLayoutEffect, useState } from 'react';
+import { createContext, useLayoutEffect, useState } from 'react';
 import { Keyboard, Platform, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useBlockTaps, useGuardedPress } from './DoubleTapGuard';
+import { useOpeningGuard } from './DoubleTapGuard';
 import IconButton from './IconButton';
 import Text from './Text';
 import useBackButton from './useBackButton';
@@ -11,6 +11,8 @@ import { t } from '../../i18n';
 import { colors, radii, sizes, space } from '../../theme';
 
 const HANDLE_HEIGHT = 20;
+const SLIDE_MS = 200;
+const SHORT_UNDER = 420;
 
 function Handle() {
   return (
@@ -24,10 +26,8 @@ function Background({ style }) {
   return <View style={[style, styles.background]} />;
 }
 
-/** What stays pinned under a sheet's scrolling body. */
-export function SheetFooter({ children }) {
-  return <View style={styles.footer}>{children}</View>;
-}
+/** Whether the keyboard, or a small screen, leaves the sheet little room. */
+export const IsSheetShortContext = createContext(false);
 
 /**
  * The frame of every sheet, open while it is mounted. It sizes to its content unless given a `height`,
@@ -40,6 +40,7 @@ export default function Sheet({
   height,
   preventDrag,
   keepKeyboard,
+  guardMs = SLIDE_MS,
   onClose,
   children,
 }) {
@@ -47,18 +48,15 @@ export default function Sheet({
   const screen = useWindowDimensions();
   const [room, setRoom] = useState(screen.height);
   const maxHeight = room - top - space.sm - HANDLE_HEIGHT;
+  const isShort = maxHeight < SHORT_UNDER * screen.fontScale;
 
   // A field of the screen behind must not keep taking keys.
   useLayoutEffect(() => {
     if (!keepKeyboard) Keyboard.dismiss();
   }, [keepKeyboard]);
 
-  // Its buttons slide in under wherever the thumb happens to be.
-  const blockTaps = useBlockTaps();
-  useLayoutEffect(() => blockTaps({ ...StyleSheet.absoluteFill }), [blockTaps]);
-
+  useOpeningGuard(guardMs);
   useBackButton(onClose);
-  const closeByBackdrop = useGuardedPress(onClose);
 
   return (
     <View
@@ -70,7 +68,7 @@ export default function Sheet({
         accessible={false}
         tabIndex={-1}
         style={styles.backdrop}
-        onPress={closeByBackdrop}
+        onPress={onClose}
       />
       <BottomSheet
         accessible={false}
@@ -100,7 +98,7 @@ export default function Sheet({
           >
             <View style={styles.heading}>
               <View style={styles.titles}>
-                <Text variant="title" heading={1}>
+                <Text variant={isShort ? 'heading' : 'title'} heading={1}>
                   {title}
                 </Text>
                 {subtitle && (
@@ -117,7 +115,7 @@ export default function Sheet({
                 onPress={onClose}
               />
             </View>
-            {children}
+            <IsSheetShortContext value={isShort}>{children}</IsSheetShortContext>
           </View>
         </BottomSheetView>
       </BottomSheet>
@@ -143,11 +141,4 @@ const styles = StyleSheet.create({
     paddingBottom: space.sm,
   },
   titles: { flex: 1, alignSelf: 'center' },
-  footer: {
-    gap: space.sm,
-    paddingHorizontal: space.gutter,
-    paddingVertical: space.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.divider,
-  },
 });

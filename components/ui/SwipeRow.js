@@ -6,7 +6,7 @@ import RowCard from './RowCard';
 import Text from './Text';
 import Touchable from './Touchable';
 import { t } from '../../i18n';
-import { colors, radii, space, tones } from '../../theme';
+import { colors, radii, sizes, space, tones } from '../../theme';
 
 const ACTION_WIDTH = 84;
 const SLOP = 10;
@@ -23,7 +23,7 @@ const getPoint = ({ nativeEvent }) => nativeEvent.changedTouches?.[0] ?? nativeE
  * them as the row's own actions. It uses the plain responder system: a scroll view or a gesture
  * handler for each row made lists slow to build.
  */
-export default function SwipeRow({ recordId, onEdit, onDelete, onPress, style, ...rest }) {
+export default function SwipeRow({ recordId, flat, onEdit, onDelete, onPress, style, ...rest }) {
   const handlers = { edit: onEdit, delete: onDelete };
   const actions = ACTIONS.filter(({ name }) => handlers[name]);
   const width = actions.length * ACTION_WIDTH;
@@ -45,7 +45,7 @@ export default function SwipeRow({ recordId, onEdit, onDelete, onPress, style, .
 
   return (
     <View
-      style={styles.track}
+      style={[styles.track, flat && styles.flatTrack]}
       onStartShouldSetResponderCapture={(event) => {
         const { pageX, pageY } = getPoint(event);
         touch.current = { pageX, pageY, offset };
@@ -72,6 +72,7 @@ export default function SwipeRow({ recordId, onEdit, onDelete, onPress, style, .
           {actions.map(({ name, label, icon, fill }) => (
             <Touchable
               key={name}
+              guarded
               style={[styles.action, { backgroundColor: fill }]}
               onPress={() => run(name)}
             >
@@ -84,7 +85,8 @@ export default function SwipeRow({ recordId, onEdit, onDelete, onPress, style, .
         </View>
       )}
       <RowCard
-        style={[style, offset > 0 && { left: -offset }]}
+        guarded
+        style={[flat && styles.flatRow, style, offset > 0 && { left: -offset }]}
         accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
         onAccessibilityAction={({ nativeEvent }) => run(nativeEvent.actionName)}
         onPress={offset > 0 ? () => settle(0) : onPress}
@@ -96,6 +98,8 @@ export default function SwipeRow({ recordId, onEdit, onDelete, onPress, style, .
 
 const styles = StyleSheet.create({
   track: { marginBottom: space.row, touchAction: 'pan-y' },
+  flatTrack: { marginBottom: 0, borderTopWidth: 1, borderTopColor: colors.divider },
+  flatRow: { minHeight: sizes.target, paddingHorizontal: 0, borderRadius: 0 },
   actions: { position: 'absolute', top: 0, right: 0, bottom: 0, flexDirection: 'row' },
   action: {
     flex: 1,

@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import Field, { boxStyle } from './Field';
 import Icon from './Icon';
@@ -9,12 +9,14 @@ import { colors, type } from '../../theme';
 
 /** `size` is undefined, 'medium' or 'large'. Props that are not the field's go to its input. */
 export default function TextField({
+  ref,
   label,
   aside,
   optional,
   hint,
   warning,
   error,
+  isTyping,
   icon,
   unit,
   accessory,
@@ -27,8 +29,17 @@ export default function TextField({
 }) {
   const [isActive, setActive] = useState(false);
   const state = { error, warning, isActive };
+
+  // Android's Back hides the keyboard and leaves the field focused.
+  const leave = useEffectEvent(() => onBlur?.());
+  useEffect(() => {
+    if (!isActive) return undefined;
+    const subscription = Keyboard.addListener('keyboardDidHide', () => leave());
+    return () => subscription.remove();
+  }, [isActive]);
+
   return (
-    <Field {...{ label, aside, optional, hint, style }} {...state}>
+    <Field ref={ref} {...{ label, aside, optional, hint, style }} {...state}>
       <View style={boxStyle(state)}>
         {icon && <Icon name={icon} color={colors.secondary} />}
         <PrivateInput

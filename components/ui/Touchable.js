@@ -4,15 +4,15 @@ import { useGuardedPress } from './DoubleTapGuard';
 import { sizes } from '../../theme';
 
 /**
- * Anything that can be tapped: at least thumb-sized, and it shows the press. A double tap counts once,
- * unless the control is `repeatable`.
+ * Anything that can be tapped: at least thumb-sized, and it shows the press. One that saves, deletes or
+ * opens a screen or sheet is `guarded`, so that a double tap counts once.
  */
-export default function Touchable({ style, role = 'button', repeatable, onPress, ...rest }) {
+export default function Touchable({ style, role = 'button', guarded, onPress, ...rest }) {
   const guardedPress = useGuardedPress(onPress);
   return (
     <Pressable
       role={role}
-      onPress={repeatable ? onPress : guardedPress}
+      onPress={guarded ? guardedPress : onPress}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
       {...rest}
     />

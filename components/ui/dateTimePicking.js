@@ -1,12 +1,12 @@
 // What the three DateTimeFields share. Each takes `value` (a timestamp, or null for none chosen),
-// `original` (the stored timestamp, when editing) and `earliest`.
-import { getCalendarDate, elapsed, MINUTE, getOffset, getWallClock } from '../../clinical/time';
-import { getLocalTimestamps, now } from '../../services/clock';
+// `automatic` (what stands in until one is chosen), `original` (the stored one, when editing) and `earliest`.
+import { elapsed, getOffset, getWallClock, MINUTE } from '../../clinical/time';
+import { getLocalTimestamps, localTimestamp, now } from '../../services/clock';
 
 /** The moment meant by a clock reading that was picked. */
 export function getPickedTimestamp(wallClock, { value, original, earliest }) {
   // A correction after a flight must not move an entry by the difference in zones.
-  if (original && getCalendarDate(original) === getCalendarDate(wallClock))
+  if (original && localTimestamp(Date.parse(original)) !== original)
     return wallClock + getOffset(original);
   if (value && getWallClock(value) === wallClock) return value;
   const moments = getLocalTimestamps(wallClock);

@@ -1,178 +1,180 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
-import { CalculatorFields, CalculatorFooter, FeedFormContext } from './CalculatorForm';
-import useFeedDraft from './useFeedDraft';
-import { currentDraft, findDraft, getTakenAt } from '../../clinical/feedDraft';
-import { parseFeedValues } from '../../clinical/input/feed';
-import { parseWeight } from '../../clinical/input/numbers';
-import { parseNote } from '../../clinical/input/text';
-import { validateEntryTime } from '../../clinical/input/times';
-import { getContinuations } from '../../clinical/transfer';
+import DraftConflictSheet from './DraftConflictSheet';
+import DraftForm from './DraftForm';
+import DraftOffer from './DraftOffer';
+import {
+  findDraft,
+  hasAnyWeight,
+  hasBothWeights,
+  isOld,
+  isWaiting,
+} from '../../clinical/feedDraft';
+import { getFeedValues } from '../../clinical/input/feed';
+import { getOtherSide } from '../../clinical/sitting';
 import ContinueButtons from '../../components/feeds/ContinueButtons';
-import ConfirmSheet from '../../components/ui/ConfirmSheet';
 import Header from '../../components/ui/Header';
+import Icon from '../../components/ui/Icon';
 import PickerField from '../../components/ui/PickerField';
+import RowCard from '../../components/ui/RowCard';
 import Screen from '../../components/ui/Screen';
-import ScrollBody from '../../components/ui/ScrollBody';
 import Sheet from '../../components/ui/Sheet';
+import Text from '../../components/ui/Text';
 import { useShowToast } from '../../components/ui/Toast';
-import { formatDraftTime, formatDraftWeight } from '../../format/feeds';
+import useIsMounted from '../../components/ui/useIsMounted';
+import { formatDraft } from '../../format/feeds';
 import { formatMrn } from '../../format/patients';
-import { now, useNow } from '../../services/clock';
-import { newId } from '../../services/ids';
-import { useActions, useRecordSnapshot } from '../../store/hooks';
-import useFeedPreview from '../entries/useFeedPreview';
-import PatientSearch from '../patientList/PatientSearch';
+import { t } from '../../i18n';
+import { useNow } from '../../services/clock';
+import { useActions, useRecord, useStoreSelector } from '../../store/hooks';
+import TopUpSheet from '../entries/TopUpSheet';
+import PatientSearch from '../shared/PatientSearch';
 
-/** Asks which weight to use, when the patient chosen already has a different one waiting. */
-function WeightConflictSheet({ state, send }) {
-  const { t } = useTranslation();
-  const { patient } = useRecordSnapshot(state.conflictId);
-  const thisMinute = useNow();
-  const waiting = findDraft(state.drafts, patient.id);
-  const weights = {
-    waiting: formatDraftWeight(waiting),
-    typed: formatDraftWeight(currentDraft(state)),
-  };
+function WaitingFeed({ draft, now, onPress }) {
+  const { patient } = useRecord(draft.patientId);
   return (
-    <ConfirmSheet
-      title={t('draft.conflict.title')}
-      body={t('draft.conflict.body', {
-        ...weights,
-        mrn: patient.mrn,
-        time: formatDraftTime(waiting, thisMinute),
-      })}
-      confirmLabel={t('draft.conflict.useWaiting', weights)}
-      onConfirm={() => send('waitingWeightChosen')}
-      alternative={{
-        label: t('draft.conflict.useTyped', weights),
-        onPress: () => send('typedWeightChosen'),
-      }}
-      onClose={() => send('conflictCancelled')}
-    />
+    <RowCard testID="draft-waiting" guarded across compact onPress={() => onPress(patient.id)}>
+      <Icon name="time-outline" />
+      <Text variant="strong">
+        {t('draft.waitingFor', { mrn: patient.mrn })}
+        <Text variant="caption" muted>{`\n${formatDraft(draft, now)}`}</Text>
+      </Text>
+    </RowCard>
   );
 }
 
-function CalculatorLayout({ record, isLinked, hasDraft, sheet, send, onPickPatient }) {
-  const { t } = useTranslation();
-  const thisMinute = useNow();
-  const patient = record?.patient;
-  const continuations = record && !hasDraft && !isLinked && getContinuations(record, thisMinute);
+/** A patient's calculator, or the home calculator when there is no `patientId`. */
+function Calculator({ patientId, wasPicked }) {
+  const navigation = useNavigation();
+  const { saveFeed, editDraft, moveDraft } = useActions();
+  const showToast = useShowToast();
+  const isMounted = useIsMounted();
+  const now = useNow();
+  const drafts = useStoreSelector((state) => state.drafts);
+  const draft = findDraft(drafts, patientId);
+  const [leftOverId, setLeftOverId] = useState(patientId ? null : draft?.id);
+  // { type: 'picker' | 'topUp' | 'conflict', patientId? }, or null.
+  const [sheet, setSheet] = useState(null);
+  const [startCount, setStartCount] = useState(0);
+
+  const isOffered = draft !== undefined && (draft.id === leftOverId || isOld(draft, now));
+  // Only what is on screen in the home calculator can go to a patient.
+  const typed = patientId || isOffered ? undefined : draft;
+  const record = useRecord(patientId ?? typed?.saveTo);
+  const mrn = record && formatMrn(record.patient);
+  const waiting = drafts.filter(
+    (other) => other.patientId && other !== draft && isWaiting(other, now),
+  );
+  // A patient's Feeds tab has offered these already.
+  const otherSide = wasPicked && !draft && getOtherSide(record, now);
+
+  const closeSheet = () => setSheet(null);
+  const open = (id) => navigation.setParams({ patientId: id, wasPicked: true });
+  const showFeeds = () =>
+    isMounted() && navigation.popTo('Patient', { patientId: record?.patient.id, tab: 'feeds' });
+
+  function moveTo(id) {
+    moveDraft(id);
+    open(id);
+  }
+
+  function switchTo(id) {
+    if (!typed || hasBothWeights(typed)) open(id);
+    else if (hasAnyWeight(typed) && findDraft(drafts, id))
+      setSheet({ type: 'conflict', patientId: id });
+    else moveTo(id);
+  }
+
+  function pick(id) {
+    closeSheet();
+    if (typed && hasBothWeights(typed)) editDraft(undefined, { saveTo: id });
+    else switchTo(id);
+  }
+
+  function startFeed(feed) {
+    closeSheet();
+    editDraft(patientId, getFeedValues(feed));
+    setStartCount(startCount + 1);
+  }
+
+  function continueDraft() {
+    setLeftOverId(null);
+    editDraft(patientId, {});
+  }
+
+  async function save(fields) {
+    if (!record) return setSheet({ type: 'picker' });
+    await saveFeed({ id: draft?.id, patientId: record.patient.id, ...fields });
+    showToast(t('feed.saved'));
+    return showFeeds();
+  }
+
+  const sheets = {
+    picker: () => (
+      <Sheet height={Infinity} title={t('feed.choosePatient')} onClose={closeSheet}>
+        <PatientSearch searchTestID="picker-search" onSelect={pick} />
+      </Sheet>
+    ),
+    topUp: () => (
+      <TopUpSheet record={record} onWeigh={startFeed} onSaved={showFeeds} onClose={closeSheet} />
+    ),
+    conflict: (id) =>
+      typed && (
+        <DraftConflictSheet
+          patientId={id}
+          typed={typed}
+          onConfirm={() => moveTo(id)}
+          onClose={closeSheet}
+        />
+      ),
+  };
+  const header = (
+    <>
+      <PickerField
+        testID="feed-patient"
+        icon="person-outline"
+        aria-label={t('feed.patient')}
+        text={mrn ?? t('feed.choosePatient')}
+        guarded
+        onPress={() => setSheet({ type: 'picker' })}
+      >
+        {waiting.map((other) => (
+          <WaitingFeed key={other.id} draft={other} now={now} onPress={switchTo} />
+        ))}
+      </PickerField>
+      {otherSide && (
+        <ContinueButtons
+          onOtherSide={() => startFeed(otherSide)}
+          onTopUp={() => setSheet({ type: 'topUp' })}
+        />
+      )}
+    </>
+  );
+
   return (
     <Screen
-      header={<Header title={t('feed.calculator')} subtitle={patient && formatMrn(patient)} />}
-      footer={<CalculatorFooter hasPatient={patient !== undefined} />}
-      sheet={sheet}
+      header={<Header title={t('feed.calculator')} subtitle={mrn} />}
+      sheet={sheet && sheets[sheet.type](sheet.patientId)}
     >
-      <ScrollBody>
-        {!isLinked && (
-          <PickerField
-            testID="feed-patient"
-            icon="person-outline"
-            optional
-            label={t('feed.patient')}
-            text={patient ? formatMrn(patient) : t('feed.choosePatient')}
-            onPress={onPickPatient}
-          />
-        )}
-        {continuations && (
-          <ContinueButtons onPress={(name) => send('sittingContinued', continuations[name])} />
-        )}
-        <CalculatorFields patient={patient} send={send} />
-      </ScrollBody>
+      {isOffered ? (
+        <DraftOffer draft={draft} header={header} onContinue={continueDraft} />
+      ) : (
+        <DraftForm
+          key={startCount}
+          patientId={patientId}
+          draft={draft}
+          record={record}
+          hasChoice={Boolean(otherSide) || (!patientId && waiting.length > 0)}
+          header={header}
+          onSave={save}
+        />
+      )}
     </Screen>
   );
 }
 
-/** Linked to a patient by its route, or bare until one is picked. */
-export default function CalculatorScreen({ navigation, route }) {
-  const { t } = useTranslation();
-  const { patientId: linkedId, continueWith } = route.params ?? {};
-  const { saveFeed } = useActions();
-  const showToast = useShowToast();
-  const thisMinute = useNow();
-  const linked = useRecordSnapshot(linkedId);
-  const { state, hasFailed, send } = useFeedDraft(
-    linkedId,
-    continueWith && getContinuations(linked, thisMinute)?.[continueWith],
-  );
-  const [isPicking, setPicking] = useState(false);
-  const [wasRefused, setRefused] = useState(false);
-
-  const { patientId } = state;
-  const record = useRecordSnapshot(patientId);
-  const patient = record?.patient;
-  const birthAt = patient?.birthAt;
-  const draft = currentDraft(state);
-  const values = { ...state.values, at: state.values.at ?? getTakenAt(state) };
-  const preview = useFeedPreview({ id: draft?.id, values, record });
-
-  async function save() {
-    const time = validateEntryTime(values.at ?? now(), { birthAt, now: now() });
-    if (
-      [time, parseWeight(values.pre), parseWeight(values.post), parseNote(values.note)].some(
-        ({ error }) => error,
-      )
-    ) {
-      Keyboard.dismiss();
-      return setRefused(true);
-    }
-    if (!patient) return setPicking(true);
-    const feed = {
-      ...parseFeedValues(values),
-      id: draft?.id ?? newId(),
-      patientId,
-      measuredAt: time.value,
-    };
-    await saveFeed(feed);
-    send('saved', { feed });
-    showToast(t('feed.saved'));
-    return linkedId
-      ? navigation.goBack()
-      : navigation.replace('Patient', { patientId, tab: 'feeds' });
-  }
-
-  function pick(pickedId) {
-    send('patientChanged', { patientId: pickedId });
-    setPicking(false);
-    setRefused(false);
-  }
-
-  function discard() {
-    send('discarded');
-    setRefused(false);
-  }
-
-  const sheet = isPicking ? (
-    <Sheet height={Infinity} title={t('feed.choosePatient')} onClose={() => setPicking(false)}>
-      <PatientSearch searchTestID="picker-search" onSelect={pick} />
-    </Sheet>
-  ) : (
-    state.conflictId && <WeightConflictSheet state={state} send={send} />
-  );
-
-  const form = {
-    values,
-    draft,
-    notice: state.notice,
-    hasFailed,
-    wasRefused,
-    preview,
-    discard,
-    save,
-  };
-  return (
-    <FeedFormContext value={form}>
-      <CalculatorLayout
-        record={record}
-        isLinked={linkedId !== undefined}
-        hasDraft={draft !== undefined}
-        sheet={sheet}
-        send={send}
-        onPickPatient={() => setPicking(true)}
-      />
-    </FeedFormContext>
-  );
+/** Keyed by patient, so that nothing on screen can pass to the next baby. */
+export default function CalculatorScreen({ route: { params } }) {
+  return <Calculator key={params?.patientId} {...params} />;
 }

@@ -1,20 +1,18 @@
-import { useTranslation } from 'react-i18next';
-
 import ConfirmSheet from '../../components/ui/ConfirmSheet';
 import { useShowToast } from '../../components/ui/Toast';
 import { formatDateTime } from '../../format/dates';
-import { formatWeighings } from '../../format/feeds';
+import { formatFeed, formatWeighings } from '../../format/feeds';
 import { formatGrams, joinParts } from '../../format/quantities';
+import { t } from '../../i18n';
 import { useActions } from '../../store/hooks';
 
 /** Asks before deleting a weight or a feed. */
 export default function DeleteEntrySheet({ entry, onDeleted, onClose }) {
-  const { t } = useTranslation();
   const { deleteEntry } = useActions();
   const showToast = useShowToast();
   const [kind, amount] = entry.weightG
     ? ['weight', formatGrams(entry.weightG)]
-    : ['feed', formatWeighings(entry)];
+    : ['feed', joinParts(formatFeed(entry), formatWeighings(entry))];
 
   async function confirm() {
     await deleteEntry(entry.id);

@@ -1,153 +1,105 @@
-import { createContext, use, useState } from 'react';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
-import { DeleteEntryButton } from './EntrySheet';
-import { expectedGrams, needsAttention, previewWeight } from '../../clinical/assessment';
-import { mayBeUnfinished, parseWeight } from '../../clinical/input/numbers';
+import { getExpectedGrams, needsAttention, previewWeight } from '../../clinical/assessment';
 import { parseNote } from '../../clinical/input/text';
 import { validateEntryTime } from '../../clinical/input/times';
+import { mayBeUnfinished, parseBodyWeight } from '../../clinical/input/weight';
 import { elapsed } from '../../clinical/time';
 import BodyWeightField from '../../components/forms/BodyWeightField';
 import NoteField from '../../components/forms/NoteField';
 import SaveButton from '../../components/forms/SaveButton';
 import useFormField from '../../components/forms/useFormField';
 import DateTimeField from '../../components/ui/DateTimeField';
+import Footer from '../../components/ui/Footer';
 import ScrollBody from '../../components/ui/ScrollBody';
-import { SheetFooter } from '../../components/ui/Sheet';
-import Text from '../../components/ui/Text';
 import WeightResult from '../../components/weights/WeightResult';
-import { isAgeInWeeks } from '../../format/dates';
-import { formatError } from '../../format/errors';
-import { largeChangeWarning } from '../../format/weights';
+import { formatAge } from '../../format/dates';
+import { describeLargeChange } from '../../format/weights';
 import { t } from '../../i18n';
 import { now, useNow } from '../../services/clock';
 import { useSettings } from '../../store/hooks';
+import { space } from '../../theme';
 
-/** What changes at each keystroke. It reaches the parts that show it, so the rest holds still. */
-const TypedWeightContext = createContext(null);
-
-export function TypedWeightProvider({ control, id, record, children }) {
-  const { patient } = record;
-  const { birthAt } = patient;
+/** The fields, live result and Save of a new weight, or of a saved `entry`. Children stand under the fields. */
+export default function WeightForm({ form, id, record, entry, onUnitChange, onSave, children }) {
+  const { control } = form;
+  const { birthAt } = record.patient;
   const { chartRef } = useSettings();
   const thisMinute = useNow();
-  const [typing, setTyping] = useState(null);
-  const grams = useFormField(control, 'grams', parseWeight);
-  const weightG = parseWeight(grams.value).value;
   // Grams to the minute they were first typed, which is their time however much later they are saved.
   const [typedAt, setTypedAt] = useState({});
-  const at = useFormField(control, 'at', (chosen) =>
-    validateEntryTime(chosen ?? typedAt[weightG] ?? now(), { birthAt, now: now() }),
-  );
+  const weightG = parseBodyWeight(useWatch({ control, name: 'weight' })).value;
+  const automatic = typedAt[weightG];
+  const parseTime = (chosen) =>
+    validateEntryTime(chosen ?? automatic ?? thisMinute, { birthAt, now: thisMinute });
 
-  function typeGrams(text) {
-    const { value } = parseWeight(text);
-    if (value) setTypedAt({ [value]: now(), ...typedAt });
-    grams.onChange(text);
+  function noteTime({ target }) {
+    const { value } = parseBodyWeight(target.value);
+    const minute = now();
+    if (value) setTypedAt((times) => ({ [value]: minute, ...times }));
   }
 
-  const measuredAt = at.value ?? typedAt[weightG] ?? null;
-  const time = validateEntryTime(measuredAt ?? thisMinute, { birthAt, now: thisMinute });
+  const at = useFormField(control, 'at', parseTime, { isPicked: true });
+  const weight = useFormField(control, 'weight', parseBodyWeight, { onChange: noteTime });
+  const note = useFormField(control, 'note', parseNote);
+
+  const measuredAt = parseTime(at.value).value;
   const preview =
-    weightG && time.value
-      ? previewWeight(record, { id, weightG, measuredAt: time.value }, chartRef)
+    weightG && measuredAt
+      ? previewWeight(record, { id, weightG, measuredAt }, chartRef)
       : undefined;
   const isHeldBack =
     preview !== undefined &&
-    (typing === 'pounds' ||
-      (typing === 'grams' && mayBeUnfinished(weightG, expectedGrams(preview, patient))));
-  const warning = preview && largeChangeWarning(preview);
+    weight.isTyping &&
+    mayBeUnfinished(weight.value, getExpectedGrams(preview, record.patient));
+  const shown = isHeldBack ? undefined : preview;
+  const hasHiddenWarning =
+    isHeldBack && (preview.fromPrevious.needsCheck || needsAttention(preview));
 
-  const typed = {
-    grams: { ...grams, onChange: typeGrams },
-    typing,
-    setTyping,
-    measuredAt,
-    setTime: at.onChange,
-    timeError: formatError(time),
-    isNewborn: !isAgeInWeeks(elapsed(birthAt, time.value ?? thisMinute)),
-    result: isHeldBack ? undefined : preview,
-    warning: isHeldBack ? undefined : warning,
-    needsOunces: isHeldBack && typing === 'pounds',
-    hasHiddenWarning: isHeldBack && (warning !== undefined || needsAttention(preview)),
-  };
-  return <TypedWeightContext value={typed}>{children}</TypedWeightContext>;
-}
-
-function WeightField({ autoFocus }) {
-  const { grams, typing, setTyping, warning } = use(TypedWeightContext);
-  return (
-    <BodyWeightField
-      testID="weight-grams"
-      label={t('weight.label')}
-      size="large"
-      autoFocus={autoFocus}
-      typing={typing}
-      onTypingChange={setTyping}
-      warning={warning}
-      {...grams}
-    />
-  );
-}
-
-function TimeField({ earliest, original }) {
-  const { measuredAt, setTime, timeError } = use(TypedWeightContext);
-  return (
-    <DateTimeField
-      testID="weight-at"
-      label={t('entry.time')}
-      earliest={earliest}
-      original={original}
-      value={measuredAt}
-      onChange={setTime}
-      error={timeError}
-    />
-  );
-}
-
-function EarlyLossCaption() {
-  return (
-    use(TypedWeightContext).isNewborn && (
-      <Text variant="caption" muted>
-        {t('percentile.earlyLoss')}
-      </Text>
-    )
-  );
-}
-
-function ResultAndSave({ patient, form, onSave }) {
-  const { result, measuredAt, needsOunces, hasHiddenWarning, setTyping } = use(TypedWeightContext);
   return (
     <>
-      <WeightResult
-        assessment={result}
-        patient={patient}
-        placeholder={t(needsOunces ? 'weight.waitingForOunces' : 'weight.waiting')}
-      />
-      <SaveButton
-        testID="weight-save"
-        label={t('weight.save')}
-        form={form}
-        onSave={(values) => onSave({ ...values, at: measuredAt })}
-        showWarning={hasHiddenWarning ? () => setTyping(null) : undefined}
-      />
-    </>
-  );
-}
-
-export default function WeightForm({ form, patient, entry, onSave, onDelete }) {
-  const note = useFormField(form.control, 'note', parseNote);
-  return (
-    <>
-      <ScrollBody>
-        <WeightField autoFocus={!entry} />
-        <TimeField earliest={patient.birthAt} original={entry?.measuredAt} />
+      <ScrollBody contentStyle={styles.fields}>
+        <DateTimeField
+          testID="weight-at"
+          label={t('entry.time')}
+          aside={measuredAt && t('entry.age', { age: formatAge(elapsed(birthAt, measuredAt)) })}
+          earliest={birthAt}
+          original={entry?.measuredAt}
+          automatic={automatic}
+          {...at}
+        />
+        <BodyWeightField
+          testID="weight-grams"
+          label={t('weight.label')}
+          size="large"
+          autoFocus={!entry}
+          onUnitChange={onUnitChange}
+          {...(shown && describeLargeChange(shown))}
+          {...weight}
+        />
         <NoteField testID="weight-note" {...note} />
-        <EarlyLossCaption />
-        {entry && <DeleteEntryButton label={t('weight.delete')} onPress={onDelete} />}
+        {children}
       </ScrollBody>
-      <SheetFooter>
-        <ResultAndSave patient={patient} form={form} onSave={onSave} />
-      </SheetFooter>
+      <Footer divided>
+        <WeightResult
+          assessment={shown}
+          patient={record.patient}
+          placeholder={t('weight.waiting', { context: isHeldBack ? weight.value.unit : undefined })}
+        />
+        <SaveButton
+          testID="weight-save"
+          label={t('weight.save')}
+          form={form}
+          onSave={() => onSave({ measuredAt, weightG, note: parseNote(note.value).value })}
+          showWarning={hasHiddenWarning ? weight.onBlur : undefined}
+        />
+      </Footer>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { gap: space.md },
+});

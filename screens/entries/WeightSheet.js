@@ -1,67 +1,61 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import EntrySheet from './EntrySheet';
-import WeightForm, { TypedWeightProvider } from './WeightForm';
-import { parseWeight } from '../../clinical/input/numbers';
-import { parseNote } from '../../clinical/input/text';
+import WeightForm from './WeightForm';
+import { buildBodyWeight } from '../../clinical/input/weight';
 import { useShowToast } from '../../components/ui/Toast';
 import { formatMrn, formatSexAndAge } from '../../format/patients';
 import { joinParts } from '../../format/quantities';
+import { t } from '../../i18n';
 import { useNow } from '../../services/clock';
 import { newId } from '../../services/ids';
 import { useActions } from '../../store/hooks';
+import useWeightUnit from '../shared/useWeightUnit';
 
 /** Adds a weight, or edits `entry`. */
 export default function WeightSheet({ record, entry, onClose }) {
-  const { t } = useTranslation();
   const { patient } = record;
   const { saveWeight } = useActions();
   const showToast = useShowToast();
-  const thisMinute = useNow();
+  const now = useNow();
   const [id] = useState(() => entry?.id ?? newId());
-  const [question, setQuestion] = useState(null);
+  const [unit, rememberUnit] = useWeightUnit();
   const form = useForm({
     defaultValues: {
-      grams: String(entry?.weightG ?? ''),
       at: entry?.measuredAt ?? null,
+      weight: buildBodyWeight(entry?.weightG, unit),
       note: entry?.note ?? '',
     },
   });
 
-  async function save(values) {
-    await saveWeight({
-      id,
-      patientId: patient.id,
-      measuredAt: values.at,
-      weightG: parseWeight(values.grams).value,
-      note: parseNote(values.note).value,
-    });
+  async function save(fields) {
+    await saveWeight({ id, patientId: patient.id, ...fields });
     showToast(t('weight.saved'));
     onClose();
   }
 
   return (
-    <TypedWeightProvider control={form.control} id={id} record={record}>
-      <EntrySheet
-        control={form.control}
-        entry={entry}
-        height={entry ? 740 : 690}
-        title={t(entry ? 'weight.edit' : 'weight.add')}
-        subtitle={joinParts(formatMrn(patient), formatSexAndAge(patient, thisMinute))}
-        question={question}
-        setQuestion={setQuestion}
-        onClose={onClose}
-      >
+    <EntrySheet
+      control={form.control}
+      entry={entry}
+      height={entry ? 750 : 700}
+      title={t(entry ? 'weight.edit' : 'weight.add')}
+      subtitle={joinParts(formatMrn(patient), formatSexAndAge(patient, now))}
+      onClose={onClose}
+    >
+      {(deleteButton) => (
         <WeightForm
           form={form}
-          patient={patient}
+          id={id}
+          record={record}
           entry={entry}
+          onUnitChange={rememberUnit}
           onSave={save}
-          onDelete={() => setQuestion('delete')}
-        />
-      </EntrySheet>
-    </TypedWeightProvider>
+        >
+          {deleteButton}
+        </WeightForm>
+      )}
+    </EntrySheet>
   );
 }

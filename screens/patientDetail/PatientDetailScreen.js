@@ -1,122 +1,108 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import DeletePatientSheet from './DeletePatientSheet';
+import FeedButtons from './FeedButtons';
 import PatientTabs from './PatientTabs';
-import { findDraft, isWaiting } from '../../clinical/feedDraft';
-import { getContinuations } from '../../clinical/transfer';
-import ContinueButtons from '../../components/feeds/ContinueButtons';
+import { findDraft } from '../../clinical/feedDraft';
+import { getFeedValues } from '../../clinical/input/feed';
+import { isWeighed } from '../../clinical/transfer';
 import Button from '../../components/ui/Button';
 import Header from '../../components/ui/Header';
 import IconButton from '../../components/ui/IconButton';
-import Message from '../../components/ui/Message';
 import Screen from '../../components/ui/Screen';
-import { formatDraft } from '../../format/feeds';
-import { useNow } from '../../services/clock';
-import { useStateWhileFocused, useRecord, useRecordSnapshot } from '../../store/hooks';
+import { t } from '../../i18n';
+import { useActions, useGetState, useRecord, useRecordSnapshot } from '../../store/hooks';
 import DeleteEntrySheet from '../entries/DeleteEntrySheet';
 import FeedSheet from '../entries/FeedSheet';
+import TopUpSheet from '../entries/TopUpSheet';
 import WeightSheet from '../entries/WeightSheet';
 
-/** `type` is 'addWeight', 'editEntry', 'deleteEntry' or 'deletePatient'. */
-function PatientSheet({ type, entryId, patientId, onClose }) {
-  const navigation = useNavigation();
+/** `type` is 'addWeight', 'topUp', 'editEntry' or 'deleteEntry'. */
+function PatientSheet({ type, entryId, patientId, onWeigh, onClose }) {
   const record = useRecordSnapshot(patientId);
   if (type === 'addWeight') return <WeightSheet record={record} onClose={onClose} />;
-  if (type === 'deletePatient') {
-    return (
-      <DeletePatientSheet
-        patient={record.patient}
-        onDeleted={() => navigation.popToTop()}
-        onClose={onClose}
-      />
-    );
-  }
+  if (type === 'topUp') return <TopUpSheet record={record} onWeigh={onWeigh} onClose={onClose} />;
+
   const entry = record.weights.concat(record.feeds).find(({ id }) => id === entryId);
   if (type === 'deleteEntry')
     return <DeleteEntrySheet entry={entry} onDeleted={onClose} onClose={onClose} />;
-  const EditSheet = entry.weightG ? WeightSheet : FeedSheet;
+  if (entry.weightG) return <WeightSheet record={record} entry={entry} onClose={onClose} />;
+  const EditSheet = isWeighed(entry) ? FeedSheet : TopUpSheet;
   return <EditSheet record={record} entry={entry} onClose={onClose} />;
 }
 
-function Toolbar({ onDelete, onEdit, onExport }) {
-  const { t } = useTranslation();
+function Toolbar({ onEdit, onExport }) {
   return (
     <Header>
       <IconButton
-        testID="patient-delete"
-        icon="trash-outline"
-        label={t('patient.delete')}
-        onPress={onDelete}
-      />
-      <IconButton
         testID="patient-edit"
+        guarded
         icon="create-outline"
         label={t('patient.edit')}
         onPress={onEdit}
       />
-      <Button testID="export-pdf" kind="tile" label={t('pdf.export')} onPress={onExport} />
+      <Button testID="export-pdf" kind="tile" guarded label={t('pdf.export')} onPress={onExport} />
     </Header>
   );
 }
 
-function FeedButtons({ record }) {
-  const { t } = useTranslation();
+function PatientDetail({ patientId, tab: firstTab = 'weights' }) {
   const navigation = useNavigation();
-  const patientId = record.patient.id;
-  const draft = findDraft(useStateWhileFocused().drafts, patientId);
-  const now = useNow();
-  const hasDraft = isWaiting(draft, now);
-  const weigh = (continueWith) => navigation.navigate('Calculator', { patientId, continueWith });
-  return (
-    <>
-      {hasDraft && <Message tone="neutral" text={formatDraft(draft, now, 'waiting')} />}
-      {draft && !hasDraft && <Message tone="amber" text={t('draft.lapsed')} />}
-      {!hasDraft && getContinuations(record, now) && <ContinueButtons onPress={weigh} />}
-      <Button
-        testID="feed-new"
-        icon={hasDraft ? 'time-outline' : 'add'}
-        label={t(hasDraft ? 'feeds.resume' : 'feeds.new')}
-        onPress={() => weigh()}
-      />
-    </>
-  );
-}
-
-export default function PatientDetailScreen({ navigation, route }) {
-  const { t } = useTranslation();
-  const { patientId } = route.params;
+  const { editDraft } = useActions();
+  const getState = useGetState();
   const record = useRecord(patientId);
-  const [tab, setTab] = useState(route.params.tab ?? 'weights');
+  const [tab, setTab] = useState(firstTab);
   // { type, entryId? }, or null.
   const [sheet, setSheet] = useState(null);
 
-  const closeSheet = () => setSheet(null);
-  const addWeight = () => setSheet({ type: 'addWeight' });
+  // A slow save must not close a sheet that she has opened since.
+  const closeSheet = () => setSheet((open) => (open === sheet ? null : open));
   const editPatient = () => navigation.navigate('PatientForm', { patientId });
   // The birth entry has the patient's id, and changes only with the patient.
   const editEntry = (entryId) =>
     entryId === patientId ? editPatient() : setSheet({ type: 'editEntry', entryId });
   const deleteEntry = (entryId) => setSheet({ type: 'deleteEntry', entryId });
-  const toolbar = (
-    <Toolbar
-      onDelete={() => setSheet({ type: 'deletePatient' })}
-      onEdit={editPatient}
-      onExport={() => navigation.navigate('PdfPreview', { patientId })}
-    />
-  );
-  const addButton = (
-    <Button testID="weight-add" icon="add" label={t('weight.add')} onPress={addWeight} />
-  );
+
+  function weigh(feed) {
+    setSheet(null);
+    // An unsaved feed is never replaced unasked: the calculator offers it.
+    if (feed && !findDraft(getState().drafts, patientId)) editDraft(patientId, getFeedValues(feed));
+    navigation.navigate('Calculator', { patientId });
+  }
 
   // A patient just deleted is gone before the screen has slid away.
   if (!record) return <Screen />;
+
   return (
     <Screen
-      header={toolbar}
-      footer={tab === 'feeds' ? <FeedButtons record={record} /> : addButton}
-      sheet={sheet && <PatientSheet {...sheet} patientId={patientId} onClose={closeSheet} />}
+      header={
+        <Toolbar
+          onEdit={editPatient}
+          onExport={() => navigation.navigate('PdfPreview', { patientId })}
+        />
+      }
+      footer={
+        tab === 'feeds' ? (
+          <FeedButtons
+            record={record}
+            onWeigh={weigh}
+            onTopUp={() => setSheet({ type: 'topUp' })}
+          />
+        ) : (
+          <Button
+            testID="weight-add"
+            guarded
+            icon="add"
+            label={t('weight.add')}
+            onPress={() => setSheet({ type: 'addWeight' })}
+          />
+        )
+      }
+      sheet={
+        sheet && (
+          <PatientSheet {...sheet} patientId={patientId} onWeigh={weigh} onClose={closeSheet} />
+        )
+      }
     >
       <PatientTabs
         record={record}
@@ -127,4 +113,9 @@ export default function PatientDetailScreen({ navigation, route }) {
       />
     </Screen>
   );
+}
+
+/** Keyed by patient, since saving a twin's feed returns to this screen with the twin's id. */
+export default function PatientDetailScreen({ route: { params } }) {
+  return <PatientDetail key={params.patientId} {...params} />;
 }

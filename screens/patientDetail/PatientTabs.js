@@ -2,11 +2,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { assessWeight, assessWeights, buildHistory } from '../../clinical/assessment';
 import { getAgeCorrection } from '../../clinical/gestation';
-import { assessFeeds } from '../../clinical/transfer';
+import { assessSitting, groupIntoSittings } from '../../clinical/sitting';
 import GrowthChart from '../../components/chart/GrowthChart';
 import RangeTable from '../../components/expected/RangeTable';
 import RegainCard from '../../components/expected/RegainCard';
-import FeedRow from '../../components/feeds/FeedRow';
+import SittingCard from '../../components/feeds/SittingCard';
 import PatientHeader from '../../components/patients/PatientHeader';
 import EmptyState from '../../components/ui/EmptyState';
 import RowList from '../../components/ui/RowList';
@@ -17,7 +17,6 @@ import { formatBandLimits } from '../../format/feeds';
 import { formatMrn } from '../../format/patients';
 import { getPercentileCaptions } from '../../format/weights';
 import { t } from '../../i18n';
-import { getExportStatus } from '../../store/exportStatus';
 import { useSettings } from '../../store/hooks';
 import { getLatestWeight } from '../../store/selectors';
 import { space } from '../../theme';
@@ -62,6 +61,16 @@ function AssessedWeightRow({ entry: { history, index }, onEdit, onDelete }) {
   return <WeightRow entry={assessWeight(history, index)} onEdit={onEdit} onDelete={onDelete} />;
 }
 
+function AssessedSitting({ entry: { feeds, patient }, onEdit, onDelete }) {
+  return (
+    <SittingCard
+      sitting={assessSitting(feeds, patient, useSettings())}
+      onEdit={onEdit}
+      onDelete={onDelete}
+    />
+  );
+}
+
 /** A tab is a `Row` for each of its entries, if it has any, and then its `Content`. */
 const TABS = {
   chart: { Content: ChartTab },
@@ -75,8 +84,13 @@ const TABS = {
   },
   expected: { Content: ExpectedRangeTab },
   feeds: {
-    getEntries: ({ patient, feeds }, settings) => assessFeeds(patient, feeds, settings),
-    Row: FeedRow,
+    getEntries: (record) =>
+      groupIntoSittings(record).map((feeds) => ({
+        id: feeds[0].id,
+        feeds,
+        patient: record.patient,
+      })),
+    Row: AssessedSitting,
     Content: FeedsCaption,
   },
 };
@@ -88,13 +102,7 @@ const TAB_OPTIONS = Object.keys(TABS).map((name) => ({
 }));
 
 function Summary({ record, chartRef }) {
-  return (
-    <PatientHeader
-      patient={record.patient}
-      latest={getLatestWeight(record, chartRef)}
-      exportStatus={getExportStatus(record)}
-    />
-  );
+  return <PatientHeader patient={record.patient} latest={getLatestWeight(record, chartRef)} />;
 }
 
 /** The header and its four tabs. One list serves them all, so the header stays mounted and keeps focus. */

@@ -1,23 +1,21 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
-import { parsePatientValues, getPatientValues } from './patientValues';
+import { getPatientValues, parsePatientValues } from './patientValues';
 import { birthTimeWarning, birthWeightWarning, mrnWarning } from './warnings';
-import {
-  mayBeUnfinished,
-  parseGestationDays,
-  parseGestationWeeks,
-  parseWeight,
-} from '../../clinical/input/numbers';
+import { parseGestationDays, parseGestationWeeks } from '../../clinical/input/numbers';
 import { parseMrn } from '../../clinical/input/text';
 import { EARLIEST_BIRTH, validateBirthTime } from '../../clinical/input/times';
+import { mayBeUnfinished, parseBodyWeight } from '../../clinical/input/weight';
 import { SEXES } from '../../clinical/lms';
 import { removeById } from '../../clinical/records';
 import { elapsed } from '../../clinical/time';
 import BodyWeightField from '../../components/forms/BodyWeightField';
 import SaveButton from '../../components/forms/SaveButton';
 import useFormField from '../../components/forms/useFormField';
+import Button from '../../components/ui/Button';
 import { DiscardSheet } from '../../components/ui/ConfirmSheet';
 import DateTimeField from '../../components/ui/DateTimeField';
 import Field from '../../components/ui/Field';
@@ -29,12 +27,14 @@ import ScrollBody from '../../components/ui/ScrollBody';
 import TextField from '../../components/ui/TextField';
 import { useShowToast } from '../../components/ui/Toast';
 import { formatAge } from '../../format/dates';
-import { formatError } from '../../format/errors';
 import { formatMrn } from '../../format/patients';
 import { t } from '../../i18n';
-import { now, useNow } from '../../services/clock';
+import { useNow } from '../../services/clock';
 import { newId } from '../../services/ids';
 import { useActions, useRecord, useSettings, useStoreSelector } from '../../store/hooks';
+import { space } from '../../theme';
+import DeletePatientSheet from '../shared/DeletePatientSheet';
+import useWeightUnit from '../shared/useWeightUnit';
 
 const SEX_OPTIONS = SEXES.map((sex) => ({
   value: sex,
@@ -59,49 +59,51 @@ export default function PatientFormScreen({ navigation, route }) {
     id,
   );
 
-  const form = useForm({ defaultValues: getPatientValues(patient) });
+  const [unit, rememberUnit] = useWeightUnit();
+  const form = useForm({ defaultValues: getPatientValues(patient, unit) });
   const { control } = form;
+  const parseBirthTime = (value) => validateBirthTime(value, { weights, feeds, now: thisMinute });
   const mrn = useFormField(control, 'mrn', (text) => parseMrn(text, otherPatients));
-  const sex = useFormField(control, 'sex', requireSex);
-  const at = useFormField(control, 'at', (value) =>
-    validateBirthTime(value, { weights, feeds, now: now() }),
-  );
-  const grams = useFormField(control, 'grams', parseWeight);
-  const weeks = useFormField(control, 'weeks', (text, values) =>
-    parseGestationWeeks(text, values.days),
-  );
-  const days = useFormField(control, 'days', parseGestationDays, ['weeks']);
-  const [typing, setTyping] = useState(null);
+  const sex = useFormField(control, 'sex', requireSex, { isPicked: true });
+  const at = useFormField(control, 'at', parseBirthTime, { isPicked: true });
+  const days = useFormField(control, 'days', parseGestationDays);
+  const weeks = useFormField(control, 'weeks', (text) => parseGestationWeeks(text, days.value));
+  const weight = useFormField(control, 'weight', parseBodyWeight);
 
-  const birth = at.value ? validateBirthTime(at.value, { weights, feeds, now: thisMinute }) : {};
+  const birthAt = parseBirthTime(at.value).value;
   const typed = parsePatientValues({
     mrn: mrn.value,
     sex: sex.value,
-    at: birth.value ?? patient?.birthAt ?? thisMinute,
-    grams: grams.value,
+    at: birthAt ?? patient?.birthAt ?? thisMinute,
+    weight: weight.value,
     weeks: weeks.value,
     days: days.value,
   });
   const weightWarning = birthWeightWarning(typed, weights, chartRef);
-  const isHeldBack =
-    typing === 'pounds' || (typing === 'grams' && mayBeUnfinished(typed.birthWeightG));
-  const hasName = parseMrn(mrn.value).error === 'mrnSpace';
+  const isHeldBack = weight.isTyping && mayBeUnfinished(weight.value);
 
-  const isSaved = useRef(false);
+  const isDone = useRef(false);
   async function save(values) {
     await savePatient({ id, ...parsePatientValues(values) });
-    isSaved.current = true;
+    isDone.current = true;
     showToast(t('patient.saved'));
+    if (!navigation.isFocused()) return;
     if (patient) navigation.goBack();
     else navigation.replace('Patient', { patientId: id });
+  }
+
+  const [isDeleting, setDeleting] = useState(false);
+  function leaveDeleted() {
+    isDone.current = true;
+    navigation.popToTop();
   }
 
   // A new patient who turns out to exist already is not work worth keeping.
   const [exit, setExit] = useState(null);
   const { isDirty } = useFormState({ control });
-  const isDuplicate = !patient && mrn.error === t('error.mrnTaken');
+  const isDuplicate = !patient && parseMrn(mrn.value, otherPatients).error === 'mrnTaken';
   usePreventRemove(isDirty && !isDuplicate, ({ data: { action } }) =>
-    isSaved.current ? navigation.dispatch(action) : setExit(action),
+    isDone.current ? navigation.dispatch(action) : setExit(action),
   );
 
   return (
@@ -118,57 +120,46 @@ export default function PatientFormScreen({ navigation, route }) {
           label={t('patient.save')}
           form={form}
           onSave={save}
-          showWarning={isHeldBack && weightWarning ? () => setTyping(null) : undefined}
+          showWarning={isHeldBack && weightWarning ? weight.onBlur : undefined}
         />
       }
       sheet={
-        exit && (
+        exit ? (
           <DiscardSheet onDiscard={() => navigation.dispatch(exit)} onClose={() => setExit(null)} />
+        ) : (
+          isDeleting &&
+          patient && (
+            <DeletePatientSheet
+              patient={patient}
+              onDeleted={leaveDeleted}
+              onClose={() => setDeleting(false)}
+            />
+          )
         )
       }
     >
-      <ScrollBody>
+      <ScrollBody contentStyle={styles.fields}>
         <TextField
           testID="mrn"
           label={t('patient.mrn')}
           icon="id-card-outline"
           autoCapitalize="characters"
           hint={t('patient.mrnHint')}
-          warning={mrnWarning(mrn.value, otherPatients)}
+          warning={mrnWarning(mrn, otherPatients)}
           {...mrn}
-          error={hasName ? t('error.mrnSpace') : mrn.error}
         />
-        <RadioGroup
-          layout="cards"
-          label={t('patient.sex')}
-          options={SEX_OPTIONS}
-          value={sex.value}
-          onChange={sex.onChange}
-          error={sex.error}
-        />
+        <RadioGroup layout="cards" label={t('patient.sex')} options={SEX_OPTIONS} {...sex} />
         <DateTimeField
           testID="birth-at"
           label={t('patient.birthAt')}
           required
           earliest={EARLIEST_BIRTH}
           original={patient?.birthAt}
-          value={at.value}
-          onChange={at.onChange}
-          error={formatError(birth) ?? at.error}
-          warning={birth.value && birthTimeWarning(birth.value, thisMinute)}
-          hint={
-            birth.value && t('patient.ageNow', { age: formatAge(elapsed(birth.value, thisMinute)) })
-          }
+          warning={birthAt && birthTimeWarning(birthAt, thisMinute)}
+          aside={birthAt && t('patient.ageNow', { age: formatAge(elapsed(birthAt, thisMinute)) })}
+          {...at}
         />
-        <BodyWeightField
-          testID="birth-weight"
-          label={t('patient.birthWeight')}
-          size="medium"
-          {...grams}
-          typing={typing}
-          onTypingChange={setTyping}
-          warning={isHeldBack ? undefined : weightWarning}
-        />
+        {/* Before the weight, so that it is seen: a preterm baby saved without it gets the wrong percentiles. */}
         <Field label={t('patient.gestation')} optional hint={t('patient.gestationHint')}>
           <FieldRow>
             <TextField
@@ -187,7 +178,30 @@ export default function PatientFormScreen({ navigation, route }) {
             />
           </FieldRow>
         </Field>
-      </ScrollBody>
+        <BodyWeightField
+          testID="birth-weight"
+          label={t('patient.birthWeight')}
+          size="medium"
+          warning={isHeldBack ? undefined : weightWarning}
+          onUnitChange={rememberUnit}
+          {...weight}
+        />
+        {patient && (
+          <Button
+            testID="patient-delete"
+            kind="text"
+            guarded
+            danger
+            icon="trash-outline"
+            label={t('patient.delete')}
+            onPress={() => setDeleting(true)}
+          />
+        )}
+      </ScrollBody>{' '}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { gap: space.lg },
+});

@@ -1,16 +1,20 @@
 // What the patient form points out while it is filled in. None of it blocks Save.
 import { buildHistory } from '../../clinical/assessment';
-import { MIN_USUAL_WEIGHT_G } from '../../clinical/input/numbers';
 import { parseMrn, patientWithLikeMrn } from '../../clinical/input/text';
+import { MIN_USUAL_WEIGHT_G } from '../../clinical/input/weight';
 import { CHARTED_DAYS, SEXES } from '../../clinical/lms';
-import { getWholeDays, elapsed } from '../../clinical/time';
+import { elapsed, getWholeDays } from '../../clinical/time';
 import { t } from '../../i18n';
 
-export function mrnWarning(text, otherPatients) {
+const LONGEST_MRN_PREFIX = 4;
+
+export function mrnWarning({ value: text, isTyping }, otherPatients) {
   const { value, looksLikeName } = parseMrn(text);
   const like = value && patientWithLikeMrn(value, otherPatients);
   if (like) return t('patient.mrnLike', { mrn: like.mrn });
-  return looksLikeName ? t('patient.mrnLikeName') : undefined;
+  // Many MRNs start with a few letters.
+  const mayBePrefix = isTyping && text.length <= LONGEST_MRN_PREFIX;
+  return looksLikeName && !mayBePrefix ? t('patient.mrnLikeName') : undefined;
 }
 
 export const birthTimeWarning = (birthAt, now) =>

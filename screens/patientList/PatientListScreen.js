@@ -1,8 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
-import PatientSearch from './PatientSearch';
+import StorageNotice from './StorageNotice';
 import NoLockNotice from '../../components/settings/NoLockNotice';
 import Button from '../../components/ui/Button';
 import IconButton from '../../components/ui/IconButton';
@@ -10,11 +9,12 @@ import Inline from '../../components/ui/Inline';
 import Notice from '../../components/ui/Notice';
 import Screen from '../../components/ui/Screen';
 import Text from '../../components/ui/Text';
+import { t } from '../../i18n';
 import { useRecord, useSettings, useStoreSelector } from '../../store/hooks';
 import { space } from '../../theme';
-import DeletePatientSheet from '../patientDetail/DeletePatientSheet';
-import DeleteAllSheet from '../settings/DeleteAllSheet';
-import StorageNotice from '../settings/StorageNotice';
+import DeleteAllSheet from '../shared/DeleteAllSheet';
+import DeletePatientSheet from '../shared/DeletePatientSheet';
+import PatientSearch from '../shared/PatientSearch';
 
 const TOOLS = [
   {
@@ -37,9 +37,9 @@ function ListSheet({ type, patientId, onClose }) {
 }
 
 export default function PatientListScreen({ navigation }) {
-  const { t } = useTranslation();
   const { lockEnabled } = useSettings();
   const isNearlyFull = useStoreSelector((state) => state.isNearlyFull);
+  const damage = useStoreSelector((state) => state.damage);
   const [sheet, setSheet] = useState(null);
 
   function open(route, params) {
@@ -54,7 +54,7 @@ export default function PatientListScreen({ navigation }) {
       </Text>
       <Inline>
         {TOOLS.map(({ route, label, ...tool }) => (
-          <IconButton key={route} label={t(label)} onPress={() => open(route)} {...tool} />
+          <IconButton key={route} guarded label={t(label)} onPress={() => open(route)} {...tool} />
         ))}
       </Inline>
     </Inline>
@@ -62,7 +62,13 @@ export default function PatientListScreen({ navigation }) {
 
   const notices = (
     <>
-      <StorageNotice style={styles.notice} onDeleteAll={() => setSheet({ type: 'deleteAll' })} />
+      {damage.length > 0 && (
+        <StorageNotice
+          damage={damage}
+          style={styles.notice}
+          onDeleteAll={() => setSheet({ type: 'deleteAll' })}
+        />
+      )}
       {isNearlyFull && (
         <Notice
           testID="nearly-full"
@@ -72,6 +78,7 @@ export default function PatientListScreen({ navigation }) {
         >
           <Button
             testID="clear-out"
+            guarded
             kind="tile"
             label={t('clearOut.title')}
             onPress={() => open('ClearOut')}
@@ -89,6 +96,7 @@ export default function PatientListScreen({ navigation }) {
       footer={
         <Button
           testID="patient-add"
+          guarded
           icon="add"
           label={t('patients.add')}
           onPress={() => open('PatientForm')}

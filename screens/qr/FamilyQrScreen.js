@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppState, StyleSheet, useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
@@ -9,6 +8,7 @@ import Notice from '../../components/ui/Notice';
 import Screen from '../../components/ui/Screen';
 import ScrollBody from '../../components/ui/ScrollBody';
 import Text from '../../components/ui/Text';
+import { t } from '../../i18n';
 import { appInfo } from '../../services/appInfo';
 import { raiseBrightness, restoreBrightness } from '../../services/brightness';
 import { colors, sizes, space } from '../../theme';
@@ -28,7 +28,6 @@ function useFullBrightness() {
 }
 
 export default function FamilyQrScreen() {
-  const { t } = useTranslation();
   useFullBrightness();
   const size = Math.min(useWindowDimensions().width, sizes.column) - 2 * (space.gutter + space.xxl);
   return (

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { checkBandOrder, parseBandLimit } from '../../clinical/input/numbers';
 import useFormField from '../../components/forms/useFormField';
@@ -10,37 +9,42 @@ import FieldRow from '../../components/ui/FieldRow';
 import TextField from '../../components/ui/TextField';
 import { useShowToast } from '../../components/ui/Toast';
 import { formatBandLimits } from '../../format/feeds';
+import { t } from '../../i18n';
 import { useSettings } from '../../store/hooks';
 
-function parseLowLimit(text, { good }) {
-  const parsed = parseBandLimit(text);
-  return parsed.error ? parsed : checkBandOrder(parsed.value, parseBandLimit(good).value);
-}
+const parseLimits = ({ low, good }) => ({
+  lowBandMaxG: parseBandLimit(low).value,
+  goodBandMinG: parseBandLimit(good).value,
+});
 
 /** Saved as a field is left, like every other setting. The line under them is what is in force. */
 export default function BandLimits({ onSave }) {
-  const { t } = useTranslation();
   const settings = useSettings();
-  const { control, handleSubmit } = useForm({
+  const showToast = useShowToast();
+  const { control, handleSubmit, getValues } = useForm({
     defaultValues: { low: String(settings.lowBandMaxG), good: String(settings.goodBandMinG) },
     shouldFocusError: false,
   });
+  const good = useFormField(control, 'good', parseBandLimit);
+  const low = useFormField(control, 'low', (text) => {
+    const parsed = parseBandLimit(text);
+    return parsed.error ? parsed : checkBandOrder(parsed.value, parseBandLimit(good.value).value);
+  });
 
-  const lowField = useFormField(control, 'low', parseLowLimit);
-  const goodField = useFormField(control, 'good', parseBandLimit, ['low']);
+  const getUnsaved = (limits) =>
+    Object.keys(limits).filter((name) => limits[name] !== settings[name]);
 
-  function store({ low, good }) {
-    const limits = {
-      lowBandMaxG: parseBandLimit(low).value,
-      goodBandMinG: parseBandLimit(good).value,
-    };
-    if (Object.keys(limits).some((name) => limits[name] !== settings[name])) onSave(limits);
+  function save(values) {
+    const limits = parseLimits(values);
+    if (getUnsaved(limits).length > 0) onSave(limits);
   }
 
-  const showToast = useShowToast();
-  const saveOnLeaving = handleSubmit(store, ({ low, good }) =>
-    showToast(t('settings.bandsRefused', { cause: (low ?? good).message }), 'red'),
-  );
+  // The other limit may have been saved already, so the message names only what was not.
+  const saveOnLeaving = handleSubmit(save, (errors) => {
+    const unsaved = getUnsaved(parseLimits(getValues()));
+    const which = unsaved.length === 1 ? unsaved[0] : 'both';
+    showToast(`${t(`settings.notChanged.${which}`)} ${(errors.low ?? errors.good).message}`, 'red');
+  });
 
   // Going back does not leave the field first.
   const navigation = useNavigation();
@@ -49,12 +53,12 @@ export default function BandLimits({ onSave }) {
     [navigation, saveOnLeaving],
   );
 
-  const shared = { numeric: true, unit: t('unit.g'), onBlur: handleSubmit(store) };
+  const shared = { numeric: true, unit: t('unit.g'), onBlur: handleSubmit(save) };
   return (
     <Field label={t('settings.bands')} hint={formatBandLimits(settings)}>
       <FieldRow>
-        <TextField testID="band-low" label={t('settings.bandLow')} {...lowField} {...shared} />
-        <TextField testID="band-good" label={t('settings.bandGood')} {...goodField} {...shared} />
+        <TextField testID="band-low" label={t('settings.bandLow')} {...low} {...shared} />
+        <TextField testID="band-good" label={t('settings.bandGood')} {...good} {...shared} />
       </FieldRow>
     </Field>
   );

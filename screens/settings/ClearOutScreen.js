@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { isWaiting } from '../../clinical/feedDraft';
@@ -18,6 +17,7 @@ import SwitchRow from '../../components/ui/SwitchRow';
 import Text from '../../components/ui/Text';
 import { useShowToast } from '../../components/ui/Toast';
 import { formatCalendarDate } from '../../format/dates';
+import { t } from '../../i18n';
 import { localTimestamp, nowMs } from '../../services/clock';
 import { useActions, useStoreSelector } from '../../store/hooks';
 import { inactiveSince } from '../../store/selectors';
@@ -26,7 +26,6 @@ import { colors, space, tones } from '../../theme';
 const PERIODS_IN_DAYS = [30, 90, 180, 365];
 
 function CandidateRow({ patient, lastActivity, exportStatus, isChosen, onToggle }) {
-  const { t } = useTranslation();
   return (
     <RowCard
       testID="clear-out-row"
@@ -64,7 +63,6 @@ function CandidateRow({ patient, lastActivity, exportStatus, isChosen, onToggle 
 }
 
 export default function ClearOutScreen({ navigation }) {
-  const { t } = useTranslation();
   const { deletePatients } = useActions();
   const showToast = useShowToast();
   const { records, drafts } = useStoreSelector((state) => state);
@@ -128,7 +126,7 @@ export default function ClearOutScreen({ navigation }) {
   const sheet = confirming && (
     <ConfirmSheet
       title={t('clearOut.confirmTitle', { count: confirming.length })}
-      body={t('clearOut.confirmBody', { count: confirming.filter(isUnexported).length })}
+      body={`${t('clearOut.confirmBody', { count: confirming.filter(isUnexported).length })} ${t('clearOut.notes')}`}
       confirmLabel={t('clearOut.delete', { count: confirming.length })}
       onConfirm={confirm}
       onClose={() => setConfirming(null)}
@@ -142,6 +140,7 @@ export default function ClearOutScreen({ navigation }) {
       footer={
         <Button
           testID="clear-out-delete"
+          guarded
           danger
           disabled={chosen.length === 0}
           label={t('clearOut.delete', { count: chosen.length })}

@@ -1,8 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import BandLimits from './BandLimits';
-import DeleteAllSheet from './DeleteAllSheet';
 import { GAIN_CREDIT } from '../../clinical/expectedGain';
 import { CREDITS } from '../../clinical/lms';
 import NoLockNotice from '../../components/settings/NoLockNotice';
@@ -16,24 +14,23 @@ import ScrollBody from '../../components/ui/ScrollBody';
 import SwitchRow from '../../components/ui/SwitchRow';
 import Text from '../../components/ui/Text';
 import { useShowToast } from '../../components/ui/Toast';
-import { formatError } from '../../format/errors';
+import useSaveErrorHandler from '../../components/ui/useSaveErrorHandler';
+import { t } from '../../i18n';
 import { appInfo } from '../../services/appInfo';
 import { authenticate } from '../../services/deviceLock';
 import { useActions, useSettings, useStoreSelector } from '../../store/hooks';
+import DeleteAllSheet from '../shared/DeleteAllSheet';
 
 export default function SettingsScreen({ navigation }) {
-  const { t } = useTranslation();
   const { saveSettings } = useActions();
   const showToast = useShowToast();
   const settings = useSettings();
-  const hasUnreadableCopies = useStoreSelector((state) => state.unreadableCopies.length > 0);
+  const hasUnreadableCopies = useStoreSelector((state) => state.hasUnreadableCopies);
+  const handleError = useSaveErrorHandler((message) => showToast(message, 'red'));
   const [isErasing, setErasing] = useState(false);
 
   const save = (fields) =>
-    saveSettings(fields).then(
-      () => showToast(t('settings.saved')),
-      (error) => showToast(formatError(error), 'red'),
-    );
+    saveSettings(fields).then(() => showToast(t('settings.saved')), handleError);
 
   async function switchLock(lockEnabled) {
     if (lockEnabled || (await authenticate())) save({ lockEnabled });
@@ -72,6 +69,7 @@ export default function SettingsScreen({ navigation }) {
           />
           <Button
             testID="clear-out"
+            guarded
             kind="tile"
             icon="archive-outline"
             label={t('clearOut.title')}
@@ -79,6 +77,7 @@ export default function SettingsScreen({ navigation }) {
           />
           <Button
             testID="delete-all"
+            guarded
             kind="tile"
             danger
             icon="trash-outline"

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import SaveButton from '../../components/forms/SaveButton';
@@ -10,17 +9,14 @@ import Notice from '../../components/ui/Notice';
 import Screen from '../../components/ui/Screen';
 import ScrollBody from '../../components/ui/ScrollBody';
 import Text from '../../components/ui/Text';
+import { t } from '../../i18n';
 import { useActions, useSettings, useStoreSelector } from '../../store/hooks';
 import { space } from '../../theme';
-import DeleteAllSheet from '../settings/DeleteAllSheet';
-import StorageNotice from '../settings/StorageNotice';
 
 export default function SetupScreen() {
-  const { t } = useTranslation();
   const { finishSetup } = useActions();
   const [chartRef, setChartRef] = useState(useSettings().chartRef);
-  const { hasOnlyKey } = useStoreSelector((state) => state.health);
-  const [isErasing, setErasing] = useState(false);
+  const hasOnlyKey = useStoreSelector((state) => state.hasOnlyKey);
   return (
     <Screen
       footer={
@@ -30,10 +26,8 @@ export default function SetupScreen() {
           onSave={() => finishSetup(chartRef)}
         />
       }
-      sheet={isErasing && <DeleteAllSheet onClose={() => setErasing(false)} />}
     >
       <ScrollBody contentStyle={styles.content}>
-        <StorageNotice onDeleteAll={() => setErasing(true)} />
         {hasOnlyKey && <Notice testID="no-earlier-records" lines={[t('setup.noEarlierRecords')]} />}
         <View style={styles.welcome}>
           <Text variant="headline" heading={1} centered>

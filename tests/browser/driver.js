@@ -43,9 +43,16 @@ export async function browserDriver(page, secrets) {
     await page.getByRole('heading').first().waitFor();
   }
 
+  async function press(id, keys) {
+    await one(id).press('End');
+    for (const key of keys)
+      await (key === 'Backspace' ? page.keyboard.press(key) : page.keyboard.type(key));
+  }
+
   return {
     page,
     expect,
+    press,
     drag,
     getBox,
     locate: one,
@@ -88,9 +95,11 @@ export async function browserDriver(page, secrets) {
     tap: (id, text) => one(id, text).tap(),
     // Both clicks in one task, before the first can disable the button.
     doubleTap: (id) => one(id).evaluate((node) => [node.click(), node.click()]),
-    type(id, text) {
+    isFocused: (id) => one(id).evaluate((node) => node === document.activeElement),
+    async type(id, text) {
       if (id === 'mrn' && text.includes('-')) secrets.add(text.trim());
-      return one(id).fill(text);
+      const { length } = await one(id).inputValue();
+      await press(id, [...Array(length).fill('Backspace'), ...text]);
     },
     leave: (id) => one(id).blur(),
     setTime: (id, wallClock) => one(id).fill(wallClock),

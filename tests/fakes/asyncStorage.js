@@ -7,7 +7,10 @@ const ANDROID_CURSOR_WINDOW = 2 * 1024 * 1024;
 export const disk = {
   values: new Map(),
   unreadable: new Set(),
+  /** How long each write takes. */
+  delayMs: 0,
   reset() {
+    this.delayMs = 0;
     this.values = new Map();
     this.unreadable = new Set();
   },
@@ -20,6 +23,7 @@ export const disk = {
 // Android runs a batch as one transaction. iOS does each key by itself and carries on after an error.
 async function batch(items, apply, options) {
   if (items.length === 0) throw new Error('[AsyncStorage] Expected a non-empty array');
+  if (disk.delayMs > 0) await new Promise((resolve) => setTimeout(resolve, disk.delayMs));
   if (Platform.OS === 'android') return interruptions.write(() => items.forEach(apply), options);
   const errors = [];
   for (const item of items) {

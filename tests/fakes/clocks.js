@@ -4,3 +4,6 @@ export function passMinutes(minutes, { wall = minutes, monotonic = minutes } = {
   performance.now = () => monotonicNow() + monotonic * 60_000;
   jest.setSystemTime(Date.now() + wall * 60_000);
 }
+
+/** The monotonic clock stops while the phone sleeps, on Android and on an iPhone alike. */
+export const ASLEEP = { monotonic: 0 };

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 
 import { interruptions } from './interruptions';
 
-const CACHE = 'file:///cache';
+const CACHE = 'file:///Library/Caches';
 const DOCUMENTS = 'file:///documents';
 export const PICKED_FOLDER = 'file:///picked';
 
@@ -33,7 +33,11 @@ export const files = {
   pdfs: () => [...files.contents.keys()].filter((uri) => !isBackup(uri)),
   temporary: () => files.pdfs().filter((uri) => uri.startsWith(CACHE)),
   backups: () => [...files.contents.keys()].filter(isBackup),
-  getBackup: (name) => files.backups().find((uri) => uri.endsWith(`/${name}`)),
+  purgeCache() {
+    for (const paths of [files.contents, files.folders])
+      for (const uri of [...paths.keys()]) if (uri.startsWith(CACHE)) paths.delete(uri);
+  },
+  getBackup: (name) => files.backups().find((uri) => uri.includes(`/${name}`)),
 };
 
 const join = (parts) => parts.map((part) => part.uri ?? part).join('/');
@@ -49,7 +53,7 @@ class File {
   get exists() {
     return files.contents.has(this.uri);
   }
-  get modificationTime() {
+  get lastModified() {
     return files.modified.get(this.uri);
   }
   rename(name) {
@@ -57,7 +61,7 @@ class File {
     if (files.contents.has(uri) || !this.exists) throw new Error('Unable to move');
     interruptions.write(() => {
       files.contents.set(uri, files.contents.get(this.uri)).delete(this.uri);
-      files.modified.set(uri, this.modificationTime);
+      files.modified.set(uri, this.lastModified);
     });
     this.uri = uri;
   }
@@ -93,6 +97,10 @@ class Directory {
   get exists() {
     return files.folders.has(this.uri);
   }
+  get parentDirectory() {
+    return new Directory(this.uri.replace(/\/[^/]+$/, ''));
+  }
+
   create({ idempotent } = {}) {
     if (this.exists && !idempotent) throw new Error('It already exists');
     files.folders.add(this.uri);
@@ -114,7 +122,11 @@ class Directory {
   }
 }
 
-export const fileSystemLibrary = { File, Directory, Paths: { cache: CACHE, document: DOCUMENTS } };
+export const fileSystemLibrary = {
+  File,
+  Directory,
+  Paths: { cache: new Directory(CACHE), document: new Directory(DOCUMENTS) },
+};
 
 // The "PDF" holds its HTML. The file exists before rendering, so a failure leaves it behind.
 export const printLibrary = {

@@ -1,7 +1,12 @@
 jest.mock('@react-native-async-storage/async-storage', () => require('./asyncStorage').library);
 jest.mock('@react-native-community/datetimepicker', () => require('./datePicker').library);
 jest.mock('expo-brightness', () => require('./screen').brightnessLibrary);
-jest.mock('expo-constants', () => ({ expoConfig: require('../../app.config') }));
+jest.mock('expo-constants', () => ({
+  expoConfig: require('../../app.config'),
+  get executionEnvironment() {
+    return require('./files').files.isExpoGo ? 'storeClient' : 'bare';
+  },
+}));
 jest.mock('expo-crypto', () => require('./crypto').library);
 jest.mock('expo-file-system', () => require('./files').fileSystemLibrary);
 jest.mock('expo-local-authentication', () => require('./owner').library);

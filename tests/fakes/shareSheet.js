@@ -5,7 +5,12 @@ import { files } from './files';
 /** `outcome` is 'sent', 'cancelled', 'failed' or 'open', which stays so until `close` is called. */
 export const shareSheet = {
   reset() {
-    Object.assign(this, { outcome: 'sent', offered: [], close: null });
+    Object.assign(this, {
+      outcome: 'sent',
+      target: 'com.apple.UIKit.activity.Mail',
+      offered: [],
+      close: null,
+    });
   },
 };
 
@@ -20,7 +25,12 @@ async function present(uri) {
 export const expoLibrary = { shareAsync: async (uri) => void (await present(uri)) };
 
 /** React Native's Share.share, which sends no file on Android and always reports success there. */
-export async function reactNativeShare({ url }) {
-  const isCancelled = Platform.OS === 'ios' && (await present(url)) === 'cancelled';
-  return { action: isCancelled ? 'dismissedAction' : 'sharedAction' };
+export async function reactNativeShare({ url }, { excludedActivityTypes = [] } = {}) {
+  if (Platform.OS !== 'ios') return { action: 'sharedAction', activityType: null };
+  // She closes a sheet that lacks the target she wanted.
+  const isCancelled =
+    (await present(url)) === 'cancelled' || excludedActivityTypes.includes(shareSheet.target);
+  return isCancelled
+    ? { action: 'dismissedAction', activityType: null }
+    : { action: 'sharedAction', activityType: shareSheet.target };
 }

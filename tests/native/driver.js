@@ -74,8 +74,24 @@ function driver() {
     if (input) await perform(() => fireEvent(input, 'blur'));
     focused = null;
   };
+  /** Each key is a character or 'Backspace', and acts on what the field shows by then. */
+  async function press(id, keys) {
+    if (focused !== id) await leave();
+    focused = id;
+    const input = one(id);
+    await act(async () => fireEvent(input, 'focus'));
+    for (const key of keys) {
+      const { value } = input.props;
+      await act(async () =>
+        fireEvent.changeText(input, key === 'Backspace' ? value.slice(0, -1) : value + key),
+      );
+    }
+    await settle();
+  }
+
   return {
     expect,
+    press,
     launch,
     settle,
     perform,
@@ -109,12 +125,9 @@ function driver() {
     tap: (id, text) => perform(() => fireEvent.press(one(id, text))),
     doubleTap: (id) =>
       perform(() => [1, 2].map(() => one(id)).forEach((node) => fireEvent.press(node))),
-    async type(id, text) {
-      if (focused !== id) await leave();
-      focused = id;
-      await perform(() => fireEvent(one(id), 'focus'));
-      await perform(() => fireEvent.changeText(one(id), text));
-    },
+    type: (id, text) =>
+      press(id, [...Array(one(id).props.value.length).fill('Backspace'), ...text]),
+    isFocused: async (id) => one(id).props.autoFocus === true,
     async setTime(id, wallClock) {
       await perform(() => fireEvent.press(one(id)));
       if (Platform.OS === 'android') {

@@ -1,4 +1,4 @@
-// Format 1 as docs/architecture.md describes it, written apart from the app's own code.
+// Format 2 as docs/architecture.md describes it, written apart from the app's own code.
 const { createCipheriv, createDecipheriv, randomBytes } = require('node:crypto');
 
 exports.encrypt = (key, plain, additionalData) => {
@@ -23,7 +23,6 @@ const SETTINGS = {
   setupDone: true,
   disclaimerAccepted: true,
   lockEnabled: true,
-  setAsideSeen: 0,
 };
 
 /** A set-up store holding these records, as its base64 key and its stored values. */
@@ -38,7 +37,7 @@ exports.encryptStore = ({
   const collections = { patients, weights, feeds, drafts, settings: { ...SETTINGS, ...settings } };
   const values = Object.entries(collections).map(([name, data]) => [
     `growth.${name}`,
-    exports.encryptEnvelope(key, name, { format: 1, data }),
+    exports.encryptEnvelope(key, name, { format: 2, data }),
   ]);
   return { key: key.toString('base64'), values: Object.fromEntries(values) };
 };

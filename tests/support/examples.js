@@ -1,7 +1,7 @@
 import { assessWeights } from '../../clinical/assessment';
 import { DAY, MINUTE, timestampAfter } from '../../clinical/time';
 
-export const SEEDED = { seed: 20270106, numRuns: 300 };
+export const SEEDED = { seed: 20270106, numRuns: 300, includeErrorInReport: true };
 
 export const BIRTH_AT = '2026-06-01T09:00-04:00';
 export const BANDS = { lowBandMaxG: 20, goodBandMinG: 60 };

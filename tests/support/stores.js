@@ -13,10 +13,22 @@ export const RECORDS = {
     { id: 'w-other', patientId: 'other', measuredAt: atAge(1), weightG: 3333 },
   ],
   feeds: feedsAt([[2, 3210, 3238, 'left']]),
-  drafts: [{ id: 'draft', patientId: 'baby', takenAt: atAge(3), preG: 3300 }],
+  drafts: [
+    {
+      id: 'draft',
+      patientId: 'baby',
+      pre: '3300',
+      post: '',
+      side: null,
+      at: null,
+      note: '',
+      takenAt: atAge(3),
+      touchedAt: atAge(3),
+    },
+  ],
 };
 
-/** Gives each test a phone that holds RECORDS as the first release stored them, with no backups. */
+/** Gives each test a phone that holds RECORDS, with no backups. */
 export function onPhoneWithRecords() {
   beforeEach(() => {
     jest.useFakeTimers({ now: new Date(atAge(4)) });
@@ -35,7 +47,16 @@ export function launch() {
 
 export const reopened = async () => (await launch()).getState();
 
-export const causesIn = ({ settings }) => settings.notices.map(({ cause }) => cause);
+/** Such as "lost weights". */
+export const listDamage = ({ damage }) =>
+  damage.map(({ type, name }) => (name ? `${type} ${name}` : type));
+
+/** Launches, taps Continue, and returns what the launch after that finds. */
+export async function repaired() {
+  await (await launch()).actions.repair();
+  await writeBackups();
+  return reopened();
+}
 
 export const snapshot = () => [
   new Map(disk.values),
@@ -54,13 +75,15 @@ export const getPlainText = (key) => decrypted(key.replace('growth.', ''), disk.
 export const getBackupsPlainText = () =>
   files
     .backups()
-    .map((uri) => decrypted(uri.split('/').at(-1), files.contents.get(uri)))
+    .map((uri) => decrypted(/(\w+)[.\w]*$/.exec(uri)[1], files.contents.get(uri)))
     .join();
+
+export const readStored = (name) => JSON.parse(getPlainText(`growth.${name}`)).data;
 
 export const keysLike = (part) => [...disk.values.keys()].filter((key) => key.includes(part));
 
 export const getErrorCode = (promise) =>
   promise.then(
     () => 'saved',
-    (error) => error.error,
+    (error) => error.code,
   );
