@@ -1,13 +1,21 @@
 // The one place a weight is interpreted. Every screen and the PDF print these results.
-import { getFlags } from './flags';
+
+import { getBirthWeightCheck, getEntryCheck } from './checks';
+import { getFlags, getPercentileFall } from './flags';
 import { getAgeCorrection } from './gestation';
 import { CHARTED_DAYS, lmsAt } from './lms';
-import { changeBetween, changeFromBirth, REGAIN_TARGET_DAY } from './loss';
+import {
+  changeBetween,
+  changeFromBirth,
+  getMedianLoss,
+  REGAIN_TARGET_DAY,
+  SHORTEST_TREND,
+} from './loss';
 import { getPercentile } from './percentile';
 import { upsertById } from './records';
-import { DAY, sortByTime, WEEK } from './time';
+import { DAY, sortByTime } from './time';
 
-const isCharted = (age) => age < CHARTED_DAYS * DAY;
+export const isCharted = (age) => age < CHARTED_DAYS * DAY;
 
 function getScore({ age, weightG }, { chartRef, sex }, correction) {
   return isCharted(age) ? getPercentile(chartRef, sex, (age - correction) / DAY, weightG) : null;
@@ -19,61 +27,67 @@ export function buildHistory(patient, weights, chartRef) {
   const birth = { id, measuredAt: birthAt, weightG: birthWeightG, isBirth: true, age: 0 };
   const entries = [birth, ...sortByTime(weights, birthAt)];
   const correction = getAgeCorrection(patient);
-  const reference = { chartRef, sex };
-  const birthScore = getScore(birth, reference, correction);
-  const firstFromDueDate = entries.find(({ age }) => age >= correction);
-  const isFarOverBirth = (entry) =>
-    entry.age < WEEK && entry.weightG > birthWeightG && changeBetween(birth, entry).isLarge;
-  return {
-    chartRef,
-    sex,
-    birthWeightG,
-    hasGaps,
-    correction,
-    entries,
-    baseline:
-      firstFromDueDate === birth
-        ? birthScore
-        : firstFromDueDate && getScore(firstFromDueDate, reference, correction),
-    isBirthWeightDoubtful: Boolean(birthScore?.needsCheck) || entries.some(isFarOverBirth),
-  };
+  const history = { chartRef, sex, birthWeightG, hasGaps, correction, entries };
+  const baseline = entries.find(({ age }) => age >= correction);
+  history.baseline = baseline && { age: baseline.age, ...getScore(baseline, history, correction) };
+  history.birthWeightCheck = getBirthWeightCheck(history);
+  return history;
 }
 
-/** `tone` is the weight's status as a whole, and `changeTone` that of its change from birth. */
-function getTones({ isBirth, isNewborn, fromBirth: { level }, flags, checks }, { hasGaps }) {
-  if (level !== 'green') return { tone: level, changeTone: level };
-  if (flags.length > 0 || checks.length > 0) return { tone: 'amber', changeTone: 'neutral' };
+/** Since the latest weight at least 12 hours earlier, so that a re-weigh keeps its rate, or else since birth. */
+function getRecentChange(entries, index) {
+  let from = index - 1;
+  while (from > 0 && entries[index].age - entries[from].age < SHORTEST_TREND) from -= 1;
+  return changeBetween(entries[from], entries[index]);
+}
+
+/** All that is wrong with a weight, the most urgent first. */
+function getFindings(weight, flags, history) {
+  const { level } = weight.fromBirth;
+  return [
+    level === 'red' && { name: 'loss' },
+    ...flags,
+    level === 'amber' && { name: 'loss' },
+    getEntryCheck(weight, history),
+    history.birthWeightCheck,
+    history.hasGaps && { name: 'incomplete' },
+  ].filter(Boolean);
+}
+
+function getTone({ findings, fromBirth, isNewborn, isBirth }) {
+  if (findings.length > 0) return fromBirth.level === 'red' ? 'red' : 'amber';
   // Green says that nothing is wrong, and only about the newborn loss.
-  const tone = isNewborn && !isBirth && !hasGaps ? 'green' : 'neutral';
-  return { tone, changeTone: tone };
+  return isNewborn && !isBirth ? 'green' : 'neutral';
 }
 
 /** The assessment of one entry of a history: by default, the latest. */
 export function assessWeight(history, index = history.entries.length - 1) {
   const { entries, correction } = history;
   const entry = entries[index];
-  const score = getScore(entry, history, correction);
   const weight = {
     ...entry,
+    index,
     chartRef: history.chartRef,
     isCharted: isCharted(entry.age),
     isNewborn: entry.age < REGAIN_TARGET_DAY * DAY,
-    score,
+    score: getScore(entry, history, correction),
     uncorrectedScore: correction > 0 ? getScore(entry, history, 0) : null,
     fromBirth: changeFromBirth(history.birthWeightG, entry.weightG),
     fromPrevious: index === 0 ? null : changeBetween(entries[index - 1], entry),
-    checks: [],
+    recentChange: index === 0 ? null : getRecentChange(entries, index),
   };
-  if (score?.needsCheck && !entry.isBirth) weight.checks.push('entry');
-  if (history.isBirthWeightDoubtful) weight.checks.push('birthWeight');
-  weight.flags = getFlags(weight, history);
-  return Object.assign(weight, getTones(weight, history));
+  const flags = getFlags(weight, history);
+  const fall = getPercentileFall(weight, history);
+  weight.findings = getFindings(weight, flags, history);
+  weight.tone = getTone(weight);
+  weight.percentileNote = fall?.isFlagged ? null : fall;
+  const isOrdinary = correction === 0 && flags.length === 0 && weight.tone !== 'red';
+  weight.medianLoss = isOrdinary ? getMedianLoss(entry.age) : undefined;
+  return weight;
 }
 
-export function assessWeights(patient, weights, chartRef) {
-  const history = buildHistory(patient, weights, chartRef);
-  return history.entries.map((_, index) => assessWeight(history, index));
-}
+export const assessHistory = (history) =>
+  history.entries.map((_, index) => assessWeight(history, index));
 
 /** How a new or edited weight would be assessed if it were saved. */
 export function previewWeight({ patient, weights }, weight, chartRef) {
@@ -84,10 +98,10 @@ export function previewWeight({ patient, weights }, weight, chartRef) {
   );
 }
 
-export const needsAttention = ({ tone }) => tone === 'amber' || tone === 'red';
+export const needsAttention = ({ findings }) => findings.length > 0;
 
 /** Roughly what a follow-up should weigh: the previous weight, or the median at its corrected age if more. */
 export function getExpectedGrams({ age, fromPrevious }, patient) {
   const day = Math.min((age - getAgeCorrection(patient)) / DAY, CHARTED_DAYS - 1);
-  return Math.max(1000 * (lmsAt('UKWHO', patient.sex, day)?.M ?? 0), fromPrevious.fromG);
+  return Math.max(1000 * (lmsAt('UKWHO', patient.sex, day)?.M ?? 0), fromPrevious.from.weightG);
 }

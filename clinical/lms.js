@@ -8,7 +8,7 @@ export const CREDITS = { WHO: [who.credit], UKWHO: [uk90.credit, who.credit] };
 /** "12 months" ends with day 365. */
 export const CHARTED_DAYS = 366;
 const UK90_ENDS_AT_DAY = 14;
-const UK90_STARTS_AT_DAY = uk90.rows[0].ageDays;
+export const UK90_STARTS_AT_DAY = uk90.rows[0].ageDays;
 
 function buildSection({ rows }, fromDay, toDay) {
   const [male, female] = SEXES.map((sex) => rows.filter((row) => row.sex === sex));

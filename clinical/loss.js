@@ -9,11 +9,21 @@ const MOST_USUAL_GAIN_PER_DAY = 60;
 /** Birth weight should be regained by this day, which ends the newborn loss. */
 export const REGAIN_TARGET_DAY = 14;
 
-/** A fall of up to this many grams is within what a scale can tell. */
-export const SCALE_TOLERANCE_G = 10;
-
 /** Over a shorter gap, a feed or a wet diaper outweighs growth. */
 export const SHORTEST_TREND = 12 * HOUR;
+
+// In tenths of a percent, for breastfed term babies: Flaherman 2015.
+const MEDIAN_LOSS = [
+  { hours: 24, tenths: 42, cesareanTenths: 49 },
+  { hours: 48, tenths: 71, cesareanTenths: 80 },
+  { hours: 72, tenths: 64, cesareanTenths: 86 },
+];
+
+/** The median loss at the nearest of those ages, from 18 to 84 hours. */
+export function getMedianLoss(age) {
+  if (age < 18 * HOUR || age > 84 * HOUR) return undefined;
+  return MEDIAN_LOSS[Math.min(Math.round(age / DAY), MEDIAN_LOSS.length) - 1];
+}
 
 function getLevel(lossTenths) {
   if (lossTenths >= RED_FROM_TENTHS) return 'red';
@@ -24,6 +34,7 @@ function getLevel(lossTenths) {
 export function changeFromBirth(birthWeightG, weightG) {
   const lossTenths = roundedRatio((birthWeightG - weightG) * 1000, birthWeightG);
   return {
+    grams: weightG - birthWeightG,
     tenths: Math.abs(lossTenths),
     isGain: weightG > birthWeightG,
     level: getLevel(lossTenths),
@@ -37,7 +48,7 @@ export function changeBetween(earlier, later) {
   return {
     grams,
     gramsPerDay: gap >= SHORTEST_TREND ? roundedRatio(grams * DAY, gap) : null,
-    fromG: earlier.weightG,
+    from: earlier,
     gap,
     isLarge,
     // Weeks of normal growth also pass 15%.

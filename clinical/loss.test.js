@@ -1,11 +1,12 @@
 import * as fc from 'fast-check';
 
-import { describeChange, describeLargeChange, formatStep } from '../format/weights';
+import { changeFromBirth } from './loss';
+import { describeChange, describeLargeChange, formatRecentChange } from '../format/weights';
 import { assessmentsWith, SEEDED } from '../tests/support/examples';
 
 function latest(pairs, fields) {
   const assessment = assessmentsWith(pairs, fields).at(-1);
-  return { change: describeChange(assessment), step: formatStep(assessment) };
+  return { change: describeChange(assessment), step: formatRecentChange(assessment) };
 }
 
 test.each([
@@ -17,7 +18,7 @@ test.each([
   [3050, '10.3% loss · Assess', 'red'],
   [3400, '0.0% loss · Under 7%', 'green'],
   [3401, '0.0% gain', 'green'],
-  [3740, '10.0% gain', 'green'],
+  [3570, '5.0% gain', 'green'],
 ])('%i g reads %s', (grams, label, tone) => {
   expect(latest([[2, grams]]).change).toMatchObject({ label, tone });
 });
@@ -36,11 +37,8 @@ test('the colour follows the printed figure, which is within half a tenth of the
       fc.integer({ min: 850, max: 1100 }),
       (birthWeightG, perMille) => {
         const grams = Math.round((birthWeightG * perMille) / 1000);
-        // WHO has no percentile for this baby yet, so no check can take the green away.
-        const { figure, direction, tone } = latest([[2, grams]], {
-          birthWeightG,
-          note: '30+0',
-        }).change;
+        const fromBirth = changeFromBirth(birthWeightG, grams);
+        const { figure, direction, tone } = describeChange({ fromBirth, tone: fromBirth.level });
         const loss = parseFloat(figure) * (direction === 'gain' ? -1 : 1);
         expect(figure).toMatch(/^\d+\.\d%$/);
         expect(Math.abs(loss - (100 * (birthWeightG - grams)) / birthWeightG)).toBeLessThan(
@@ -53,19 +51,12 @@ test('the colour follows the printed figure, which is within half a tenth of the
   );
 });
 
-test('a rate needs 12 hours', () => {
-  expect(
-    latest([
-      [5, 3200],
-      [5 + 2 / 24, 3230],
-    ]).step,
-  ).toBe('+30 g');
-  expect(
-    latest([
-      [5, 3200],
-      [5.5, 3230],
-    ]).step,
-  ).toBe('+30 g, +60 g/day');
+test.each([
+  ['3: 3100; 5: 3200; 122h: 3230', '+130 g · +62 g/day'],
+  ['5: 3200; 5.5: 3230', '+30 g · +60 g/day'],
+  ['2h: 3390; 11.9h: 3340', '−60 g'],
+])('%s is %s since a weight at least 12 hours earlier, or else birth', (weights, step) => {
+  expect(latest(weights).step).toBe(step);
 });
 
 test.each([

@@ -2,8 +2,6 @@ import { errorFunction } from 'simple-statistics';
 
 import { lmsAt } from './lms';
 
-const PLAUSIBLE_Z = 3;
-
 /** The distance between two curves of the UK-WHO chart, in SD. */
 export const CENTILE_SPACE = 2 / 3;
 
@@ -21,9 +19,5 @@ export function getPercentile(chartRef, sex, ageDays, grams) {
   const lms = lmsAt(chartRef, sex, ageDays);
   if (!lms) return null;
   const z = zScore(grams, lms);
-  return {
-    z,
-    percentile: 50 * (1 + errorFunction(z / Math.SQRT2)),
-    needsCheck: Math.abs(z) > PLAUSIBLE_Z,
-  };
+  return { z, percentile: 50 * (1 + errorFunction(z / Math.SQRT2)) };
 }

@@ -1,11 +1,12 @@
-import { greatest, least } from 'd3-array';
+import { least } from 'd3-array';
 
 import { CHARTED_DAYS } from './lms';
-import { REGAIN_TARGET_DAY, SCALE_TOLERANCE_G, SHORTEST_TREND } from './loss';
+import { REGAIN_TARGET_DAY, SHORTEST_TREND } from './loss';
 import { roundedRatio } from './rounding';
-import { DAY, getCalendarDate, getWholeDays, elapsed, timestampAfter } from './time';
+import { DAY, elapsed, getCalendarDate, getWholeDays, timestampAfter } from './time';
 
-const LOSS_EXPECTED_WITHIN = 4 * DAY;
+// An earlier weight may only mean that the loss had not begun.
+const REGAIN_COUNTS_FROM = 2 * DAY;
 const LONG_GAP = 2 * DAY;
 const LATE_AFTER_DAY = 21;
 const UNKNOWN = { kind: 'unknown' };
@@ -16,9 +17,7 @@ export const getLowest = (assessments) => least(assessments, ({ weightG }) => we
 function regained(assessments) {
   const [birth] = assessments;
   const lastUnder = assessments.map(({ weightG }) => weightG < birth.weightG).lastIndexOf(true);
-  // With no loss recorded, an early weight may only mean that the loss had not begun.
-  const index =
-    lastUnder < 0 ? assessments.findIndex(({ age }) => age >= LOSS_EXPECTED_WITHIN) : lastUnder + 1;
+  const index = assessments.findIndex(({ age }, at) => at > lastUnder && age >= REGAIN_COUNTS_FROM);
   if (index < 0) return UNKNOWN;
   const [before, first] = assessments.slice(index - 1);
   return {
@@ -28,19 +27,11 @@ function regained(assessments) {
   };
 }
 
-function getRelapse(sinceLowest) {
-  const latest = sinceLowest.at(-1);
-  const highest = greatest(sinceLowest, ({ weightG }) => weightG);
-  const underG = highest.weightG - latest.weightG;
-  if (underG > SCALE_TOLERANCE_G) return { underG, day: getWholeDays(highest.age) };
-  return latest.flags.find(({ name }) => name === 'downSinceLast');
-}
-
 function projected(assessments, now) {
   const [birth] = assessments;
   const latest = assessments.at(-1);
   const lowest = getLowest(assessments);
-  const relapse = getRelapse(assessments.slice(assessments.indexOf(lowest)));
+  const relapse = latest.findings.find(({ rule }) => rule === 'drop' || rule === 'notRising');
   const gained = latest.weightG - lowest.weightG;
   const gap = latest.age - lowest.age;
   if (relapse || gained <= 0 || gap < SHORTEST_TREND) return { ...UNKNOWN, relapse };
@@ -52,9 +43,7 @@ function projected(assessments, now) {
 
   const at = timestampAfter(birth.measuredAt, age);
   const today = getCalendarDate(timestampAfter(at, elapsed(at, now)));
-  const projection = { at, day, ...trend };
-  if (today > getCalendarDate(at)) return { kind: 'passed', ...projection };
-  return { kind: day === REGAIN_TARGET_DAY ? 'onTarget' : 'projected', ...projection };
+  return { kind: today > getCalendarDate(at) ? 'passed' : 'projected', at, day, ...trend };
 }
 
 /** The day-14 target, and whether birth weight is regained, projected or not yet known. */

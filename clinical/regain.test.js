@@ -1,4 +1,4 @@
-import { assessWeights } from './assessment';
+import { assessHistory, buildHistory } from './assessment';
 import { describeRegain } from '../format/regain';
 import { assessmentsWith, atAge, babyWith } from '../tests/support/examples';
 
@@ -6,12 +6,12 @@ const UNKNOWN = 'Not enough data to project';
 
 function regain(weights, today) {
   const assessments = assessmentsWith(weights);
-  return describeRegain(babyWith(), assessments, today ?? assessments.at(-1).measuredAt);
+  return describeRegain(assessments, today ?? assessments.at(-1).measuredAt);
 }
 
 test('3,100 g on day 3 and 3,200 g on day 5 project day 9, beside the target', () => {
   expect(regain('3: 3100; 5: 3200')).toEqual({
-    target: 'Target: 15 Jun 2026 (day 14)',
+    target: 'Target: 15 Jun 2026 (2 weeks old)',
     outlook: 'Projected: 10 Jun 2026 (day 9)',
     detail: 'at +50 g/day since the lowest weight',
     tone: 'neutral',
@@ -20,7 +20,8 @@ test('3,100 g on day 3 and 3,200 g on day 5 project day 9, beside the target', (
 
 test.each([
   ['a birth entry alone', ''],
-  ['no loss yet under 96 hours', '3.999: 3410'],
+  ['no loss yet under 48 hours', '1.999: 3410'],
+  ['a one-day-old back at birth weight', '12h: 3380; 1: 3400'],
   ['still falling', '2: 3200; 3: 3100'],
   ['a flat weight', '3: 3100; 5: 3100'],
   ['under 12 hours since the lowest', '3: 3100; 3.499: 3150'],
@@ -33,12 +34,13 @@ test.each([
   ['3: 3100; 9: 3400; 12: 3500', 'Regained on 10 Jun 2026'],
   ['3: 3100; 8: 3410; 10: 3390; 12: 3450; 20: 3700', 'Regained on 13 Jun 2026'],
   ['1: 3350; 3: 3400', 'Regained on 4 Jun 2026'],
+  ['2: 3450', 'Regained on 3 Jun 2026'],
   ['4: 3450', 'Regained on 5 Jun 2026'],
   ['6h: 3400; 10: 3450', 'Regained on 11 Jun 2026'],
   ['3: 3100; 3.5: 3150', 'Projected: 7 Jun 2026 (day 6)'],
   // From the earlier of two equal lows: 100 g in 4 days.
   ['3: 3100; 5: 3100; 7: 3200', 'Projected: 16 Jun 2026 (day 15)'],
-  ['3: 3100; 5: 3210; 7: 3200', 'Projected: 16 Jun 2026 (day 15)'],
+  ['3: 3100; 6: 3210; 7: 3200', 'Projected: 16 Jun 2026 (day 15)'],
   ['3: 3100; 300: 3101', 'Not projected within 12 months'],
   ['3: 3100; 124: 3200', 'Not projected within 12 months'],
   ['2: 3100; 123: 3200', 'Projected: 1 Jun 2027 (day 365)'],
@@ -49,7 +51,7 @@ test.each([
 test.each([
   ['3: 3100; 7: 3420; 10: 3305', '115 g under the day 7 weight'],
   ['3: 3100; 8: 3400; 13: 3300', '100 g under the day 8 weight'],
-  ['3: 3100; 7: 3300; 8: 3200; 10: 3289', '11 g under the day 7 weight'],
+  ['3: 3100; 5: 3200; 7: 3200', 'No gain since the day 5 weight'],
   ['3: 3200; 5: 3150', '50 g under the day 3 weight'],
 ])('%s has lost again: %s', (weights, warning) => {
   expect(regain(weights)).toMatchObject({ outlook: UNKNOWN, detail: undefined, warning });
@@ -66,11 +68,11 @@ test('only a projection beyond day 21 is amber', () => {
   });
 });
 
-test('a projection within day 14 is on target, with one date', () => {
+test('a projection within day 14 stands beside the target, and is never "on target"', () => {
   // Day 14 runs from 09:00 on 15 June. This projection is for 03:00 on the 16th.
   expect(regain('2.75: 3100; 6.75: 3200')).toMatchObject({
-    outlook: 'On target: 15 Jun 2026 (day 14)',
-    target: undefined,
+    outlook: 'Projected: 16 Jun 2026 (day 14)',
+    target: 'Target: 15 Jun 2026 (2 weeks old)',
   });
 });
 
@@ -86,15 +88,14 @@ test('a projected date that has passed says so, and asks for a weight', () => {
 test('a gap of over two days before "Regained on" is given', () => {
   expect(regain('3: 3300; 5: 3400').detail).toBeUndefined();
   expect(regain('3: 3300; 5.001: 3400').detail).toBe(
-    'The weighing before was 3,300 g on 4 Jun 2026 (day 3)',
+    'May have regained sooner: the weighing before was 3,300 g on 4 Jun 2026 (day 3)',
   );
 });
 
 test('"Regained on" gives the weight’s own date', () => {
   const weights = [{ id: 'w', measuredAt: '2026-06-10T01:00+09:00', weightG: 3450 }];
   const { outlook } = describeRegain(
-    babyWith(),
-    assessWeights(babyWith(), weights, 'WHO'),
+    assessHistory(buildHistory(babyWith(), weights, 'WHO')),
     atAge(10),
   );
   expect(outlook).toBe('Regained on 10 Jun 2026');

@@ -17,7 +17,7 @@ test('age is elapsed time across a clock change, not calendar days', () => {
 test('an age reads in weeks and days from day 14', () => {
   expect([13.99, 14, 122].map((days) => formatAge(days * 1440 * MINUTE))).toEqual([
     '13 d 23 h',
-    '2 wk 0 d',
+    '2 wk',
     '17 wk 3 d',
   ]);
 });

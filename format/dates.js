@@ -31,7 +31,9 @@ export const isAgeInWeeks = (age) => getWholeDays(age) >= REGAIN_TARGET_DAY;
 export function formatAge(age) {
   // Only a phone whose clock is wrong puts a birth in the future.
   if (age < 0) return t('unit.ageAhead');
-  return isAgeInWeeks(age) ? t('unit.weeksAndDays', weeksAndDays(age)) : formatDaysAndHours(age);
+  if (!isAgeInWeeks(age)) return formatDaysAndHours(age);
+  const parts = weeksAndDays(age);
+  return t(parts.days === 0 ? 'unit.weeks' : 'unit.weeksAndDays', parts);
 }
 
 export function formatElapsed(time) {

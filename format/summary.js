@@ -1,147 +1,118 @@
 import { formatChartTitle } from './chart';
-import { formatAge, formatDateTime } from './dates';
-import { describeSitting, formatBandLimits, formatTransfer, formatWeighings } from './feeds';
+import { formatAge, formatCalendarDate, formatDateTime } from './dates';
+import { formatBandLimits } from './feeds';
+import { describeFindings, describeHeadline } from './findings';
 import { formatCorrectedAge, formatGestation, formatMrn, formatSex } from './patients';
-import { formatGrams, formatPounds, joinParts } from './quantities';
+import { formatGrams, formatPounds, formatTenths, joinParts } from './quantities';
 import { describeRegain } from './regain';
+import { buildFeedTable, buildWeightTable } from './summaryTables';
 import {
-  describeAlerts,
   describeChange,
   describePercentile,
-  flagLabel,
-  formatStep,
+  describePercentileFigure,
+  formatRate,
   getPercentileCaptions,
 } from './weights';
-import { assessWeights } from '../clinical/assessment';
-import { getAgeCorrection } from '../clinical/gestation';
+import { assessHistory, buildHistory, needsAttention } from '../clinical/assessment';
 import { CREDITS } from '../clinical/lms';
 import { getLowest } from '../clinical/regain';
-import { assessSitting, groupIntoSittings } from '../clinical/sitting';
-import { getCalendarDate } from '../clinical/time';
+import { getCalendarDate, WEEK } from '../clinical/time';
+import { ounceTenths } from '../clinical/units';
 import { t } from '../i18n';
 
-const MAX_ROWS = 20;
-
-/** Whether a record is too long for its PDF. The birth weight takes a row too. */
-export const omitsEntries = ({ weights, feeds }) =>
-  Math.max(weights.length + 1, feeds.length) > MAX_ROWS;
-
-const lines = (...texts) => texts.filter(Boolean).join('\n');
-
-// A cell is a `main` line over a `sub` line. Notes are left out: they could hold a name.
-function weightRow(assessment) {
-  const { measuredAt, age, weightG, isBirth, score, flags } = assessment;
-  const change = describeChange(assessment);
-  const { figure, uncorrected } = describePercentile(assessment);
-  const check = score?.needsCheck && t('check.entry');
-  const cells = [
-    { main: formatDateTime(measuredAt), sub: formatAge(age) },
-    { main: formatGrams(weightG), sub: formatPounds(weightG) },
-    {
-      main: joinParts(isBirth && change.figure, change.label),
-      tone: change.tone,
-      sub: formatStep(assessment),
-    },
-    {
-      main: joinParts(uncorrected ? `${figure} (${uncorrected})` : figure, check),
-      tone: check && 'amber',
-      needsHeading: true,
-      sub: flags.length > 0 ? flagLabel(flags[0]) : undefined,
-      subTone: 'amber',
-    },
-  ];
-  return { cells };
-}
-
-function feedRow({ feed, sitting }) {
-  const { lead, verdict, total } = describeSitting(sitting);
-  const cells = [
-    { main: formatDateTime(feed.measuredAt), sub: formatWeighings(feed) },
-    { main: joinParts(...formatTransfer(feed.transferG), t(`transfer.${feed.band}`)) },
-  ];
-  const line = { text: joinParts(lead.text, verdict?.label, total?.text), tone: verdict?.tone };
-  return { cells, total: feed === sitting.feeds.at(-1) && line };
-}
-
-function table(title, columns, entries, toRow, notes) {
-  const omitted = entries.length - MAX_ROWS;
-  return {
-    title,
-    columns,
-    rows: entries.slice(-MAX_ROWS).map(toRow),
-    notes: [omitted > 0 && t('pdf.omitted', { count: omitted }), ...notes].filter(Boolean),
-  };
-}
-
-const formatWeightAtAge = (assessment) =>
-  joinParts(
-    t('range.weightAt', {
-      weight: formatGrams(assessment.weightG),
-      age: formatAge(assessment.age),
-    }),
-    describeChange(assessment).label,
-  );
-
+/** Each is a `label` over an optional large `figure` and its `lines`. */
 function buildFacts(patient, assessments, now) {
   const latest = assessments.at(-1);
-  const { chartRef } = latest;
-  const percentile = describePercentile(latest);
-  const regain = describeRegain(patient, assessments, now);
-  const facts = {
-    latest: lines(formatWeightAtAge(latest), formatStep(latest)),
-    percentile: lines(percentile.label, percentile.second),
-    lowest: formatWeightAtAge(getLowest(assessments)),
-    regain: lines(regain.outlook, regain.detail, regain.warning, regain.target),
-    sex: formatSex(patient),
-    born: lines(
-      joinParts(formatDateTime(patient.birthAt), formatGestation(patient)),
-      formatCorrectedAge(patient, now),
-    ),
-    birthWeight: `${formatGrams(patient.birthWeightG)} (${formatPounds(patient.birthWeightG)})`,
-  };
+  const lowest = getLowest(assessments);
+  const { value, caption } = describePercentileFigure(latest);
+  const regain = describeRegain(assessments, now);
+  const rate = formatRate(latest);
+  const ouncesPerWeek = ({ grams, gap }) =>
+    formatTenths(ounceTenths(Math.round((grams * WEEK) / gap))).replace('-', '−');
+  return [
+    {
+      label: t('pdf.fact.latest', { age: formatAge(latest.age) }),
+      figure: formatGrams(latest.weightG),
+      lines: [formatPounds(latest.weightG)],
+    },
+    { label: caption, figure: value, lines: [describePercentile(latest).second] },
+    rate && {
+      label: t('pdf.fact.change', {
+        date: formatCalendarDate(latest.recentChange.from.measuredAt),
+      }),
+      lines: [t('pdf.perWeek', { rate, ounces: ouncesPerWeek(latest.recentChange) })],
+    },
+    !lowest.isBirth && {
+      label: t('pdf.fact.lowest'),
+      lines: [
+        joinParts(
+          t('range.weightAt', { weight: formatGrams(lowest.weightG), age: formatAge(lowest.age) }),
+          describeChange(lowest).text,
+        ),
+      ],
+    },
+    {
+      label: t('regain.title'),
+      lines: [regain.outlook, regain.detail, regain.warning, regain.target],
+    },
+  ]
+    .filter(Boolean)
+    .map(({ lines, ...fact }) => ({ ...fact, text: lines.filter(Boolean).join('\n') }));
+}
+
+/** A line for each finding. With none, the headline of the patient's screen. */
+function buildHeadline(latest, findings) {
+  const { tone, title, lines } = describeHeadline(latest);
   return {
-    facts: Object.entries(facts).map(([name, value]) => ({ label: t(`pdf.fact.${name}`), value })),
-    credits: t('pdf.credits', {
-      reference: t(`reference.${chartRef}.name`),
-      credits: CREDITS[chartRef].join('; '),
-    }),
+    tone,
+    lines: needsAttention(latest) ? findings : [{ tone, label: title, line: lines[0] }],
   };
 }
 
 /** All that the preview and the PDF say of a patient, from the same results as the screens. */
 export function buildSummary({ patient, weights, feeds, settings, now }) {
   const { chartRef } = settings;
-  const assessments = assessWeights(patient, weights, chartRef);
-  const assessedFeeds = groupIntoSittings({ patient, feeds })
-    .map((group) => assessSitting(group, patient, settings))
-    .flatMap((sitting) => sitting.feeds.map((feed) => ({ feed, sitting })));
-  const isCorrected = getAgeCorrection(patient) > 0;
-  const { facts, credits } = buildFacts(patient, assessments, now);
-  const weightColumns = [
-    ...t('pdf.weights.columns', { returnObjects: true }),
-    t(isCorrected ? 'pdf.weights.corrected' : 'pdf.weights.percentile'),
+  const history = buildHistory(patient, weights, chartRef);
+  const assessments = assessHistory(history);
+  const latest = assessments.at(-1);
+  const findings = describeFindings(latest);
+  const isCorrected = history.correction > 0;
+  const sources = [
+    ...CREDITS[chartRef],
+    ...findings.map(({ source }) => source),
+    feeds.length > 0 && t('source.intake'),
   ];
-  const feedColumns = t('pdf.feeds.columns', { returnObjects: true });
+
   return {
     title: t('pdf.heading'),
     mrn: formatMrn(patient),
-    alerts: describeAlerts(assessments.at(-1), patient),
-    facts,
-    chart: {
-      title: formatChartTitle(chartRef, patient.sex),
-      notes: [t('pdf.chartKey'), ...getPercentileCaptions(chartRef, isCorrected)],
-      patient,
-      assessments,
-    },
+    about: joinParts(
+      formatSex(patient),
+      t('patient.born', {
+        birth: [formatDateTime(patient.birthAt), formatGestation(patient)].join(' ').trim(),
+      }),
+      `${t('change.birth')} ${formatGrams(patient.birthWeightG)} (${formatPounds(patient.birthWeightG)})`,
+      formatCorrectedAge(patient, now),
+    ),
+    headline: buildHeadline(latest, findings),
+    chart: { title: formatChartTitle(chartRef, patient.sex), history },
+    facts: buildFacts(patient, assessments, now),
     tables: [
-      table(t('pdf.weights.title'), weightColumns, assessments, weightRow, []),
-      table(t('pdf.feeds.title'), feedColumns, assessedFeeds, feedRow, [
-        feeds.length === 0 && t('feeds.empty'),
-        formatBandLimits(settings),
-        feeds.length > 0 && t('pdf.usualSource'),
-      ]),
+      buildWeightTable(assessments, isCorrected),
+      buildFeedTable({ patient, feeds }, settings),
     ],
-    footer: [`${t('disclaimer')} ${credits}`, t('pdf.generated', { time: formatDateTime(now) })],
+    footer: [
+      [
+        t('pdf.key'),
+        latest.isCharted && !latest.score && t(`chart.noCurves.${chartRef}`),
+        ...getPercentileCaptions(chartRef, isCorrected),
+        formatBandLimits(settings),
+      ]
+        .filter(Boolean)
+        .join(' '),
+      t('pdf.sources', { sources: [...new Set(sources.filter(Boolean))].join('; ') }),
+      `${t('disclaimer')} ${t('pdf.generated', { time: formatDateTime(now) })}`,
+    ],
   };
 }
 

@@ -1,50 +1,42 @@
 import escapeHtml from 'escape-html';
 
 import { joinParts } from './quantities';
-import { formatAlert } from './weights';
+import { BODY_WIDTH, getSummaryLayout } from './summaryLayout';
 import { colors, fonts, tones } from '../theme';
 
-/** In CSS pixels. WebKit fits least: about 744 across an A4 page and 980 down a Letter page. */
-export const PAGE = { width: 740, height: 975 };
-
-/** Height over width of the chart image. */
-export const CHART_SHAPE = 0.75;
-
-const ROOMY_UP_TO_ROWS = 10;
-
-const STYLE = `
+const buildStyle = ({ density: { row, text }, chartSize }) => `
 @page { margin: 0 }
 * { box-sizing: border-box; margin: 0; padding: 0 }
 html { -webkit-text-size-adjust: none }
-body { width: 690px; margin: 0 auto; padding-top: 22px; font: 12px/15px ${fonts.print}; color: ${colors.text} }
-header { display: flex; justify-content: space-between; align-items: baseline; gap: 12px; padding-bottom: 6px; border-bottom: 2px solid }
-h1, header p { font-size: 15px; line-height: 20px; font-weight: bold }
-h1 { white-space: nowrap }
-header p { font-size: 14px; white-space: nowrap }
-h2 { font-size: 12px; line-height: 16px }
-.alerts { margin-top: 6px; padding: 3px 6px; border: 1.5px solid; border-radius: 4px }
-.columns { display: flex; gap: 12px }
-.columns > * { flex: 1; min-width: 0 }
-.columns > :first-child { flex: 0 0 366px }
-section { margin-top: 8px }
-img { display: block; height: 270px }
-dl { display: grid; grid-template-columns: 76px 1fr; gap: 5px 6px; font-size: 11px; line-height: 14px }
-dt, small, th, .note, footer { color: ${colors.secondary} }
-dd { white-space: pre-line }
-table { width: 100%; border-collapse: collapse; font-size: 9.5px; line-height: 13px }
-th, td { padding: 2px 3px 2px 0; text-align: left; vertical-align: top; white-space: nowrap; border-top: 0.5px solid ${colors.outline} }
-small { display: block; font-size: 9px }
-.total td { border-top: 0; padding-top: 0; font-size: 8.5px; white-space: normal }
-.total span, small.amber, .dense td .amber { font-weight: normal }
-.dense table { font-size: 9px; line-height: 10px }
-.dense td { padding-top: 0; padding-bottom: 0 }
-.dense img { height: 222px }
-.dense dl, .dense .alerts { gap: 1px 6px; font-size: 10px; line-height: 12px }
-.amber { font-weight: bold; color: ${tones.amber.text} }
-.red { font-weight: bold; color: ${tones.red.text} }
+body { width: ${BODY_WIDTH}px; margin: 0 auto; padding-top: 22px; font: ${text.font}px/${text.line}px ${fonts.print}; color: ${colors.text} }
+header { padding-bottom: 4px; border-bottom: 2px solid }
+header div { display: flex; justify-content: space-between; align-items: baseline; gap: 12px; white-space: nowrap }
+h1, header b { font-size: 15px; line-height: 20px }
+header p, table { font-size: ${row.font}px; line-height: ${row.line}px }
+h2 { font-size: 13px; line-height: 16px }
+h2 small { margin-left: 8px; font-size: 10px; font-weight: normal }
+section { margin-top: ${7 + 2 * row.padding}px }
+.headline { padding: ${row.padding + 2}px 8px; border: 1px solid; border-radius: 5px }
+.headline span { color: ${colors.text} }
+.overview { display: flex; gap: 10px }
+img { display: block; width: ${chartSize.width}px; height: ${chartSize.height}px }
+dl { flex: 1; min-width: 0; font-size: ${Math.min(text.font, 12)}px; line-height: 1.2 }
+dd { margin-bottom: ${2 * row.padding + 1}px; white-space: pre-line }
+dd b { font-size: 1.4em }
+dt, small, th, footer { color: ${colors.secondary} }
+table { width: 100%; border-collapse: collapse }
+th, td { padding: ${row.padding}px 0.6em ${row.padding}px 0; text-align: left; vertical-align: top; white-space: nowrap; border-bottom: 0.5px solid ${colors.divider} }
+td:last-child { padding-right: 0; white-space: normal }
+td .amber, td .red { font-weight: bold }
+.dense th, .dense td { padding-right: 4px }
+.dense td:last-child { padding-right: 0 }
+.dense td .amber { font-weight: normal }
+.dense dt { float: left; margin-right: 6px }
+.dense dd b { font-size: 1em }
+.amber { color: ${tones.amber.text} }
+.red { color: ${tones.red.text} }
 .green { color: ${tones.green.text} }
-.note, footer { font-size: 9px; line-height: 11px; margin-top: 2px }
-footer { margin-top: 8px; padding-top: 4px; border-top: 1px solid }
+footer { margin-top: 8px; padding-top: 4px; border-top: 1px solid; font-size: 9px; line-height: 11px }
 `;
 
 // Text becomes markup only through these two, which escape it.
@@ -55,61 +47,48 @@ const formatAttributes = (attributes) =>
     .join('');
 const text = (tag, content, className) =>
   content ? `<${tag}${formatAttributes({ class: className })}>${escapeHtml(content)}</${tag}>` : '';
+
 const box = (tag, children, className) =>
   `<${tag}${formatAttributes({ class: className })}>${children.join('')}</${tag}>`;
 
-const cellHtml = ({ main, tone, sub, subTone }) =>
-  box('td', [text('span', main, tone), text('small', sub, subTone)]);
+const buildCell = (parts) =>
+  box('td', [joinParts(...parts.map((part) => text('span', part.text, part.tone)))]);
+const buildRow = (cells) => box('tr', cells.map(buildCell));
 
-function rowHtml({ cells, total }) {
-  const row = box('tr', cells.map(cellHtml));
-  if (!total) return row;
-  const cell = `<td colspan="${cells.length}">${text('span', total.text, total.tone)}</td>`;
-  return row + box('tr', [cell], 'total');
-}
-
-function tableHtml({ title, columns, rows, notes }) {
-  const headings = columns.map((column) => text('th', column));
-  const parts = [box('thead', [box('tr', headings)]), box('tbody', rows.map(rowHtml))];
+function buildTable({ title, columns, rows, note }) {
+  const headings = columns.map((column) => box('th', [text('span', column)]));
+  const parts = [box('thead', [box('tr', headings)]), box('tbody', rows.map(buildRow))];
   return box('section', [
-    text('h2', title),
+    box('h2', [text('span', title), text('small', note)]),
     rows.length > 0 ? box('table', parts) : '',
-    ...notes.map((note) => text('p', note, 'note')),
   ]);
 }
 
+const buildHeadlineLine = ({ tone, label, line }) =>
+  box('p', [text('b', `${label}.`, tone), text('span', line && ` ${line}.`)]);
+
+const buildFact = (fact) =>
+  text('dt', fact.label) +
+  box('dd', [text('b', fact.figure && `${fact.figure} `), text('span', fact.text)]);
+
 /** The one-page summary. `chartImage` is a data URI. */
-export function buildSummaryHtml({ title, mrn, alerts, facts, chart, tables, footer }, chartImage) {
-  const isDense = tables.some(({ rows }) => rows.length > ROOMY_UP_TO_ROWS);
-  const [weights, feeds] = tables.map(tableHtml);
+export function buildSummaryHtml(summary, chartImage) {
+  const { title, mrn, about, headline, chart, facts, tables, footer } = summary;
+  const layout = getSummaryLayout(summary);
   const image = `<img${formatAttributes({ src: chartImage, alt: chart.title })}>`;
-  const checks = alerts.filter(({ detail }) => !detail).map(formatAlert);
-  const alertLines = [
-    ...alerts.filter(({ detail }) => detail).map(formatAlert),
-    joinParts(...checks),
-  ];
-  const factList = facts.map(({ label, value }) => text('dt', label) + text('dd', value));
-  const left = [
-    box('section', [text('h2', chart.title), image, text('p', chart.notes.join(' '), 'note')]),
-    weights,
-  ];
-  const right = [box('section', [box('dl', factList)]), feeds];
+  const footerLines = footer.map((line) => text('p', line));
   const main = [
-    box('header', [text('h1', title), text('p', mrn)]),
-    alerts.length > 0
-      ? box(
-          'div',
-          alertLines.map((line) => text('p', line)),
-          'alerts amber',
-        )
-      : '',
-    box('div', [box('div', left), box('div', right)], 'columns'),
+    box('header', [box('div', [text('h1', title), text('b', mrn)]), text('p', about)]),
+    box('section', headline.lines.map(buildHeadlineLine), `headline ${headline.tone}`),
     box(
-      'footer',
-      footer.map((line) => text('p', line)),
+      'section',
+      [box('div', [text('h2', chart.title), image]), box('dl', facts.map(buildFact))],
+      'overview',
     ),
+    ...tables.map(buildTable),
+    box('footer', footerLines),
   ];
-  const head = `<meta charset="utf-8">${text('title', title)}<style>${STYLE}</style>`;
-  const body = box('body', [box('main', main)], isDense && 'dense');
+  const head = `<meta charset="utf-8">${text('title', title)}<style>${buildStyle(layout)}</style>`;
+  const body = box('body', [box('main', main)], layout.density.name);
   return `<!doctype html><html lang="en"><head>${head}</head>${body}</html>`;
 }

@@ -26,84 +26,48 @@ export function describePercentile({ score, uncorrectedScore, isCharted, chartRe
   return { figure, name, label: `${name} ${figure}`, uncorrected, second };
 }
 
-/** Change from birth as a figure and its direction, and as a badge's tone and label. */
-export function describeChange({ isBirth, changeTone: tone, fromBirth: { tenths, isGain } }) {
+/** Change from birth. Its `tone` is neutral unless it is a loss of 7% or more, or all is well with a newborn. */
+export function describeChange({ tone: weightTone, fromBirth: { tenths, isGain, level } }) {
   const figure = `${formatTenths(tenths)}%`;
   const direction = t(isGain ? 'change.gain' : 'change.loss');
-  if (isBirth) return { figure, direction, tone, label: t('change.birth') };
-  const verdict = isGain || tone === 'neutral' ? undefined : t(`change.${tone}`);
-  return { figure, direction, verdict, tone, label: joinParts(`${figure} ${direction}`, verdict) };
+  const tone = level === 'green' && weightTone !== 'green' ? 'neutral' : level;
+  const word = isGain || tone === 'neutral' ? undefined : t(`change.${tone}`);
+  const text = `${figure} ${direction}`;
+  return { figure, direction, text, word, tone, label: joinParts(text, word) };
 }
 
-export function formatRate({ fromPrevious }) {
-  const rate = fromPrevious?.gramsPerDay ?? null;
+export const formatSignedGrams = (grams) => t('unit.grams', { value: formatSigned(grams) });
+
+export function formatRate({ recentChange }) {
+  const rate = recentChange?.gramsPerDay ?? null;
   return rate === null ? undefined : t('unit.gramsPerDay', { value: formatSigned(rate) });
 }
 
-/** The change since the previous weight, with its rate if there is one. */
-export function formatStep(assessment, { withRate = true } = {}) {
-  if (!assessment.fromPrevious) return undefined;
-  const step = t('unit.grams', { value: formatSigned(assessment.fromPrevious.grams) });
-  const rate = withRate && formatRate(assessment);
-  return rate ? `${step}, ${rate}` : step;
+/** Such as "+130 g · +62 g/day". */
+export const formatRecentChange = (assessment) =>
+  assessment.recentChange &&
+  joinParts(formatSignedGrams(assessment.recentChange.grams), formatRate(assessment));
+
+/** A figure over its caption. A newborn's is the grams themselves, and an older baby's the grams a day. */
+export function describeRecentChange({ isNewborn, recentChange: { grams, gramsPerDay, gap } }) {
+  return isNewborn
+    ? { value: formatSignedGrams(grams), caption: t('change.in', { duration: formatElapsed(gap) }) }
+    : { value: formatSignedGrams(gramsPerDay), caption: t('change.aDay') };
 }
 
-export const flagLabel = ({ name }) => t(`flag.${name}.label`);
-
-export const checkLabels = ({ checks }) => checks.map((name) => t(`check.${name}`));
-
-/** An implausible birth weight is "Check entry" on its own row, as any other weight would be. */
-export const rowCheckLabels = (assessment) =>
-  assessment.isBirth && assessment.score?.needsCheck ? [t('check.entry')] : checkLabels(assessment);
-
-/** What a row and a callout say of a weight: its first flag, checks, change and percentile. */
-export function describeVerdict(assessment) {
-  const [flag] = assessment.flags;
-  const { label, second } = describePercentile(assessment);
-  return {
-    isNewborn: assessment.isNewborn,
-    percentile: joinParts(label, second),
-    flag: flag && flagLabel(flag),
-    checks: joinParts(...rowCheckLabels(assessment)) || undefined,
-    change: describeChange(assessment).label,
-    changeTone: assessment.changeTone,
-  };
+/** The percentile as a figure over its caption. */
+export function describePercentileFigure(assessment) {
+  const { figure, name } = describePercentile(assessment);
+  return name ? { value: figure, caption: name } : { value: '–', caption: figure };
 }
-
-// How a flag's figures are printed. Any other is printed as it is.
-const FIGURE_FORMATS = {
-  underG: formatGrams,
-  lowerG: formatGrams,
-  gainG: formatSigned,
-  gramsPerDay: formatSigned,
-  medianPerDay: formatSigned,
-  from: formatPercentile,
-  to: formatPercentile,
-  tenths: formatTenths,
-  // Rounded down, so that the figure never claims a space that was not crossed.
-  spaces: (spaces) => formatTenths(Math.floor(spaces * 10)),
-};
-
-function describeFlag(flag) {
-  const values = { context: flag.isSinceBirth ? 'sinceBirth' : undefined };
-  for (const [key, value] of Object.entries(flag))
-    values[key] = FIGURE_FORMATS[key]?.(value) ?? value;
-  return { label: flagLabel(flag), detail: t(`flag.${flag.name}.detail`, values) };
-}
-
-/** All that is wrong with a patient's latest weight, as { label, detail? }, in the order shown. */
-export const describeAlerts = (latest, { hasGaps }) => [
-  ...latest.flags.map(describeFlag),
-  ...checkLabels(latest).map((label) => ({ label })),
-  ...(hasGaps ? [{ label: t('gaps.label'), detail: t('gaps.detail') }] : []),
-];
-
-export const formatAlert = ({ label, detail }) => (detail ? `${label}: ${detail}` : label);
 
 /** A change of over 15%, as a field's `warning` or, if normal growth explains it, its `hint`. */
-export function describeLargeChange({ fromPrevious: { isLarge, needsCheck, fromG, gap } }) {
+export function describeLargeChange({ fromPrevious: { isLarge, needsCheck, from, gap } }) {
   if (!isLarge) return {};
-  const text = t('weight.largeChange', { weight: formatGrams(fromG), gap: formatElapsed(gap) });
+  const text = t('weight.largeChange', {
+    weight: formatGrams(from.weightG),
+    gap: formatElapsed(gap),
+  });
   return needsCheck ? { warning: `${text} ${t('weight.checkScale')}` } : { hint: text };
 }
 

@@ -148,7 +148,7 @@ if (!isIos) {
       await app.seeValue('weight-grams', '3150');
       await app.type('weight-grams', '');
       await pressBack();
-      await app.see('patient-header', 'A-100');
+      await app.see('toolbar', 'A-100');
       await pressBack();
       await app.seeCount('patient-add', 1);
       expect(backButton.hasExited).toBe(false);

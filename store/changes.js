@@ -55,7 +55,11 @@ const updatePatient = (data, patientId, fields) => ({
 const upsertFeed = (feeds, feed) => upsertById(feeds, { ...feed, transferG: getTransfer(feed) });
 
 export const changes = {
-  saveSettings: (data, fields) => ({ settings: { ...data.settings, ...fields } }),
+  saveSettings(data, fields) {
+    const settings = { ...data.settings, ...fields };
+    assertValid('settings', settings);
+    return { settings };
+  },
 
   savePatient(data, fields, now) {
     const { error } = parseMrn(fields.mrn, removeById(data.patients, fields.id));

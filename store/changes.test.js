@@ -36,11 +36,12 @@ test('changes that overlap are applied in turn, and checked against each other',
 test('nothing is saved that a launch would set aside', async () => {
   const { actions } = await launch();
   const saves = [
+    actions.saveSettings({ lowBandMaxG: 60 }),
     actions.savePatient(babyWith({ sex: null })),
     actions.saveWeight({ ...RECORDS.weights[0], measuredAt: null }),
     actions.saveFeed({ ...RECORDS.feeds[0], postG: undefined }),
   ];
-  expect(await Promise.all(saves.map(getErrorCode))).toEqual(Array(3).fill('recordIncomplete'));
+  expect(await Promise.all(saves.map(getErrorCode))).toEqual(Array(4).fill('recordIncomplete'));
 });
 
 describe('size', () => {

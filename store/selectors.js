@@ -1,8 +1,8 @@
 import { getExportStatus } from './exportStatus';
-import { assessWeight, buildHistory, needsAttention } from '../clinical/assessment';
+import { assessWeight, buildHistory } from '../clinical/assessment';
 import { normalizeInput } from '../clinical/input/normalize';
 import { getSearchKey } from '../clinical/input/text';
-import { omitsEntries } from '../format/summary';
+import { omitsEntries } from '../format/summaryTables';
 
 /** Computes once for each object and argument. A change replaces the object, which drops its result. */
 function memoizeByObject(compute) {
@@ -24,8 +24,12 @@ export const getLastActivity = memoizeByObject(({ patient, weights, feeds }) => 
   return feeds.reduce(later, weights.reduce(later, addedAt));
 });
 
-export const getLatestWeight = memoizeByObject(({ patient, weights }, chartRef) =>
-  assessWeight(buildHistory(patient, weights, chartRef)),
+export const getHistory = memoizeByObject(({ patient, weights }, chartRef) =>
+  buildHistory(patient, weights, chartRef),
+);
+
+export const getLatestWeight = memoizeByObject((record, chartRef) =>
+  assessWeight(getHistory(record, chartRef)),
 );
 
 const getCachedExportStatus = memoizeByObject(getExportStatus);
@@ -41,8 +45,11 @@ export const byLastActivity = memoizeByObject((records) =>
     .map(({ record }) => record),
 );
 
+/** Red first, each colour by last activity. */
 export const needingAttention = memoizeByObject((records, chartRef) =>
-  byLastActivity(records).filter((record) => needsAttention(getLatestWeight(record, chartRef))),
+  ['red', 'amber'].flatMap((tone) =>
+    byLastActivity(records).filter((record) => getLatestWeight(record, chartRef).tone === tone),
+  ),
 );
 
 const getRecordSearchKey = memoizeByObject(({ patient }) => getSearchKey(patient.mrn));

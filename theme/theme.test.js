@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import * as theme from '.';
 import { fontFiles } from './type';
 import { appSource } from '../tests/support/sources';
@@ -52,4 +54,9 @@ test('every text pair passes WCAG AA, and outlines reach 3', () => {
   ];
   expect(pairs.filter((pair) => contrast(...pair) < 4.5)).toEqual([]);
   expect(contrast(colors.outline, colors.page)).toBeGreaterThanOrEqual(3);
+});
+
+test('no font that draws an MRN has contextual alternates', () => {
+  for (const name of [tokens.fonts.medium, tokens.fonts.semiBold, tokens.fonts.bold])
+    expect(readFileSync(`assets/fonts/${name}.ttf`).includes('calt')).toBe(false);
 });

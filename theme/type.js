@@ -26,6 +26,8 @@ export const type = {
   axis: face(fonts.medium, 12, 14),
 };
 
+// The Jakarta files have no contextual alternates, which would draw the MRN 3x7 as 3×7. React Native's
+// renderer ignores the style that turns them off.
 export const fontFiles = {
   [fonts.medium]: require('../assets/fonts/PlusJakartaSans-Medium.ttf'),
   [fonts.semiBold]: require('../assets/fonts/PlusJakartaSans-SemiBold.ttf'),

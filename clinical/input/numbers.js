@@ -29,7 +29,8 @@ const within = (value, { min, max }) => value >= min && value <= max;
 
 export function parseBandLimit(text) {
   const parsed = parseWholeGrams(text, { isWeight: false });
-  return parsed.error || within(parsed.value, BAND_LIMIT_G)
+  const isMistyped = parsed.error && parsed.error !== 'weightEmpty';
+  return isMistyped || within(parsed.value, BAND_LIMIT_G)
     ? parsed
     : { error: 'bandRange', ...BAND_LIMIT_G };
 }

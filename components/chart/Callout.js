@@ -3,12 +3,14 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { clamp } from './ageWindow';
 import { formatAge } from '../../format/dates';
+import { describeStatus } from '../../format/findings';
 import { formatGrams, joinParts } from '../../format/quantities';
-import { describeVerdict } from '../../format/weights';
+import { describePercentile, formatRate } from '../../format/weights';
+import { t } from '../../i18n';
 import { colors, radii, shadows, space } from '../../theme';
 import Text from '../ui/Text';
 import useAnnouncement from '../ui/useAnnouncement';
-import WeightVerdict from '../weights/WeightVerdict';
+import WeightStatus from '../weights/WeightStatus';
 
 const WIDTH = 210;
 const CLEARANCE = 18;
@@ -16,9 +18,14 @@ const CLEARANCE = 18;
 /** Opens on the roomier side of its mark, and never past the chart's edges. */
 export default function Callout({ mark: { assessment, x, y }, size }) {
   const headline = joinParts(formatGrams(assessment.weightG), formatAge(assessment.age));
-  const verdict = describeVerdict(assessment);
+  const status = {
+    ...describeStatus(assessment),
+    lead: assessment.isBirth ? t('change.birth') : formatRate(assessment),
+  };
+  const { label, second } = describePercentile(assessment);
+  const percentile = joinParts(label, second);
   const live = useAnnouncement(
-    joinParts(headline, verdict.flag, verdict.checks, verdict.change, verdict.percentile),
+    joinParts(headline, status.badge?.label, ...status.checks, status.change?.label, percentile),
   );
   const place = {
     left: clamp(x - WIDTH / 2, 0, size.width - WIDTH),
@@ -35,7 +42,10 @@ export default function Callout({ mark: { assessment, x, y }, size }) {
       <Text variant="label" figures>
         {headline}
       </Text>
-      <WeightVerdict {...verdict} />
+      <WeightStatus {...status} />
+      <Text variant="tag" figures>
+        {percentile}
+      </Text>
     </Animated.View>
   );
 }

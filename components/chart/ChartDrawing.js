@@ -2,26 +2,30 @@ import Svg, { Circle, G, Path, Text } from 'react-native-svg';
 
 import ChartMarks from './ChartMarks';
 import { t } from '../../i18n';
-import { colors, type } from '../../theme';
+import { colors, tones, type } from '../../theme';
 
 const BASELINE = 4;
 
-/** Draws a chartLayout. `selected` is the mark to ring. */
+/** Draws a chartLayout. `selected` is the mark to ring. A `viewBox` scales it to another size. */
 export default function ChartDrawing({
   layout,
   size,
+  viewBox,
   selected,
   pointTestID,
   fontFamily = type.axis.fontFamily,
 }) {
   const { area, dueDate } = layout;
   return (
-    <Svg {...size} aria-hidden>
+    <Svg {...size} viewBox={viewBox} aria-hidden>
       <G fill="none">
         <Path d={layout.grid} stroke={colors.divider} />
         <Path d={layout.dashedCurves} stroke={colors.outline} strokeDasharray="4 3" />
         <Path d={layout.solidCurves} stroke={colors.outline} />
         {dueDate && <Path d={dueDate.line} stroke={colors.secondary} strokeDasharray="2 3" />}
+        {layout.lossLines.map(({ tone, line }) => (
+          <Path key={tone} d={line} stroke={tones[tone].text} />
+        ))}
         <Path d={layout.trend} stroke={colors.accent} strokeWidth={2} strokeLinejoin="round" />
         {selected && (
           <Circle cx={selected.x} cy={selected.y} r={12} stroke={colors.text} strokeWidth={2} />
@@ -50,6 +54,11 @@ export default function ChartDrawing({
             </Text>
           ))}
         </G>
+        {layout.lossLines.map(({ tone, anchor, x, y }) => (
+          <Text key={tone} x={x} y={y} textAnchor={anchor} fill={tones[tone].text}>
+            {t(`chart.line.${tone}`)}
+          </Text>
+        ))}
         {layout.curveLabels.map(({ x, y, text }) => (
           <Text key={text} x={x} y={y + BASELINE}>
             {text}

@@ -3,16 +3,17 @@ import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
 
+import { clamp } from './ageWindow';
 import Callout from './Callout';
 import { createChartController } from './chartController';
 import ChartDrawing from './ChartDrawing';
-import { MARK_TONES, buildMark } from './marks';
-import useChartSize from './useChartSize';
-import { getAgeCorrection } from '../../clinical/gestation';
+import { buildMark, MARK_TONES } from './marks';
+import useChartWidth from './useChartWidth';
+import { isCharted } from '../../clinical/assessment';
 import { formatChartTitle, formatWindow } from '../../format/chart';
 import { getPercentileCaptions } from '../../format/weights';
 import { t } from '../../i18n';
-import { colors } from '../../theme';
+import { colors, sizes, space } from '../../theme';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
 import IconButton from '../ui/IconButton';
@@ -21,6 +22,9 @@ import Text from '../ui/Text';
 
 const SLOP = 10;
 const ZOOM_STEP = 2;
+const PLOT_HEIGHT = { min: 200, max: 420 };
+// The card's title row, its buttons and its padding.
+const FRAME_HEIGHT = 2 * sizes.target + space.xs;
 
 // On the JavaScript thread: d3 would crash a phone inside a worklet.
 function buildGesture(controller, chartLeft) {
@@ -48,11 +52,18 @@ function WindowCaption({ controller }) {
   );
 }
 
-function Plot({ controller, size }) {
+function Plot({ controller, size, chartRef }) {
   const { layout, selected } = useChartState(controller);
   return (
     <>
       <ChartDrawing layout={layout} size={size} selected={selected} pointTestID="chart-point" />
+      {layout.curveLabels.length === 0 && (
+        <View style={styles.noCurves}>
+          <Text variant="caption" muted>
+            {t(`chart.noCurves.${chartRef}`)}
+          </Text>
+        </View>
+      )}
       {selected && <Callout mark={selected} size={size} />}
     </>
   );
@@ -105,42 +116,59 @@ function Legend() {
   );
 }
 
-export default function GrowthChart({ patient, assessments }) {
-  const size = useChartSize(0.9);
-  const controller = createChartController({ patient, assessments, size });
+/** Its card takes the `room` that is left on screen, so that the plot and its buttons are all in view. */
+export default function GrowthChart({ history, savedZoom, room }) {
+  const { chartRef, sex, correction, entries } = history;
+  const width = useChartWidth();
+  const size = {
+    width,
+    height: room > 0 ? clamp(room - FRAME_HEIGHT, PLOT_HEIGHT.min, PLOT_HEIGHT.max) : width,
+  };
+  const controller = createChartController({ history, size, savedZoom });
   const left = (useWindowDimensions().width - size.width) / 2;
   const gesture = buildGesture(controller, left);
-  const { chartRef, isCharted } = assessments.at(-1);
-  const isCorrected = getAgeCorrection(patient) > 0;
+  const isCorrected = correction > 0;
   const notes = [
     isCorrected && t('chart.corrected'),
     ...getPercentileCaptions(chartRef, isCorrected),
-    !isCharted && t('chart.notCharted'),
+    !isCharted(entries.at(-1).age) && t('chart.notCharted'),
     t('chart.hint'),
   ];
   return (
-    <Card compact>
-      <View>
-        <Text variant="strong" heading={2}>
-          {formatChartTitle(chartRef, patient.sex)}
-        </Text>
-        <WindowCaption controller={controller} />
-      </View>
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View testID="chart" collapsable={false} style={[styles.plot, size]}>
-          <Plot controller={controller} size={size} />
+    <View style={styles.stack}>
+      <Card compact style={styles.card}>
+        <View style={styles.heading}>
+          <Text variant="strong" heading={2} style={styles.title}>
+            {formatChartTitle(chartRef, sex)}
+          </Text>
+          <WindowCaption controller={controller} />
         </View>
-      </GestureDetector>
-      <Toolbar controller={controller} />
+        <GestureDetector gesture={gesture} touchAction="pan-y">
+          <View testID="chart" collapsable={false} style={[styles.plot, size]}>
+            <Plot controller={controller} size={size} chartRef={chartRef} />
+          </View>
+        </GestureDetector>
+        <Toolbar controller={controller} />
+      </Card>
       <Legend />
       <Text variant="caption" muted>
         {notes.filter(Boolean).join(' ')}
       </Text>
-    </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  stack: { gap: space.row },
+  card: { gap: 0, paddingTop: 0, paddingBottom: space.xs },
+  heading: { minHeight: sizes.target, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  title: { flex: 1, minWidth: '50%' },
+  noCurves: {
+    position: 'absolute',
+    top: space.xl,
+    left: sizes.bar,
+    width: '52%',
+  },
   plot: { alignSelf: 'center' },
   toolbar: { columnGap: 0 },
   legendItem: { flexWrap: 'nowrap', maxWidth: '100%' },

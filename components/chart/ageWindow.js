@@ -3,7 +3,7 @@ import { CHARTED_DAYS } from '../../clinical/lms';
 
 const NARROWEST_DAYS = 1;
 const LONE_BIRTH_DAYS = 14;
-const DAYS_AFTER_DUE = 7;
+
 const ROOM_AFTER_LAST = 1.04;
 
 export const clamp = (value, min, max) => Math.min(Math.max(value, min), max);
@@ -19,10 +19,9 @@ function windowAround(day, share, span) {
   return { from, to: Math.min(from + width, CHARTED_DAYS) };
 }
 
-/** Fits the days plotted and, so that it has curves to show, a preterm baby's due date. */
-export function fitWindow(days, dueDay = 0) {
+export function fitWindow(days) {
   const span = days.length > 1 ? Math.ceil(days.at(-1) * ROOM_AFTER_LAST) : LONE_BIRTH_DAYS;
-  return windowAround(0, 0, dueDay > 0 ? Math.max(span, dueDay + DAYS_AFTER_DUE) : span);
+  return windowAround(0, 0, span);
 }
 
 /** Zooms in by `scale`; the age that was at `fromShare` of the width ends up at `toShare`. */

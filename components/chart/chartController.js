@@ -1,15 +1,14 @@
 import {
   clamp,
   fitWindow,
+  getSpan,
   isInWindow,
   panWindow,
   revealDay,
-  getSpan,
   zoomWindow,
 } from './ageWindow';
-import { chartLayout, markNear, getPlotArea, getPoints } from './chartLayout';
-import { getAgeCorrection } from '../../clinical/gestation';
-import { DAY } from '../../clinical/time';
+import { chartLayout, getPlotArea, getPoints, markNear } from './chartLayout';
+import { assessHistory } from '../../clinical/assessment';
 
 const FINGER_REACH = 30;
 // Two fingers cannot centre on the left edge, where the first days are.
@@ -17,28 +16,24 @@ const HOLDS_BIRTH_UP_TO_SHARE = 0.2;
 
 /**
  * What a chart shows and every way to change it, kept outside React so that a gesture's many events
- * redraw it at most once a frame.
+ * redraw it at most once a frame. It writes its zoom to `savedZoom`, and starts from what it finds there.
  */
-export function createChartController({ patient, assessments, size }) {
-  const { chartRef } = assessments[0];
-  const dueDay = getAgeCorrection(patient) / DAY;
-  const points = getPoints(assessments);
+export function createChartController({ history, size, savedZoom = {} }) {
+  const points = getPoints(assessHistory(history));
   const area = getPlotArea(size);
   const width = area.right - area.left;
   const shareAt = (x) => clamp((x - area.left) / width, 0, 1);
-  const fitted = fitWindow(
-    points.map(({ day }) => day),
-    dueDay,
-  );
+  const fitted = fitWindow(points.map(({ day }) => day));
 
-  let window = fitted;
+  // A new weight ends the zoom, so that it is seen.
+  let window = savedZoom.pointCount === points.length ? savedZoom.window : fitted;
   let selected;
   let pinchStart;
   let frame = null;
   const listeners = new Set();
 
   function draw() {
-    const layout = chartLayout({ points, sex: patient.sex, chartRef, dueDay, window, size });
+    const layout = chartLayout({ points, history, window, size });
     return {
       window,
       layout,
@@ -49,6 +44,7 @@ export function createChartController({ patient, assessments, size }) {
 
   function show(nextWindow, nextSelected = selected) {
     [window, selected] = [nextWindow, nextSelected];
+    Object.assign(savedZoom, { window, pointCount: window === fitted ? 0 : points.length });
     frame ??= requestAnimationFrame(() => {
       frame = null;
       drawn = draw();

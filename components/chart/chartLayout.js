@@ -1,16 +1,24 @@
+import { greatest } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
 import { line } from 'd3-shape';
 
 import { ageTicks } from './ageTicks';
-import { clamp, isInWindow } from './ageWindow';
+import { isInWindow } from './ageWindow';
 import { curvesBetween } from '../../clinical/curves';
 import { DAY } from '../../clinical/time';
 import { formatOrdinal, formatTick } from '../../format/chart';
 import { formatInteger } from '../../format/quantities';
 
 const MARGIN = { left: 54, right: 52, top: 24, bottom: 26 };
-const LABEL_HEIGHT = 14;
-const LEADER = 8;
+const LABEL_HEIGHT = 12;
+const LABEL_GAP = 8;
+const LOSS_LINES_UP_TO_DAY = 28;
+// `labelY` is the label's baseline, from the line.
+const LOSS_LINES = [
+  { tone: 'neutral', share: 1, labelY: -4 },
+  { tone: 'amber', share: 0.93, labelY: -4 },
+  { tone: 'red', share: 0.9, labelY: 13 },
+];
 const HEADROOM = 0.04;
 const NARROWEST_RANGE_G = 400;
 
@@ -42,31 +50,43 @@ function trendIn(window, points, inView) {
   ];
 }
 
-function weightScale(pairs, { top, bottom }) {
+function weightScale(pairs, { top, bottom }, roomBelow) {
   const grams = pairs.map((pair) => pair[1]);
   const [low, high] = [Math.min(...grams), Math.max(...grams)];
   const pad = Math.max((high - low) * HEADROOM, (NARROWEST_RANGE_G - (high - low)) / 2);
-  return scaleLinear([Math.max(0, low - pad), high + pad], [bottom, top]);
+  return scaleLinear([Math.max(0, low - pad), high + pad], [bottom - roomBelow, top]);
 }
 
-/** Moves labels (y values, bottom first) outward from the middle one until none overlap or stray. */
-function spreadLabels(wanted, { top, bottom }) {
-  const last = wanted.length - 1;
-  const placed = wanted.map((y, index) =>
-    clamp(y, top + (last - index) * LABEL_HEIGHT, bottom - index * LABEL_HEIGHT),
-  );
-  const middle = Math.floor(last / 2);
-  for (let index = middle + 1; index <= last; index += 1) {
-    placed[index] = Math.min(placed[index], placed[index - 1] - LABEL_HEIGHT);
-  }
-  for (let index = middle - 1; index >= 0; index -= 1) {
-    placed[index] = Math.max(placed[index], placed[index + 1] + LABEL_HEIGHT);
-  }
-  return placed;
+/** Each label stands at its own curve's end. Where they would touch, every other one is left out. */
+function thinLabels(labels) {
+  const middle = (labels.length - 1) / 2;
+  const isClear = (shown) =>
+    shown.slice(1).every(({ y }, index) => shown[index].y - y > LABEL_HEIGHT);
+  return [1, 2, 4, 8]
+    .map((step) => labels.filter((_, index) => (index - middle) % step === 0))
+    .find(isClear);
+}
+
+/** A line across the plot, labelled at whichever end is farther from the weights. */
+function buildLossLine({ tone, labelY }, y, area, marks) {
+  const ends = [
+    { anchor: 'end', x: area.right, centre: area.right - 30 },
+    { anchor: 'start', x: area.left + 10, centre: area.left + 40 },
+  ];
+  const getClearance = ({ centre }) =>
+    Math.min(
+      45,
+      ...marks.map((mark) => Math.hypot(mark.x - centre, 3 * (mark.y - y - labelY + 4))),
+    );
+  const { anchor, x } = greatest(ends, getClearance);
+  return { tone, line: `M${area.left},${y}H${area.right}`, anchor, x, y: y + labelY };
 }
 
 /** Everything to draw for one window, in points. Paths of one style are merged, as SVG is slow. */
-export function chartLayout({ points, sex, chartRef, dueDay = 0, window, size }) {
+export function chartLayout({ points, history, window, size }) {
+  const { sex, chartRef, birthWeightG } = history;
+  const dueDay = history.correction / DAY;
+  const lossLines = window.to <= LOSS_LINES_UP_TO_DAY ? LOSS_LINES : [];
   const area = getPlotArea(size);
   const curves = curvesBetween(chartRef, sex, window.from, window.to, dueDay);
   const inView = points.filter(({ day }) => isInWindow(window, day));
@@ -74,9 +94,17 @@ export function chartLayout({ points, sex, chartRef, dueDay = 0, window, size })
 
   const x = scaleLinear([window.from, window.to], [area.left, area.right]);
   const outerCurves = curves.filter((_, index) => index % (curves.length - 1) === 0);
-  const drawn = [...outerCurves.flatMap(({ runs }) => runs.flat()), ...trend];
+  const drawn = [
+    ...outerCurves.flatMap(({ runs }) => runs.flat()),
+    ...trend,
+    ...lossLines.map(({ share }) => [0, share * birthWeightG]),
+  ];
   // Before the due date on WHO, a window can hold no curve and no weight.
-  const y = weightScale(drawn.length > 0 ? drawn : [[0, points.at(-1).grams]], area);
+  const y = weightScale(
+    drawn.length > 0 ? drawn : [[0, points.at(-1).grams]],
+    area,
+    lossLines.length > 0 ? LABEL_HEIGHT : 0,
+  );
   const buildPath = line(
     (pair) => x(pair[0]),
     (pair) => y(pair[1]),
@@ -84,27 +112,35 @@ export function chartLayout({ points, sex, chartRef, dueDay = 0, window, size })
   const curvePath = (parity) =>
     curves.flatMap(({ runs }, index) => (index % 2 === parity ? runs.map(buildPath) : [])).join('');
 
-  const ends = curves.map(({ runs }) => y(runs.at(-1).at(-1)[1]));
-  const labelYs = spreadLabels(ends, area);
+  const curveLabels = curves.map(({ centile, runs }) => ({
+    x: area.right + LABEL_GAP,
+    y: y(runs.at(-1).at(-1)[1]),
+    text: formatOrdinal(centile),
+  }));
+  const marks = inView.map(({ assessment, day, grams }) => ({
+    assessment,
+    x: x(day),
+    y: y(grams),
+  }));
   const ageLabels = ageTicks(window, area.right - area.left).map((tick) => ({
     x: x(tick.day),
     text: formatTick(tick),
   }));
-  const weightLabels = y.ticks(6).map((grams) => ({ y: y(grams), text: formatInteger(grams) }));
+  const weightLabels = y
+    .ticks(Math.max(3, (area.bottom - area.top) / 55))
+    .map((grams) => ({ y: y(grams), text: formatInteger(grams) }));
 
   return {
     area,
     ageLabels,
     weightLabels,
-    curveLabels: curves.map(({ centile }, index) => ({
-      x: area.right + LEADER + 2,
-      y: labelYs[index],
-      text: formatOrdinal(centile),
-    })),
+    curveLabels: thinLabels(curveLabels),
+    lossLines: lossLines.map((lossLine) =>
+      buildLossLine(lossLine, y(lossLine.share * birthWeightG), area, marks),
+    ),
     grid: [
       ...ageLabels.map((label) => `M${label.x},${area.top}V${area.bottom}`),
       ...weightLabels.map((label) => `M${area.left},${label.y}H${area.right}`),
-      ...ends.map((end, index) => `M${area.right},${end}L${area.right + LEADER},${labelYs[index]}`),
     ].join(''),
     dueDate:
       dueDay > 0 && isInWindow(window, dueDay)
@@ -113,7 +149,7 @@ export function chartLayout({ points, sex, chartRef, dueDay = 0, window, size })
     dashedCurves: curvePath(0),
     solidCurves: curvePath(1),
     trend: buildPath(trend) ?? '',
-    marks: inView.map(({ assessment, day, grams }) => ({ assessment, x: x(day), y: y(grams) })),
+    marks,
   };
 }
 

@@ -1,40 +1,39 @@
 import { StyleSheet, View } from 'react-native';
 
 import { expectedDays } from '../../clinical/expectedRange';
-import { formatAge } from '../../format/dates';
-import { formatGramsRange, formatGrams, joinParts } from '../../format/quantities';
+import { DAY, elapsed, getWholeDays, timestampAfter } from '../../clinical/time';
+import { formatAge, formatCalendarDate } from '../../format/dates';
+import { formatGrams, formatGramsRange, joinParts } from '../../format/quantities';
 import { describeChange } from '../../format/weights';
 import { t } from '../../i18n';
 import { colors, radii, shadows, space, tones } from '../../theme';
-import Badge from '../ui/Badge';
 import Inline from '../ui/Inline';
 import Text from '../ui/Text';
+import WeightStatus from '../weights/WeightStatus';
 
-function JudgedWeight({ assessment, limits, position, isWarning, isLatest }) {
-  const change = describeChange(assessment);
-  const weightAt = t('range.weightAt', {
-    weight: formatGrams(assessment.weightG),
-    age: formatAge(assessment.age),
-  });
+function JudgedWeight({ assessment, limits, position, isWarning }) {
   return (
-    <View style={styles.weight}>
+    <>
       <Inline spread>
-        <Text variant="tag" figures color={isLatest ? colors.accentStrong : undefined}>
-          {joinParts(isLatest && t('range.latest'), weightAt)}
+        <Text variant="tag" figures>
+          {t('range.weightAt', {
+            weight: formatGrams(assessment.weightG),
+            age: formatAge(assessment.age),
+          })}
         </Text>
         <Text variant="caption" muted figures>
           {assessment.isBirth
-            ? change.label
+            ? t('change.birth')
             : t('range.limitsThen', { range: formatGramsRange(limits) })}
         </Text>
       </Inline>
       {!assessment.isBirth && (
-        <Inline>
-          <Badge tone={isWarning ? 'amber' : 'neutral'} label={t(`range.${position}`)} />
-          <Badge tone={change.tone} label={change.label} />
-        </Inline>
+        <WeightStatus
+          badge={{ tone: isWarning ? 'amber' : 'neutral', label: t(`range.${position}`) }}
+          change={describeChange({ fromBirth: assessment.fromBirth })}
+        />
       )}
-    </View>
+    </>
   );
 }
 
@@ -43,58 +42,65 @@ function getHighlight(weights) {
   return weights.some(({ position }) => position !== 'within') && styles.outside;
 }
 
-export default function RangeTable({ assessments }) {
-  const latest = assessments.at(-1);
+function DayRow({ day, limits, weights, startsAt, isToday }) {
+  const isQuiet = weights.length === 0 && !isToday;
+  return (
+    <Inline
+      testID="range-row"
+      accessible
+      spread
+      style={[
+        styles.row,
+        day > 0 && styles.divided,
+        getHighlight(weights),
+        isToday && styles.today,
+      ]}
+    >
+      <Text
+        variant={isQuiet ? 'caption' : 'tag'}
+        muted={isQuiet}
+        color={isToday ? colors.accentStrong : undefined}
+      >
+        {joinParts(
+          isToday && t('range.today'),
+          t('range.day', { day, date: formatCalendarDate(startsAt) }),
+        )}
+      </Text>
+      <Text variant="caption" muted={isQuiet} figures>
+        {formatGramsRange(limits)}
+      </Text>
+      {weights.map((judged) => (
+        <View key={judged.assessment.id} style={styles.weight}>
+          <JudgedWeight {...judged} />
+        </View>
+      ))}
+    </Inline>
+  );
+}
+
+export default function RangeTable({ assessments, now }) {
+  const birthAt = assessments[0].measuredAt;
+  const today = getWholeDays(elapsed(birthAt, now));
   const days = expectedDays(assessments);
-  const judgedLatest = days
-    .flatMap(({ weights }) => weights)
-    .find(({ assessment }) => assessment === latest);
+  const latest = days.flatMap(({ weights }) => weights)[assessments.length - 1];
   return (
     <View style={styles.table}>
-      {judgedLatest && !latest.isBirth && (
-        <View testID="range-latest" accessible style={[styles.row, styles.latest, styles.summary]}>
-          <JudgedWeight isLatest {...judgedLatest} />
+      {latest && !latest.assessment.isBirth && (
+        <View testID="range-latest" accessible style={[styles.row, styles.weight, styles.latest]}>
+          <Text variant="tag" muted>
+            {t('range.latest')}
+          </Text>
+          <JudgedWeight {...latest} />
         </View>
       )}
-      {days.map(({ day, limits, weights }) => {
-        const isEmpty = weights.length === 0;
-        const heading = (
-          <>
-            <Text variant={isEmpty ? 'caption' : 'strong'} muted={isEmpty}>
-              {t('range.day', { day })}
-            </Text>
-            <Text variant={isEmpty ? 'caption' : 'body'} muted={isEmpty} figures>
-              {formatGramsRange(limits)}
-            </Text>
-          </>
-        );
-        return isEmpty ? (
-          <Inline key={day} testID="range-row" accessible spread style={styles.emptyRow}>
-            {heading}
-          </Inline>
-        ) : (
-          <View
-            key={day}
-            testID="range-row"
-            accessible
-            style={[
-              styles.row,
-              day > 0 && styles.divided,
-              getHighlight(weights),
-              weights.at(-1).assessment === latest && styles.latest,
-            ]}
-          >
-            <Inline spread>{heading}</Inline>
-            {weights.map((judged) => (
-              <JudgedWeight
-                key={judged.assessment.id}
-                isLatest={judged.assessment === latest}
-                {...judged}
-              />
-            ))}
-          </View>
-        );
-      })}
+      {days.map((row) => (
+        <DayRow
+          key={row.day}
+          {...row}
+          startsAt={timestampAfter(birthAt, row.day * DAY)}
+          isToday={row.day === today}
+        />
+      ))}
     </View>
   );
 }
@@ -106,17 +112,11 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     boxShadow: shadows.row,
   },
-  row: { gap: space.xs, paddingHorizontal: space.lg, paddingVertical: space.row },
-  emptyRow: {
-    paddingHorizontal: space.lg,
-    paddingVertical: space.xs,
-    borderTopWidth: 1,
-    borderTopColor: colors.divider,
-  },
-  latest: { paddingLeft: space.md, borderLeftWidth: space.xs, borderLeftColor: colors.accent },
-  summary: { borderBottomWidth: 1, borderBottomColor: colors.outline },
+  row: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  latest: { borderBottomWidth: 1, borderBottomColor: colors.outline },
   divided: { borderTopWidth: 1, borderTopColor: colors.divider },
+  today: { paddingLeft: space.md, borderLeftWidth: space.xs, borderLeftColor: colors.accent },
   outside: { backgroundColor: colors.page },
   warning: { backgroundColor: tones.amber.tint },
-  weight: { gap: space.xs },
+  weight: { width: '100%', gap: space.xs },
 });

@@ -1,14 +1,13 @@
 import { describeRegain } from '../../format/regain';
 import { t } from '../../i18n';
-import { useNow } from '../../services/clock';
 import { tones } from '../../theme';
 import Badge from '../ui/Badge';
 import Card from '../ui/Card';
 import Inline from '../ui/Inline';
 import Text from '../ui/Text';
 
-export default function RegainCard({ patient, assessments }) {
-  const { outlook, detail, warning, target, tone } = describeRegain(patient, assessments, useNow());
+export default function RegainCard({ assessments, now }) {
+  const { outlook, detail, warning, target, tone } = describeRegain(assessments, now);
   return (
     <Card testID="regain" compact>
       <Text variant="tag" muted heading={2}>
@@ -23,11 +22,9 @@ export default function RegainCard({ patient, assessments }) {
           <Badge tone="amber" label={warning} />
         </Inline>
       )}
-      {target && (
-        <Text variant="caption" muted>
-          {target}
-        </Text>
-      )}
+      <Text variant="caption" muted>
+        {target}
+      </Text>
     </Card>
   );
 }

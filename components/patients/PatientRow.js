@@ -1,78 +1,58 @@
 import { StyleSheet } from 'react-native';
 
+import { getAgeCorrection } from '../../clinical/gestation';
 import { formatTimeAgo } from '../../format/dates';
+import { describeStatus } from '../../format/findings';
 import { formatSexAndAge } from '../../format/patients';
 import { formatGrams, joinParts } from '../../format/quantities';
-import {
-  checkLabels,
-  describeChange,
-  describePercentile,
-  flagLabel,
-  formatRate,
-} from '../../format/weights';
 import { t } from '../../i18n';
-import { colors, sizes, space } from '../../theme';
-import Badge from '../ui/Badge';
-import { IconTile } from '../ui/Icon';
+import { colors } from '../../theme';
+import Icon from '../ui/Icon';
+import Inline from '../ui/Inline';
 import SwipeRow from '../ui/SwipeRow';
 import Text from '../ui/Text';
-
-/** The first flag and a count of the rest, then the checks. */
-function formatAlerts(latest, { hasGaps }) {
-  const [first, ...rest] = latest.flags;
-  const flags = first && t('patients.flags', { first: flagLabel(first), count: rest.length });
-  return joinParts(flags, ...checkLabels(latest), hasGaps && t('gaps.label'));
-}
+import WeightStatus from '../weights/WeightStatus';
 
 /** A patient in a list. With `onDelete` it can be swiped; without, it stands on a white sheet. */
 export default function PatientRow({ patient, latest, hasWaitingFeed, now, onSelect, onDelete }) {
-  const { id, mrn, sex } = patient;
-  const change = describeChange(latest);
-  const alerts = formatAlerts(latest, patient);
+  const { id, mrn, note } = patient;
+  const { badge, lead, change } = describeStatus(latest);
+  const gestation = getAgeCorrection(patient) > 0 && t('patient.bornAt', { note });
   return (
     <SwipeRow
       testID="patient-row"
       recordId={id}
-      style={[styles.row, !onDelete && styles.outlined]}
+      style={!onDelete && styles.outlined}
       onPress={() => onSelect(id)}
       onDelete={onDelete && (() => onDelete(id))}
     >
-      <IconTile name={`${sex}-outline`} style={styles.tile} />
-      <Text variant="label" style={styles.mrn}>
-        {mrn}
-      </Text>
-      <Text variant="label" figures>
-        {formatGrams(latest.weightG)}
-      </Text>
-      <Text variant="caption" muted style={styles.line}>
-        {joinParts(
-          formatSexAndAge(patient, now),
-          t('patient.weighed', { ago: formatTimeAgo(latest.measuredAt, now) }),
-        )}
-      </Text>
-      {!latest.isNewborn && (
-        <Text variant="tag" figures style={styles.line}>
-          {joinParts(describePercentile(latest).label, formatRate(latest))}
+      <Inline spread>
+        <Text variant="label">{mrn}</Text>
+        <Text variant="label" figures>
+          {formatGrams(latest.weightG)}
         </Text>
+      </Inline>
+      <Inline spread>
+        <Text variant="caption" muted>
+          {joinParts(formatSexAndAge(patient, now), gestation)}
+        </Text>
+        <Text variant="caption" muted>
+          {formatTimeAgo(latest.measuredAt, now)}
+        </Text>
+      </Inline>
+      <WeightStatus badge={badge} lead={lead} change={change} />
+      {hasWaitingFeed && (
+        <Inline>
+          <Icon name="time-outline" size={18} />
+          <Text variant="tag" color={colors.accent}>
+            {t('draft.badge')}
+          </Text>
+        </Inline>
       )}
-      {alerts !== '' && <Badge tone="amber" label={alerts} />}
-      <Badge tone={change.tone} label={change.label} />
-      {hasWaitingFeed && <Badge tone="neutral" icon="time-outline" label={t('draft.badge')} />}
     </SwipeRow>
   );
 }
 
 const styles = StyleSheet.create({
-  // One wrapping row with no inner views, since a search redraws it at every keystroke.
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-start',
-    columnGap: space.sm,
-    paddingLeft: space.lg + sizes.target + space.md,
-  },
   outlined: { borderWidth: 1, borderColor: colors.divider },
-  tile: { position: 'absolute', top: space.md, left: space.lg },
-  mrn: { flexGrow: 1 },
-  line: { width: '100%' },
 });

@@ -1,16 +1,17 @@
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
-import { PAGE } from '../../format/summaryHtml';
+import { PAGE } from '../../format/summaryLayout';
 import { t } from '../../i18n';
 import { colors, space } from '../../theme';
-import useChartSize from '../chart/useChartSize';
+import useChartWidth from '../chart/useChartWidth';
 import Text from '../ui/Text';
 
 /** The HTML that a phone would print, scaled to fit. The browser's print dialog prints this frame. */
 export default function PrintedPage({ buildHtml }) {
   const [html, setHtml] = useState();
-  const size = useChartSize(PAGE.height / PAGE.width);
+  const width = useChartWidth();
+  const size = { width, height: (width * PAGE.height) / PAGE.width };
 
   useEffect(() => void buildHtml().then(setHtml), [buildHtml]);
 

@@ -1,75 +1,75 @@
 import { StyleSheet, View } from 'react-native';
 
 import { joinParts } from '../../format/quantities';
-import { CHART_SHAPE } from '../../format/summaryHtml';
-import { colors, fonts, space, tones } from '../../theme';
+import { getSummaryLayout } from '../../format/summaryLayout';
+import { colors, fonts, radii, space, tones } from '../../theme';
 import { createChartController } from '../chart/chartController';
 import ChartDrawing from '../chart/ChartDrawing';
-import useChartSize from '../chart/useChartSize';
+import useChartWidth from '../chart/useChartWidth';
 import Card from '../ui/Card';
 import Text from '../ui/Text';
-import AlertList from '../weights/AlertList';
 
 const Small = (props) => <Text variant="caption" muted {...props} />;
 
 const getColor = (tone) => (tone === 'neutral' ? undefined : tones[tone]?.text);
 
-/** One text with a line for each cell, which is far quicker to draw than a text for each. */
-function TableRow({ columns, cells, total }) {
-  const [first, ...lines] = cells.map(({ main, tone, sub, subTone, needsHeading }, column) => ({
-    text: joinParts(needsHeading ? `${columns[column]} ${main}` : main, sub),
-    color: getColor(sub && subTone) ?? getColor(tone),
-  }));
-  if (total) lines.push({ text: total.text, color: getColor(total.tone) });
+/** A phone is too narrow for the columns, so a row is one text: its date, its figures, then its last cell. */
+function TableRow({ columns, cells }) {
+  const [date, ...figures] = cells
+    .slice(0, -1)
+    .map((parts) => joinParts(...parts.map(({ text }) => text)));
+  const labelled = figures.map((text, index) => text && `${columns[index + 1]} ${text}`.trim());
   return (
-    <Text variant="caption" figures style={styles.row}>
-      <Text variant="tag">{first.text}</Text>
-      {lines.map(({ text, color }, index) =>
-        color ? (
-          <Text key={index} variant="caption" color={color}>{`\n${text}`}</Text>
-        ) : (
-          `\n${text}`
-        ),
-      )}
+    <Text variant="caption" style={styles.row}>
+      <Text variant="tag">{date}</Text>
+      {`\n${joinParts(...labelled)}`}
+      {cells.at(-1).map(({ text, tone }) => (
+        <Text key={text} variant="tag" color={getColor(tone)}>{`\n${text}`}</Text>
+      ))}
     </Text>
   );
 }
 
-function Table({ title, columns, rows, notes }) {
+function Table({ title, columns, rows, note }) {
   return (
     <View style={styles.section}>
       <Text variant="label" heading={3}>
         {title}
       </Text>
-      {rows.map((row, index) => (
-        <TableRow key={index} columns={columns} {...row} />
-      ))}
-      {notes.map((note) => (
-        <Small key={note}>{note}</Small>
+      {note !== '' && <Small>{note}</Small>}
+      {rows.map((cells, index) => (
+        <TableRow key={index} columns={columns} cells={cells} />
       ))}
     </View>
   );
 }
 
-/** The chart fitted to all data. */
-function PrintChart({ chart, ref }) {
-  const size = useChartSize(CHART_SHAPE);
-  const { layout } = createChartController({ ...chart, size }).getSnapshot();
+/** The chart fitted to all data, laid out at its printed size and scaled to the screen. */
+function PrintChart({ chart, size, ref }) {
+  const width = useChartWidth();
+  const shown = { width, height: (width * size.height) / size.width };
+  const { layout } = createChartController({ history: chart.history, size }).getSnapshot();
   return (
     <View
       ref={ref}
       role="img"
       aria-label={chart.title}
       collapsable={false}
-      style={[styles.paper, size]}
+      style={[styles.paper, shown]}
     >
-      <ChartDrawing layout={layout} size={size} fontFamily={fonts.print} />
+      <ChartDrawing
+        layout={layout}
+        size={shown}
+        viewBox={`0 0 ${size.width} ${size.height}`}
+        fontFamily={fonts.print}
+      />
     </View>
   );
 }
 
 /** The summary at a size a phone can read. `chartRef` is the view to capture for the PDF. */
 export default function SummaryPreview({ summary, chartRef }) {
+  const { headline } = summary;
   return (
     <Card compact testID="pdf-preview" style={styles.page}>
       <View>
@@ -77,21 +77,25 @@ export default function SummaryPreview({ summary, chartRef }) {
         <Text variant="heading" heading={2}>
           {summary.mrn}
         </Text>
+        <Small>{summary.about}</Small>
       </View>
-      <AlertList alerts={summary.alerts} />
-      <Text variant="tag">{summary.chart.title}</Text>
-      <PrintChart ref={chartRef} chart={summary.chart} />
-      <Small>{summary.chart.notes.join(' ')}</Small>
-      <View style={styles.section}>
-        {summary.facts.map(({ label, value }) => (
-          <View key={label} style={styles.fact}>
-            <Small style={styles.factLabel}>{label}</Small>
-            <Text variant="caption" style={styles.factValue}>
-              {value}
-            </Text>
-          </View>
+      <View style={[styles.headline, { borderColor: tones[headline.tone].text }]}>
+        {headline.lines.map(({ tone, label, line }) => (
+          <Text key={label} variant="caption">
+            <Text variant="tag" color={getColor(tone)}>{`${label}.`}</Text>
+            {line && ` ${line}.`}
+          </Text>
         ))}
       </View>
+      <Text variant="tag">{summary.chart.title}</Text>
+      <PrintChart ref={chartRef} chart={summary.chart} size={getSummaryLayout(summary).chartSize} />
+      {summary.facts.map(({ label, figure, text }) => (
+        <Text key={label} variant="caption">
+          <Small>{`${label}\n`}</Small>
+          {figure && <Text variant="strong">{`${figure} `}</Text>}
+          {text}
+        </Text>
+      ))}
       {summary.tables.map((table) => (
         <Table key={table.title} {...table} />
       ))}
@@ -103,9 +107,7 @@ export default function SummaryPreview({ summary, chartRef }) {
 const styles = StyleSheet.create({
   paper: { alignSelf: 'center', backgroundColor: colors.card },
   page: { gap: space.md },
+  headline: { gap: space.xs, padding: space.row, borderWidth: 1, borderRadius: radii.tile },
   section: { gap: space.sm },
-  fact: { flexDirection: 'row', gap: space.sm },
-  factLabel: { flex: 3 },
-  factValue: { flex: 7 },
   row: { paddingTop: space.sm, borderTopWidth: 1, borderTopColor: colors.divider },
 });

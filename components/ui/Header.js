@@ -2,36 +2,38 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import IconButton from './IconButton';
-import Inline from './Inline';
 import Text from './Text';
 import { t } from '../../i18n';
 import { sizes, space } from '../../theme';
 
-/** A back tile, then either a centred title or a toolbar of children. */
-export default function Header({ title, subtitle, children }) {
+const LONG_TITLE = 18;
+
+/** A back tile and a title, which is centred unless there is a toolbar of children beside it. */
+export default function Header({ title, subtitle, subtitleTestID, children }) {
   const navigation = useNavigation();
   return (
-    <View style={styles.bar}>
+    <View testID="toolbar" style={styles.bar}>
       <IconButton
         testID="back"
         icon="chevron-back"
         label={t('action.back')}
-        onPress={() => navigation.goBack()}
+        onPress={() => navigation.isFocused() && navigation.goBack()}
       />
-      {children ? (
-        <Inline style={styles.toolbar}>{children}</Inline>
-      ) : (
-        <View style={styles.titles}>
-          <Text variant="heading" heading={1} centered>
-            {title}
+      <View style={[styles.titles, !children && styles.centered]}>
+        <Text
+          variant={children && title.length > LONG_TITLE ? 'tag' : 'heading'}
+          heading={1}
+          centered={!children}
+        >
+          {title}
+        </Text>
+        {subtitle && (
+          <Text testID={subtitleTestID} variant="caption" muted centered={!children}>
+            {subtitle}
           </Text>
-          {subtitle && (
-            <Text variant="caption" muted centered>
-              {subtitle}
-            </Text>
-          )}
-        </View>
-      )}
+        )}
+      </View>
+      {children}
     </View>
   );
 }
@@ -43,8 +45,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.sm,
     paddingHorizontal: space.gutter,
-    paddingVertical: space.sm,
+    paddingVertical: space.xs,
   },
-  titles: { flex: 1, marginRight: sizes.target },
-  toolbar: { flex: 1, justifyContent: 'flex-end' },
+  titles: { flex: 1 },
+  centered: { marginRight: sizes.target },
 });

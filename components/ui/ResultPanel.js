@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import Text, { TextScaleLimit } from './Text';
 import useAnnouncement from './useAnnouncement';
@@ -11,7 +11,14 @@ const LARGEST_SCALE = 1.3;
 export default function ResultPanel({ testID, placeholder, spoken, children }) {
   const live = useAnnouncement(spoken);
   return (
-    <View testID={testID} {...live} style={[styles.panel, !children && styles.empty]}>
+    <ScrollView
+      testID={testID}
+      {...live}
+      tabIndex={0}
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="always"
+      contentContainerStyle={[styles.panel, !children && styles.empty]}
+    >
       <TextScaleLimit value={LARGEST_SCALE}>
         {children || (
           <Text variant="caption" muted centered>
@@ -19,7 +26,7 @@ export default function ResultPanel({ testID, placeholder, spoken, children }) {
           </Text>
         )}
       </TextScaleLimit>
-    </View>
+    </ScrollView>
   );
 }
 

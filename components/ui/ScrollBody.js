@@ -1,13 +1,13 @@
 import { createContext, useImperativeHandle, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { space } from '../../theme';
+import { sizes, space } from '../../theme';
 
 /** `scrollIntoView(view)` scrolls once. `keepVisible(view)` goes on until its result is called. */
 export const ScrollIntoViewContext = createContext(null);
 
 /** A scrolling body that keeps the field in use in view as the keyboard takes its room. */
-export default function ScrollBody({ ref, children, contentStyle }) {
+export default function ScrollBody({ ref, testID, children, contentStyle }) {
   const scroller = useRef(null);
   const content = useRef(null);
   const viewport = useRef({ top: 0, height: 0 });
@@ -32,8 +32,10 @@ export default function ScrollBody({ ref, children, contentStyle }) {
   return (
     <ScrollView
       ref={scroller}
+      testID={testID}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
       scrollEventThrottle={16}
       onScroll={({ nativeEvent }) => (viewport.current.top = nativeEvent.contentOffset.y)}
       onLayout={({ nativeEvent }) => {
@@ -56,6 +58,8 @@ export default function ScrollBody({ ref, children, contentStyle }) {
 }
 
 const styles = StyleSheet.create({
+  // It gives up its room long before a footer does, down to the height of one field.
+  scroller: { flexShrink: 1000, minHeight: sizes.field + space.xl },
   content: {
     gap: space.gutter,
     paddingHorizontal: space.gutter,

@@ -102,7 +102,7 @@ export default function Sheet({
                   {title}
                 </Text>
                 {subtitle && (
-                  <Text variant="caption" muted>
+                  <Text variant="caption" muted numberOfLines={isShort ? 1 : undefined}>
                     {subtitle}
                   </Text>
                 )}

@@ -42,7 +42,10 @@ export default function Text({
 
 const variants = StyleSheet.create(
   Object.fromEntries(
-    Object.entries(type).map(([name, face]) => [name, { ...face, flexShrink: 1 }]),
+    Object.entries(type).map(([name, face]) => [
+      name,
+      { ...face, flexShrink: 1, maxWidth: '100%' },
+    ]),
   ),
 );
 

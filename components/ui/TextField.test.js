@@ -8,7 +8,8 @@ import { readStored } from '../../tests/support/stores';
 
 const app = onEmptyPhone();
 
-const hideKeyboard = () => app.perform(() => DeviceEventEmitter.emit('keyboardDidHide', {}));
+const hideKeyboard = () =>
+  app.perform(() => DeviceEventEmitter.emit('keyboardDidHide', { endCoordinates: { height: 0 } }));
 
 beforeEach(async () => {
   installRecords(buildRecords([{ mrn: 'A-100', born: ago(3) }]));

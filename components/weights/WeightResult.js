@@ -1,36 +1,58 @@
-import WeightStats from './WeightStats';
+import { use } from 'react';
+
+import { describeHeadline } from '../../format/findings';
 import { joinParts } from '../../format/quantities';
 import {
-  describeAlerts,
   describeChange,
   describePercentile,
-  formatStep,
+  describePercentileFigure,
+  describeRecentChange,
 } from '../../format/weights';
-import Badge from '../ui/Badge';
-import Inline from '../ui/Inline';
+import { t } from '../../i18n';
+import { tones } from '../../theme';
+import Banner from '../ui/Banner';
 import ResultPanel from '../ui/ResultPanel';
+import { IsSheetShortContext } from '../ui/Sheet';
+import StatRow from '../ui/StatRow';
+import Text from '../ui/Text';
+
+/** For a newborn the loss leads; from day 14, the gain and the percentile. */
+function listFigures(assessment) {
+  const { figure, direction, tone } = describeChange(assessment);
+  const fromBirth = {
+    value: figure,
+    caption: t('change.fromBirth', { direction }),
+    color: tone === 'neutral' ? undefined : tones[tone].text,
+  };
+  const others = [describeRecentChange(assessment), describePercentileFigure(assessment)];
+  return assessment.isNewborn ? [fromBirth, ...others] : [...others, fromBirth];
+}
 
 /** The live result of the weight being typed. */
-export default function WeightResult({ patient, assessment, placeholder }) {
-  const alerts =
-    assessment && joinParts(...describeAlerts(assessment, patient).map(({ label }) => label));
-  const spoken =
-    assessment &&
-    joinParts(alerts, describeChange(assessment).label, describePercentile(assessment).label);
+export default function WeightResult({ assessment, placeholder }) {
+  const isShort = use(IsSheetShortContext);
+  if (!assessment) return <ResultPanel testID="weight-result" placeholder={placeholder} />;
+
+  const headline = describeHeadline(assessment);
+  const figures = listFigures(assessment);
+  const { second } = describePercentile(assessment);
+  const summary = joinParts(...figures.map(({ value, caption }) => `${value} ${caption}`));
+  const caption = isShort ? summary : second;
   return (
-    <ResultPanel testID="weight-result" placeholder={placeholder} spoken={spoken}>
-      {assessment && (
-        <>
-          {alerts !== '' && (
-            <Inline centered>
-              <Badge tone="amber" label={alerts} />
-            </Inline>
-          )}
-          <WeightStats
-            assessment={assessment}
-            note={formatStep(assessment, { withRate: assessment.isNewborn })}
-          />
-        </>
+    <ResultPanel
+      testID="weight-result"
+      spoken={joinParts(headline.title, ...headline.lines, summary)}
+    >
+      <Banner
+        compact={isShort}
+        {...headline}
+        lines={isShort ? headline.lines.slice(0, 1) : headline.lines}
+      />
+      {!isShort && <StatRow items={figures} />}
+      {caption && (
+        <Text variant="caption" centered>
+          {caption}
+        </Text>
       )}
     </ResultPanel>
   );

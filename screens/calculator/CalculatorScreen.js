@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import DraftConflictSheet from './DraftConflictSheet';
 import DraftForm from './DraftForm';
@@ -28,6 +29,7 @@ import { formatMrn } from '../../format/patients';
 import { t } from '../../i18n';
 import { useNow } from '../../services/clock';
 import { useActions, useRecord, useStoreSelector } from '../../store/hooks';
+import { colors } from '../../theme';
 import TopUpSheet from '../entries/TopUpSheet';
 import PatientSearch from '../shared/PatientSearch';
 
@@ -36,10 +38,11 @@ function WaitingFeed({ draft, now, onPress }) {
   return (
     <RowCard testID="draft-waiting" guarded across compact onPress={() => onPress(patient.id)}>
       <Icon name="time-outline" />
-      <Text variant="strong">
+      <Text variant="strong" style={styles.waiting}>
         {t('draft.waitingFor', { mrn: patient.mrn })}
         <Text variant="caption" muted>{`\n${formatDraft(draft, now)}`}</Text>
       </Text>
+      <Icon name="chevron-forward" size={18} color={colors.secondary} />
     </RowCard>
   );
 }
@@ -178,3 +181,7 @@ function Calculator({ patientId, wasPicked }) {
 export default function CalculatorScreen({ route: { params } }) {
   return <Calculator key={params?.patientId} {...params} />;
 }
+
+const styles = StyleSheet.create({
+  waiting: { flex: 1 },
+});

@@ -125,7 +125,7 @@ export default function FeedForm({
         <NoteField testID="feed-note" {...note} />
         {children}
       </ScrollBody>
-      <Footer divided={Boolean(entry)}>
+      <Footer divided>
         <FeedResult feedId={feed.id} sitting={isUnfinished ? undefined : sitting} />
         <SaveButton
           testID="feed-save"

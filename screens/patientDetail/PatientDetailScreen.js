@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import FeedButtons from './FeedButtons';
+import HeadlineSheet from './HeadlineSheet';
 import PatientTabs from './PatientTabs';
 import { findDraft } from '../../clinical/feedDraft';
 import { getFeedValues } from '../../clinical/input/feed';
@@ -10,16 +11,19 @@ import Button from '../../components/ui/Button';
 import Header from '../../components/ui/Header';
 import IconButton from '../../components/ui/IconButton';
 import Screen from '../../components/ui/Screen';
+import { formatMrn, formatSexAndFullAge } from '../../format/patients';
 import { t } from '../../i18n';
+import { useNow } from '../../services/clock';
 import { useActions, useGetState, useRecord, useRecordSnapshot } from '../../store/hooks';
 import DeleteEntrySheet from '../entries/DeleteEntrySheet';
 import FeedSheet from '../entries/FeedSheet';
 import TopUpSheet from '../entries/TopUpSheet';
 import WeightSheet from '../entries/WeightSheet';
 
-/** `type` is 'addWeight', 'topUp', 'editEntry' or 'deleteEntry'. */
+/** `type` is 'headline', 'addWeight', 'topUp', 'editEntry' or 'deleteEntry'. */
 function PatientSheet({ type, entryId, patientId, onWeigh, onClose }) {
   const record = useRecordSnapshot(patientId);
+  if (type === 'headline') return <HeadlineSheet record={record} onClose={onClose} />;
   if (type === 'addWeight') return <WeightSheet record={record} onClose={onClose} />;
   if (type === 'topUp') return <TopUpSheet record={record} onWeigh={onWeigh} onClose={onClose} />;
 
@@ -31,9 +35,9 @@ function PatientSheet({ type, entryId, patientId, onWeigh, onClose }) {
   return <EditSheet record={record} entry={entry} onClose={onClose} />;
 }
 
-function Toolbar({ onEdit, onExport }) {
+function Toolbar({ patient, onEdit, onExport }) {
   return (
-    <Header>
+    <Header title={formatMrn(patient)} subtitle={formatSexAndFullAge(patient, useNow())}>
       <IconButton
         testID="patient-edit"
         guarded
@@ -41,7 +45,14 @@ function Toolbar({ onEdit, onExport }) {
         label={t('patient.edit')}
         onPress={onEdit}
       />
-      <Button testID="export-pdf" kind="tile" guarded label={t('pdf.export')} onPress={onExport} />
+      <Button
+        testID="export-pdf"
+        kind="tile"
+        guarded
+        label={t('pdf.short')}
+        aria-label={t('pdf.export')}
+        onPress={onExport}
+      />
     </Header>
   );
 }
@@ -77,6 +88,7 @@ function PatientDetail({ patientId, tab: firstTab = 'weights' }) {
     <Screen
       header={
         <Toolbar
+          patient={record.patient}
           onEdit={editPatient}
           onExport={() => navigation.navigate('PdfPreview', { patientId })}
         />
@@ -108,6 +120,7 @@ function PatientDetail({ patientId, tab: firstTab = 'weights' }) {
         record={record}
         tab={tab}
         onTabChange={setTab}
+        onShowDetails={() => setSheet({ type: 'headline' })}
         onEdit={editEntry}
         onDelete={deleteEntry}
       />

@@ -1,7 +1,7 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { assessWeight, assessWeights, buildHistory } from '../../clinical/assessment';
-import { getAgeCorrection } from '../../clinical/gestation';
+import { assessHistory, assessWeight } from '../../clinical/assessment';
 import { assessSitting, groupIntoSittings } from '../../clinical/sitting';
 import GrowthChart from '../../components/chart/GrowthChart';
 import RangeTable from '../../components/expected/RangeTable';
@@ -13,40 +13,39 @@ import RowList from '../../components/ui/RowList';
 import SegmentedControl from '../../components/ui/SegmentedControl';
 import Text from '../../components/ui/Text';
 import WeightRow from '../../components/weights/WeightRow';
+import { formatClockTime } from '../../format/dates';
 import { formatBandLimits } from '../../format/feeds';
-import { formatMrn } from '../../format/patients';
 import { getPercentileCaptions } from '../../format/weights';
 import { t } from '../../i18n';
+import { useNow } from '../../services/clock';
 import { useSettings } from '../../store/hooks';
-import { getLatestWeight } from '../../store/selectors';
+import { getHistory, getLatestWeight } from '../../store/selectors';
 import { space } from '../../theme';
 
-function ChartTab({ record: { patient, weights }, settings: { chartRef } }) {
-  return <GrowthChart patient={patient} assessments={assessWeights(patient, weights, chartRef)} />;
-}
-
-function ExpectedRangeTab({ record: { patient, weights }, settings: { chartRef } }) {
-  const assessments = assessWeights(patient, weights, chartRef);
+function ExpectedRangeTab({ history }) {
+  const now = useNow();
+  const assessments = assessHistory(history);
   return (
     <View style={styles.stack}>
-      <RegainCard patient={patient} assessments={assessments} />
-      <RangeTable assessments={assessments} />
+      <RegainCard assessments={assessments} now={now} />
+      <RangeTable assessments={assessments} now={now} />
       <Text variant="caption" muted>
-        {t('range.about')}
+        {t('range.about', { time: formatClockTime(assessments[0].measuredAt) })}
       </Text>
     </View>
   );
 }
 
-function WeightsCaption({ record, settings }) {
+function WeightsCaption({ history: { chartRef, correction } }) {
   return (
     <Text variant="caption" muted>
-      {getPercentileCaptions(settings.chartRef, getAgeCorrection(record.patient) > 0).join(' ')}
+      {getPercentileCaptions(chartRef, correction > 0).join(' ')}
     </Text>
   );
 }
 
-function FeedsCaption({ record, settings }) {
+function FeedsCaption({ record }) {
+  const settings = useSettings();
   return record.feeds.length === 0 ? (
     <EmptyState icon="water-outline" title={t('feeds.empty')} hint={t('feeds.emptyHint')} />
   ) : (
@@ -56,15 +55,17 @@ function FeedsCaption({ record, settings }) {
   );
 }
 
-/** A long record assesses only the weights that come into view. */
-function AssessedWeightRow({ entry: { history, index }, onEdit, onDelete }) {
-  return <WeightRow entry={assessWeight(history, index)} onEdit={onEdit} onDelete={onDelete} />;
+// A long record assesses only the weights and sittings that come into view.
+function AssessedWeightRow({ entry: { index }, history, onEdit, onDelete }) {
+  return (
+    <WeightRow assessment={assessWeight(history, index)} onEdit={onEdit} onDelete={onDelete} />
+  );
 }
 
-function AssessedSitting({ entry: { feeds, patient }, onEdit, onDelete }) {
+function AssessedSitting({ entry: { feeds }, record, onEdit, onDelete }) {
   return (
     <SittingCard
-      sitting={assessSitting(feeds, patient, useSettings())}
+      sitting={assessSitting(feeds, record.patient, useSettings())}
       onEdit={onEdit}
       onDelete={onDelete}
     />
@@ -73,23 +74,15 @@ function AssessedSitting({ entry: { feeds, patient }, onEdit, onDelete }) {
 
 /** A tab is a `Row` for each of its entries, if it has any, and then its `Content`. */
 const TABS = {
-  chart: { Content: ChartTab },
+  chart: { Content: GrowthChart },
   weights: {
-    getEntries(record, { chartRef }) {
-      const history = buildHistory(record.patient, record.weights, chartRef);
-      return history.entries.map(({ id }, index) => ({ id, history, index }));
-    },
+    getEntries: (_record, history) => history.entries.map(({ id }, index) => ({ id, index })),
     Row: AssessedWeightRow,
     Content: WeightsCaption,
   },
   expected: { Content: ExpectedRangeTab },
   feeds: {
-    getEntries: (record) =>
-      groupIntoSittings(record).map((feeds) => ({
-        id: feeds[0].id,
-        feeds,
-        patient: record.patient,
-      })),
+    getEntries: (record) => groupIntoSittings(record).map((feeds) => ({ id: feeds[0].id, feeds })),
     Row: AssessedSitting,
     Content: FeedsCaption,
   },
@@ -101,37 +94,46 @@ const TAB_OPTIONS = Object.keys(TABS).map((name) => ({
   testID: `tab-${name}`,
 }));
 
-function Summary({ record, chartRef }) {
-  return <PatientHeader patient={record.patient} latest={getLatestWeight(record, chartRef)} />;
-}
-
 /** The header and its four tabs. One list serves them all, so the header stays mounted and keeps focus. */
-export default function PatientTabs({ record, tab, onTabChange, onEdit, onDelete }) {
-  const settings = useSettings();
+export default function PatientTabs({ record, tab, onTabChange, onShowDetails, onEdit, onDelete }) {
+  const { chartRef } = useSettings();
+  const history = getHistory(record, chartRef);
   const { getEntries, Row, Content } = TABS[tab];
+  // The chart writes its zoom here, so that it outlasts a change of tab.
+  const [savedZoom] = useState({});
+  const [listHeight, setListHeight] = useState(0);
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const room = tab === 'chart' ? listHeight - headerHeight - space.lg : 0;
+
   return (
     <RowList
-      pinnedTitle={formatMrn(record.patient)}
       scrollToTopKey={`${record.weights.at(-1)?.id} ${record.feeds.at(-1)?.id}`}
-      // A usual record is drawn whole, so that its first scroll meets no blank.
-      initialNumToRender={7}
-      // By id, so that a save builds one row and leaves the others as they are.
-      keyExtractor={({ id }) => id}
-      data={getEntries ? getEntries(record, settings).reverse() : []}
-      renderItem={({ item }) => <Row entry={item} onEdit={onEdit} onDelete={onDelete} />}
+      data={getEntries ? getEntries(record, history).reverse() : []}
+      renderItem={({ item }) => (
+        <Row entry={item} record={record} history={history} onEdit={onEdit} onDelete={onDelete} />
+      )}
+      onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}
       ListHeaderComponent={
-        <>
-          <Summary record={record} chartRef={settings.chartRef} />
+        <View
+          style={styles.header}
+          onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
+        >
+          <PatientHeader
+            patient={record.patient}
+            latest={getLatestWeight(record, chartRef)}
+            onShowDetails={onShowDetails}
+          />
           <SegmentedControl
             label={t('tab.label')}
             options={TAB_OPTIONS}
             value={tab}
             onChange={onTabChange}
           />
-        </>
+        </View>
       }
-      ListHeaderComponentStyle={styles.header}
-      ListFooterComponent={<Content record={record} settings={settings} />}
+      ListFooterComponent={
+        <Content record={record} history={history} savedZoom={savedZoom} room={room} />
+      }
     />
   );
 }

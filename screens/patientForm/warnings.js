@@ -4,6 +4,7 @@ import { parseMrn, patientWithLikeMrn } from '../../clinical/input/text';
 import { MIN_USUAL_WEIGHT_G } from '../../clinical/input/weight';
 import { CHARTED_DAYS, SEXES } from '../../clinical/lms';
 import { elapsed, getWholeDays } from '../../clinical/time';
+import { formatFindingLine } from '../../format/findings';
 import { t } from '../../i18n';
 
 const LONGEST_MRN_PREFIX = 4;
@@ -24,11 +25,10 @@ export const birthTimeWarning = (birthAt, now) =>
 export function birthWeightWarning(patient, weights, chartRef) {
   if (!patient.birthWeightG) return undefined;
   const sexes = patient.sex ? [patient.sex] : SEXES;
-  const isDoubtful = (sex) =>
-    buildHistory({ ...patient, sex }, weights, chartRef).isBirthWeightDoubtful;
-  const isShort = patient.birthWeightG < MIN_USUAL_WEIGHT_G;
-  if (sexes.every(isDoubtful))
-    return t(isShort ? 'patient.checkShortWeight' : 'patient.checkBirthWeight');
-  // A preterm birth has no WHO percentile to catch a missing digit.
-  return isShort ? t('weight.threeDigits') : undefined;
+  const checks = sexes.map(
+    (sex) => buildHistory({ ...patient, sex }, weights, chartRef).birthWeightCheck,
+  );
+  if (!checks.every(Boolean)) return undefined;
+  const hint = patient.birthWeightG < MIN_USUAL_WEIGHT_G ? t('weight.threeDigits') : '';
+  return `${t('finding.checkBirthWeight.label')}. ${formatFindingLine(checks[0])}. ${hint}`.trim();
 }

@@ -157,11 +157,11 @@ export default function PdfPreviewScreen({ route: { params } }) {
   );
 
   return (
-    <Screen header={<Header title={t('pdf.title')} />} footer={footer}>
+    <Screen
+      header={<Header title={t('pdf.title')} subtitle={status} subtitleTestID="export-status" />}
+      footer={footer}
+    >
       <ScrollBody ref={scroller}>
-        <Text testID="export-status" variant="tag" centered>
-          {status}
-        </Text>
         <SummaryPreview summary={summary} chartRef={chart} />
         <PrintedPage buildHtml={buildHtml} />
       </ScrollBody>

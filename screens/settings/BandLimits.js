@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { checkBandOrder, parseBandLimit } from '../../clinical/input/numbers';
@@ -8,52 +8,58 @@ import Field from '../../components/ui/Field';
 import FieldRow from '../../components/ui/FieldRow';
 import TextField from '../../components/ui/TextField';
 import { useShowToast } from '../../components/ui/Toast';
+import { formatError } from '../../format/errors';
 import { formatBandLimits } from '../../format/feeds';
 import { t } from '../../i18n';
 import { useSettings } from '../../store/hooks';
 
-const parseLimits = ({ low, good }) => ({
-  lowBandMaxG: parseBandLimit(low).value,
-  goodBandMinG: parseBandLimit(good).value,
-});
+function parseLowLimit(text, goodText) {
+  const parsed = parseBandLimit(text);
+  return parsed.error ? parsed : checkBandOrder(parsed.value, parseBandLimit(goodText).value);
+}
 
 /** Saved as a field is left, like every other setting. The line under them is what is in force. */
 export default function BandLimits({ onSave }) {
   const settings = useSettings();
   const showToast = useShowToast();
-  const { control, handleSubmit, getValues } = useForm({
+  const { control, getValues } = useForm({
     defaultValues: { low: String(settings.lowBandMaxG), good: String(settings.goodBandMinG) },
-    shouldFocusError: false,
   });
   const good = useFormField(control, 'good', parseBandLimit);
-  const low = useFormField(control, 'low', (text) => {
-    const parsed = parseBandLimit(text);
-    return parsed.error ? parsed : checkBandOrder(parsed.value, parseBandLimit(good.value).value);
-  });
+  const low = useFormField(control, 'low', (text) => parseLowLimit(text, good.value));
 
-  const getUnsaved = (limits) =>
-    Object.keys(limits).filter((name) => limits[name] !== settings[name]);
-
-  function save(values) {
-    const limits = parseLimits(values);
-    if (getUnsaved(limits).length > 0) onSave(limits);
+  /** Returns why the limits were not saved, if so. One may have been saved earlier, so it names the other. */
+  function save() {
+    const typed = getValues();
+    const limits = {
+      lowBandMaxG: parseBandLimit(typed.low).value,
+      goodBandMinG: parseBandLimit(typed.good).value,
+    };
+    const unsaved = Object.keys(limits).filter((name) => limits[name] !== settings[name]);
+    const error =
+      formatError(parseLowLimit(typed.low, typed.good)) ?? formatError(parseBandLimit(typed.good));
+    if (error)
+      return `${t(`settings.notChanged.${unsaved.length === 1 ? unsaved[0] : 'both'}`)} ${error}`;
+    if (unsaved.length > 0) onSave(limits);
+    return undefined;
   }
 
-  // The other limit may have been saved already, so the message names only what was not.
-  const saveOnLeaving = handleSubmit(save, (errors) => {
-    const unsaved = getUnsaved(parseLimits(getValues()));
-    const which = unsaved.length === 1 ? unsaved[0] : 'both';
-    showToast(`${t(`settings.notChanged.${which}`)} ${(errors.low ?? errors.good).message}`, 'red');
+  const saveOnLeaving = useEffectEvent(() => {
+    const message = save();
+    if (message) showToast(message, 'red');
   });
 
   // Going back does not leave the field first.
   const navigation = useNavigation();
-  useEffect(
-    () => navigation.addListener('beforeRemove', () => saveOnLeaving()),
-    [navigation, saveOnLeaving],
-  );
+  useEffect(() => navigation.addListener('beforeRemove', () => saveOnLeaving()), [navigation]);
 
-  const shared = { numeric: true, unit: t('unit.g'), onBlur: handleSubmit(save) };
+  function leaveField() {
+    low.onBlur();
+    good.onBlur();
+    save();
+  }
+
+  const shared = { numeric: true, unit: t('unit.g'), onBlur: leaveField };
   return (
     <Field label={t('settings.bands')} hint={formatBandLimits(settings)}>
       <FieldRow>

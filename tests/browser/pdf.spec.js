@@ -37,11 +37,7 @@ const CASES = {
   },
   typical: {
     baby: BABIES[4],
-    shows: [
-      'Within the usual 15–30 mL',
-      'Breast total 46 g · Typical',
-      'low under 20 g, good from 60 g',
-    ],
+    shows: ['Within the usual 15–30 mL', '46 mL from the breast', 'low under 20 g, good from 60 g'],
   },
   'ten roomy rows': {
     baby: {
@@ -76,9 +72,9 @@ const CASES = {
     shows: [
       '5 earlier entries omitted',
       'Below birth weight',
-      'Down since last weight',
+      'Weight down',
       'may be incomplete',
-      '100 g under the day 25 weight',
+      '7,599 g under the day 20 weight',
       'Corrected (uncorrected)',
       'percentiles step there',
       'British 1990 reference data, reanalysed 2009',
@@ -103,7 +99,7 @@ CASES.fullest = {
     birthWeightG: 5900,
     note: '36+0',
     hasGaps: true,
-    weights: [[3, 5100], ...series(20, (i) => [100 + 9 * i, 7000 - 90 * i]), [299, 4800]],
+    weights: [[3, 5000], ...series(20, (i) => [100 + 9 * i, 7000 - 90 * i]), [299, 4800]],
     feeds: series(22, (i) => {
       const [day, pre] = [3 + Math.floor(i / 2) / 11.5, 10_000 + 1000 * Math.floor(i / 2)];
       return i % 2 ? [day + 0.001, pre + 120, pre + 420, 'bottle'] : [day, pre, pre + 120, 'right'];
@@ -111,18 +107,46 @@ CASES.fullest = {
   },
   settings: { chartRef: 'UKWHO', goodBandMinG: 200 },
   shows: [
-    'Down since last weight:',
-    'Below birth weight:',
-    'Centile fall:',
-    'Below 2nd centile:',
+    'Assess.',
+    'Weight down.',
+    'Below birth weight.',
+    'Percentile fall.',
+    'Below 2nd percentile.',
     'Check entry',
     'Check birth weight',
     'may be incomplete',
     'Corrected age',
-    'Breast total 120 g · Over usual · Typical',
-    '120 breast + 300 bottle = 420 mL',
+    '120 mL from the breast · Over the usual 30–60 mL',
+    '420 mL in all',
   ],
 };
+
+// The longest findings that a row can have, in every row, beside the widest percentile.
+CASES.widest = {
+  baby: {
+    ...CASES.fullest.baby,
+    born: ago(30),
+    birthWeightG: 12_000,
+    note: '30+0',
+    weights: [[3, 15_000], ...series(20, (i) => [11 + i / 8, 10_900 - i])],
+    feeds: series(20, (i) => [i / 6, 10_000, 10_001, 'right']),
+  },
+  shows: ['Monitor · Check entry, birth weight', 'Before due date (>99.9)'],
+};
+
+// Between them these sizes meet each density at its fullest.
+for (const count of [4, 6, 8, 12, 14, 16]) {
+  const { weights, feeds } = CASES.fullest.baby;
+  CASES[`${count}-row`] = {
+    baby: {
+      mrn: 'R-1',
+      born: ago(300),
+      weights: weights.slice(-count),
+      feeds: feeds.slice(-count),
+    },
+    shows: ['Weight down.'],
+  };
+}
 
 const squeezed = (text) => text.normalize('NFKC').replace(/\s+/g, '');
 
@@ -130,10 +154,12 @@ const squeezed = (text) => text.normalize('NFKC').replace(/\s+/g, '');
 async function figuresOnScreen(app) {
   const weights = (await app.texts('weight-row')).join('\n');
   await app.tap('tab-feeds');
-  const feeds = (await app.texts('feed-row')).join('\n');
+  const feeds = (await app.texts('sitting')).slice(0, 4).join('\n');
   return [
-    ...weights.matchAll(/^[\d,]+ g|[\d.]+% (?:loss · .*|gain)|(?<=percentile )\S+/gm),
-    ...feeds.matchAll(/^.* mL · .* oz/gm),
+    ...weights.matchAll(
+      /^[\d,]+ g|[\d.]+% (?:loss|gain)|Monitor|Assess|(?<=percentile )[<>\d.]+/gm,
+    ),
+    ...feeds.matchAll(/\d+ mL (?:from the breast|in all)|\w.* usual .*|[\d,]+ to [\d,]+ g/g),
   ].map(([text]) => text);
 }
 
@@ -142,7 +168,7 @@ const getOverflows = (app) =>
   app.page
     .getByTestId('pdf-frame')
     .contentFrame()
-    .locator('header, section, .alerts')
+    .locator('header, section')
     .evaluateAll((nodes) =>
       nodes.filter((node) => node.scrollWidth > node.clientWidth).map((node) => node.textContent),
     );

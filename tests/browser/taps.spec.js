@@ -22,7 +22,7 @@ for (const gapMs of [60, 250]) {
     await app.seed(BABIES);
     await doubleTap(app, app.locate('patient-row').nth(2), gapMs);
     await seeNoSheet();
-    await app.see('patient-header', 'MR-40771');
+    await app.see('toolbar', 'MR-40771');
     await app.seeCount('weight-row', 4);
 
     await doubleTap(app, app.locate('weight-add'), gapMs);
@@ -80,7 +80,7 @@ test('with three flags and a corrected age, the tabs and the first row are in vi
 }) => {
   await app.seed([{ ...BABIES.at(-1), born: ago(126) }]);
   await app.openPatient('MR-40771');
-  await app.see('alerts', 'Centile fall', 'Below 2nd centile', 'Slow gain');
+  await app.see('headline', 'Percentile fall', 'Below 2nd percentile', 'Slow gain');
   for (const shown of [app.locate('tab-feeds'), app.locate('weight-row').first()])
     await expect(shown).toBeInViewport({ ratio: 1 });
 });

@@ -23,17 +23,22 @@ async function perform(action) {
   await settle();
 }
 
-function getText(node) {
+function readText(node, isInText) {
   if (typeof node === 'string') return node;
   // An SVG is hidden from screen readers, but its text is on show.
   const isHidden =
     node.props['aria-hidden'] || node.props.importantForAccessibility === 'no-hide-descendants';
   if (isHidden && !node.props.bbWidth && !node.props.width) return '';
   if (node.type === 'RNSVGTSpan') return `${node.props.content}\n`;
+  const isText = node.type === 'Text';
+  const endsLine = node.type === 'View' || (isText && !isInText);
   return (
-    node.children.map(getText).join('') + (node.type === 'View' || node.type === 'Text' ? '\n' : '')
+    node.children.map((child) => readText(child, isText || isInText)).join('') +
+    (endsLine ? '\n' : '')
   );
 }
+
+const getText = (node) => readText(node, false);
 
 const all = (id) => screen.queryAllByTestId(id);
 

@@ -1,4 +1,4 @@
-import { assessWeights } from '../../clinical/assessment';
+import { assessHistory, buildHistory } from '../../clinical/assessment';
 import { DAY, MINUTE, timestampAfter } from '../../clinical/time';
 
 export const SEEDED = { seed: 20270106, numRuns: 300, includeErrorInReport: true };
@@ -44,4 +44,9 @@ export const parsePairs = (text) =>
 
 /** The assessments of a 3,400 g girl with these [age in days, grams] follow-ups. */
 export const assessmentsWith = (pairs, { chartRef = 'WHO', ...fields } = {}) =>
-  assessWeights(babyWith(fields), weightsAt(pairs), chartRef);
+  assessHistory(buildHistory(babyWith(fields), weightsAt(pairs), chartRef));
+
+export const girl = (birthWeightG = 3400, note = undefined) => ({ birthWeightG, note });
+export const boy = (birthWeightG, note) => ({ sex: 'male', birthWeightG, note });
+
+export const assessLatest = (baby, weights) => assessmentsWith(weights, baby).at(-1);
