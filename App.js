@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { loadAsync } from 'expo-font';
 import { hide } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -22,7 +23,7 @@ import { colors, fontFiles } from './theme';
 
 async function start() {
   // The system's font will do if the app's own fail to load.
-  const fonts = loadAsync(fontFiles).catch(() => {});
+  const fonts = loadAsync({ ...fontFiles, ...Ionicons.font }).catch(() => {});
   const [store] = await Promise.all([createStore(), fonts]);
   appLock.start(() => isLockEnabled(store.getState()));
   return store;

@@ -29,7 +29,10 @@ export function buildHistory(patient, weights, chartRef) {
   const correction = getAgeCorrection(patient);
   const history = { chartRef, sex, birthWeightG, hasGaps, correction, entries };
   const baseline = entries.find(({ age }) => age >= correction);
-  history.baseline = baseline && { age: baseline.age, ...getScore(baseline, history, correction) };
+  history.baseline = baseline && {
+    age: baseline.age,
+    score: getScore(baseline, history, correction),
+  };
   history.birthWeightCheck = getBirthWeightCheck(history);
   return history;
 }
@@ -65,7 +68,13 @@ export function assessWeight(history, index = history.entries.length - 1) {
   const { entries, correction } = history;
   const entry = entries[index];
   const weight = {
-    ...entry,
+    // Named one by one: the list assesses every patient, and a spread is slow on Hermes.
+    id: entry.id,
+    measuredAt: entry.measuredAt,
+    weightG: entry.weightG,
+    note: entry.note,
+    age: entry.age,
+    isBirth: entry.isBirth,
     index,
     chartRef: history.chartRef,
     isCharted: isCharted(entry.age),

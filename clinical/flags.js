@@ -23,7 +23,8 @@ function getSpacesAllowed(z) {
 export function getPercentileFall(weight, history) {
   if (!isNiceAge(weight, history)) return null;
   const { baseline } = history;
-  const spacesPast = (baseline.z - weight.score.z) / CENTILE_SPACE - getSpacesAllowed(baseline.z);
+  const spacesPast =
+    (baseline.score.z - weight.score.z) / CENTILE_SPACE - getSpacesAllowed(baseline.score.z);
   if (spacesPast < 0) return null;
   return { baseline, isFlagged: weight.score.z < -OUTER_Z || spacesPast >= 1 };
 }

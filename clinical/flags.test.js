@@ -143,7 +143,7 @@ test.each([
   (from, to, isFlagged) => {
     const fall = getPercentileFall(
       { age: 60 * DAY, score: { z: to } },
-      { correction: 0, baseline: { z: from } },
+      { correction: 0, baseline: { score: { z: from } } },
     );
     expect(fall?.isFlagged).toBe(isFlagged);
   },

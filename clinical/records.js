@@ -7,3 +7,10 @@ export function upsertById(records, record) {
 }
 
 export const removeById = (records, id) => records.filter((record) => record.id !== id);
+
+/** The most weights, and the most feeds, that a PDF holds. */
+export const MAX_PDF_ROWS = 20;
+
+/** Whether a record is too long for its PDF. The birth weight takes a row too. */
+export const omitsEntries = ({ weights, feeds }) =>
+  Math.max(weights.length + 1, feeds.length) > MAX_PDF_ROWS;

@@ -1,5 +1,5 @@
-// Each rule is handed a weight and its history. If it fits, it returns the earlier weight that it measures
-// `from`, with any figures of its own.
+// Each rule is handed a weight and its history. If it fits, it returns its name and the earlier weight
+// that it measures `from`.
 
 import { bisector } from 'd3-array';
 
@@ -36,7 +36,9 @@ function drop({ age, weightG }, { entries }) {
   for (let index = latest - 1; entries[index].age >= 5 * DAY; index -= 1) {
     if (entries[index].weightG > from.weightG) from = entries[index];
   }
-  return (from.weightG - weightG) * 100 > from.weightG * DROP_PERCENT ? { from } : null;
+  return (from.weightG - weightG) * 100 > from.weightG * DROP_PERCENT
+    ? { rule: 'drop', from }
+    : null;
 }
 
 function notRising({ age, weightG, index }, history) {
@@ -46,7 +48,7 @@ function notRising({ age, weightG, index }, history) {
   const from = findLatest(entries, earliest, age - 2 * DAY);
   const isLowest =
     from && entries.slice(entries.indexOf(from), index).every((entry) => weightG <= entry.weightG);
-  return isLowest ? { from } : null;
+  return isLowest ? { rule: 'notRising', from } : null;
 }
 
 function findGainStart({ age, weightG }, history) {
@@ -67,24 +69,30 @@ function velocity(weight, history) {
   if (!from) return null;
   const { p5G, p50G } = expectedGain(history.sex, getCorrectedDay(from, history), toDay);
   const usualPerDay = Math.round((p50G * DAY) / (weight.age - from.age));
-  return weight.weightG - from.weightG < p5G ? { from, usualPerDay } : null;
+  return weight.weightG - from.weightG < p5G ? { rule: 'velocity', from, usualPerDay } : null;
 }
 
 function lateGain(weight, history) {
   if (getCorrectedDay(weight, history) <= GAIN_TABLE_DAYS) return null;
   const from = findLatest(history.entries, LOSS_ENDS, weight.age - LATE_GAIN.over);
-  return from && weight.weightG - from.weightG < LATE_GAIN.grams ? { from } : null;
+  return from && weight.weightG - from.weightG < LATE_GAIN.grams
+    ? { rule: 'lateGain', from }
+    : null;
 }
-
-const RULES = Object.entries({ drop, notRising, velocity, lateGain });
 
 /** "Weight down" or "Slow gain", by the first rule that fits, or null. */
 export function getTrendFlag(weight, history) {
-  for (const [rule, apply] of RULES) {
-    const fit = apply(weight, history);
-    if (!fit) continue;
-    const change = changeBetween(fit.from, weight);
-    return { name: change.grams < 0 ? 'weightDown' : 'slowGain', rule, ...fit, ...change };
-  }
-  return null;
+  const fit =
+    drop(weight, history) ??
+    notRising(weight, history) ??
+    velocity(weight, history) ??
+    lateGain(weight, history);
+  if (!fit) return null;
+  const change = changeBetween(fit.from, weight);
+  return {
+    name: change.grams < 0 ? 'weightDown' : 'slowGain',
+    rule: fit.rule,
+    change,
+    usualPerDay: fit.usualPerDay,
+  };
 }

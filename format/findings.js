@@ -6,7 +6,7 @@ import { t } from '../i18n';
 
 const CHECKS = ['checkEntry', 'checkBirthWeight'];
 
-export function formatTrend({ rule, from, grams, gramsPerDay, gap, usualPerDay }) {
+export function formatTrend({ rule, change: { from, grams, gramsPerDay, gap }, usualPerDay }) {
   const values = {
     under: formatGrams(-grams),
     day: getWholeDays(from.age),
@@ -21,7 +21,7 @@ export function formatTrend({ rule, from, grams, gramsPerDay, gap, usualPerDay }
 }
 
 const describeFall = ({ baseline }, { score }) => ({
-  from: formatPercentile(baseline),
+  from: formatPercentile(baseline.score),
   when:
     baseline.age === 0
       ? t('headline.atBirth')

@@ -7,15 +7,10 @@ import { describeStatus, formatWithRest } from './findings';
 import { formatGrams, formatPounds, joinParts } from './quantities';
 import { describeChange, describePercentile, formatRate } from './weights';
 import { needsAttention } from '../clinical/assessment';
+import { MAX_PDF_ROWS } from '../clinical/records';
 import { assessSitting, groupIntoSittings } from '../clinical/sitting';
 import { isWeighed } from '../clinical/transfer';
 import { t } from '../i18n';
-
-const MAX_ROWS = 20;
-
-/** Whether a record is too long for its PDF. The birth weight takes a row too. */
-export const omitsEntries = ({ weights, feeds }) =>
-  Math.max(weights.length + 1, feeds.length) > MAX_ROWS;
 
 const cell = (text, tone) => (text ? [{ text, tone }] : []);
 
@@ -73,23 +68,23 @@ const buildTable = (name, count, rows, note) => ({
   title: t(`pdf.${name}.title`),
   columns: t(`pdf.${name}.columns`, { returnObjects: true }),
   rows,
-  note: joinParts(count > MAX_ROWS && t('pdf.omitted', { count: count - MAX_ROWS }), note),
+  note: joinParts(count > MAX_PDF_ROWS && t('pdf.omitted', { count: count - MAX_PDF_ROWS }), note),
 });
 
 export const buildWeightTable = (assessments, isCorrected) =>
   buildTable(
     'weights',
     assessments.length,
-    assessments.slice(-MAX_ROWS).map(buildWeightRow),
+    assessments.slice(-MAX_PDF_ROWS).map(buildWeightRow),
     isCorrected && t('pdf.corrected'),
   );
 
 export function buildFeedTable(record, bands) {
   const rows = [];
   for (const feeds of groupIntoSittings(record).reverse()) {
-    if (rows.length === MAX_ROWS) break;
+    if (rows.length === MAX_PDF_ROWS) break;
     const sitting = assessSitting(feeds, record.patient, bands);
-    rows.unshift(...buildSittingRows(sitting, sitting.feeds.slice(rows.length - MAX_ROWS)));
+    rows.unshift(...buildSittingRows(sitting, sitting.feeds.slice(rows.length - MAX_PDF_ROWS)));
   }
   return buildTable('feeds', record.feeds.length, rows, rows.length === 0 && t('feeds.empty'));
 }

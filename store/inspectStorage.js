@@ -56,11 +56,11 @@ function quarantineRecords(data, backups) {
   let rejected = [];
   let patientIds;
   for (const name of RECORD_COLLECTIONS) {
-    const [usable, unusable] = [[], []];
-    for (const record of data[name]) {
-      const isUsable = isValid[name](record) && (!patientIds || patientIds.has(record.patientId));
-      (isUsable ? usable : unusable).push(record);
-    }
+    const isUsable = (record) =>
+      isValid[name](record) && (name === 'patients' || patientIds.has(record.patientId));
+    const usable = data[name].filter(isUsable);
+    const unusable =
+      usable.length < data[name].length ? data[name].filter((record) => !isUsable(record)) : [];
     data[name] = usable;
     patientIds ??= new Set(usable.map(({ id }) => id));
     const backedUp = withoutIds(backups[name]?.data ?? [], data.deleting);

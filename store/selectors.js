@@ -2,7 +2,7 @@ import { getExportStatus } from './exportStatus';
 import { assessWeight, buildHistory } from '../clinical/assessment';
 import { normalizeInput } from '../clinical/input/normalize';
 import { getSearchKey } from '../clinical/input/text';
-import { omitsEntries } from '../format/summaryTables';
+import { omitsEntries } from '../clinical/records';
 
 /** Computes once for each object and argument. A change replaces the object, which drops its result. */
 function memoizeByObject(compute) {
@@ -32,6 +32,11 @@ export const getLatestWeight = memoizeByObject((record, chartRef) =>
   assessWeight(getHistory(record, chartRef)),
 );
 
+// Asked of every patient, so the history behind it is not kept.
+const getTone = memoizeByObject(
+  ({ patient, weights }, chartRef) => assessWeight(buildHistory(patient, weights, chartRef)).tone,
+);
+
 const getCachedExportStatus = memoizeByObject(getExportStatus);
 
 // Within one minute the index's own order stands.
@@ -46,11 +51,11 @@ export const byLastActivity = memoizeByObject((records) =>
 );
 
 /** Red first, each colour by last activity. */
-export const needingAttention = memoizeByObject((records, chartRef) =>
-  ['red', 'amber'].flatMap((tone) =>
-    byLastActivity(records).filter((record) => getLatestWeight(record, chartRef).tone === tone),
-  ),
-);
+export const needingAttention = memoizeByObject((records, chartRef) => {
+  const byTone = { red: [], amber: [] };
+  byLastActivity(records).forEach((record) => byTone[getTone(record, chartRef)]?.push(record));
+  return byTone.red.concat(byTone.amber);
+});
 
 const getRecordSearchKey = memoizeByObject(({ patient }) => getSearchKey(patient.mrn));
 const getSearchKeys = memoizeByObject((ordered) =>

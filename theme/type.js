@@ -3,7 +3,7 @@ export const fonts = {
   semiBold: 'PlusJakartaSans-SemiBold',
   bold: 'PlusJakartaSans-Bold',
   serif: 'Lora-Bold',
-  icons: 'ionicons',
+
   // Print engines cannot see the app's own fonts.
   print: 'Helvetica, Arial, sans-serif',
 };
@@ -33,5 +33,4 @@ export const fontFiles = {
   [fonts.semiBold]: require('../assets/fonts/PlusJakartaSans-SemiBold.ttf'),
   [fonts.bold]: require('../assets/fonts/PlusJakartaSans-Bold.ttf'),
   [fonts.serif]: require('../assets/fonts/Lora-Bold.ttf'),
-  [fonts.icons]: require('@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf'),
 };

@@ -120,12 +120,13 @@ function Legend() {
 export default function GrowthChart({ history, savedZoom, room }) {
   const { chartRef, sex, correction, entries } = history;
   const width = useChartWidth();
+  const left = (useWindowDimensions().width - width) / 2;
   const size = {
     width,
     height: room > 0 ? clamp(room - FRAME_HEIGHT, PLOT_HEIGHT.min, PLOT_HEIGHT.max) : width,
   };
   const controller = createChartController({ history, size, savedZoom });
-  const left = (useWindowDimensions().width - size.width) / 2;
+
   const gesture = buildGesture(controller, left);
   const isCorrected = correction > 0;
   const notes = [

@@ -28,10 +28,12 @@ function JudgedWeight({ assessment, limits, position, isWarning }) {
         </Text>
       </Inline>
       {!assessment.isBirth && (
-        <WeightStatus
-          badge={{ tone: isWarning ? 'amber' : 'neutral', label: t(`range.${position}`) }}
-          change={describeChange({ fromBirth: assessment.fromBirth })}
-        />
+        <Inline spread>
+          <WeightStatus
+            badge={{ tone: isWarning ? 'amber' : 'neutral', label: t(`range.${position}`) }}
+            change={describeChange({ fromBirth: assessment.fromBirth })}
+          />
+        </Inline>
       )}
     </>
   );

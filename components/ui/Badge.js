@@ -4,11 +4,11 @@ import Icon from './Icon';
 import Text from './Text';
 import { radii, space, tones } from '../../theme';
 
-export default function Badge({ tone, label, icon }) {
-  const color = tones[tone].text;
+export default function Badge({ tone, label }) {
+  const { text: color, tint, icon } = tones[tone];
   return (
-    <View style={styles[tone]}>
-      <Icon name={icon ?? tones[tone].icon} size={15} color={color} />
+    <View style={[styles.badge, { backgroundColor: tint }]}>
+      <Icon name={icon} size={15} color={color} />
       <Text variant="tag" color={color}>
         {label}
       </Text>
@@ -16,17 +16,14 @@ export default function Badge({ tone, label, icon }) {
   );
 }
 
-const buildStyle = ({ tint }) => ({
-  flexDirection: 'row',
-  alignItems: 'center',
-  maxWidth: '100%',
-  gap: space.xs,
-  paddingHorizontal: space.sm,
-  paddingVertical: 3,
-  borderRadius: radii.tile,
-  backgroundColor: tint,
+const styles = StyleSheet.create({
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    maxWidth: '100%',
+    gap: space.xs,
+    paddingHorizontal: space.sm,
+    paddingVertical: 3,
+    borderRadius: radii.tile,
+  },
 });
-
-const styles = StyleSheet.create(
-  Object.fromEntries(Object.entries(tones).map(([name, tone]) => [name, buildStyle(tone)])),
-);

@@ -8,7 +8,7 @@ import { space } from '../../theme';
 export default function EmptyState({ icon, title, hint }) {
   return (
     <Card style={styles.card}>
-      <IconTile name={icon} large />
+      <IconTile name={icon} />
       <Text variant="heading" heading={2} centered>
         {title}
       </Text>

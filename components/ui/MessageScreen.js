@@ -11,7 +11,7 @@ export default function MessageScreen({ icon, title, body, action }) {
   return (
     <Screen withoutToast footer={action && <Button {...action} />}>
       <ScrollView contentContainerStyle={styles.middle}>
-        <IconTile name={icon} large />
+        <IconTile name={icon} />
         <Text variant="title" heading={1} centered>
           {title}
         </Text>

@@ -7,8 +7,8 @@ import { colors, radii, space } from '../../theme';
 // Any larger, and with the keyboard up no room would be left for the field being typed in.
 const LARGEST_SCALE = 1.3;
 
-/** A live result, pinned above Save so that the keyboard cannot hide it. */
-export default function ResultPanel({ testID, placeholder, spoken, children }) {
+/** A live result, pinned above Save so that the keyboard cannot hide it. It keeps room for a usual one. */
+export default function ResultPanel({ testID, placeholder, minHeight = 86, spoken, children }) {
   const live = useAnnouncement(spoken);
   return (
     <ScrollView
@@ -17,7 +17,7 @@ export default function ResultPanel({ testID, placeholder, spoken, children }) {
       tabIndex={0}
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="always"
-      contentContainerStyle={[styles.panel, !children && styles.empty]}
+      contentContainerStyle={[styles.panel, { minHeight }, !children && styles.empty]}
     >
       <TextScaleLimit value={LARGEST_SCALE}>
         {children || (
@@ -31,7 +31,7 @@ export default function ResultPanel({ testID, placeholder, spoken, children }) {
 }
 
 const styles = StyleSheet.create({
-  panel: { minHeight: 86, justifyContent: 'center', gap: space.xs },
+  panel: { justifyContent: 'center', gap: space.xs },
   empty: {
     padding: space.md,
     borderWidth: 1,

@@ -7,8 +7,18 @@ import { space } from '../../theme';
 function BrowserCell({ onLayout, children }) {
   const cell = useRef(null);
   useEffect(() => {
-    const { offsetTop: y, offsetHeight: height } = cell.current;
-    if (height > 0) onLayout({ nativeEvent: { layout: { y, height } } });
+    // Observing anew reports once, after the browser's own layout.
+    const observer = new ResizeObserver(
+      ([
+        {
+          target: { offsetTop: y, offsetHeight: height },
+        },
+      ]) => {
+        if (height > 0) onLayout({ nativeEvent: { layout: { y, height } } });
+      },
+    );
+    observer.observe(cell.current);
+    return () => observer.disconnect();
   });
   return <View ref={cell}>{children}</View>;
 }
@@ -38,6 +48,7 @@ export default function RowList({ scrollToTopKey, ...rest }) {
       keyExtractor={getKey}
       initialNumToRender={5}
       windowSize={5}
+      strictMode
       onScroll={({ nativeEvent }) => (isScrolled.current = nativeEvent.contentOffset.y > 0)}
       contentContainerStyle={styles.content}
       {...PLATFORM_PROPS}

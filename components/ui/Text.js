@@ -1,17 +1,10 @@
 import { createContext, use } from 'react';
-import { Text as NativeText, StyleSheet } from 'react-native';
+import { StyleSheet, Text as NativeText } from 'react-native';
 
-import { colors, tones, type } from '../../theme';
+import { colors, type } from '../../theme';
 
 /** The most that text inside may grow with the phone's text size. */
 export const TextScaleLimit = createContext(undefined);
-
-const TEXT_COLORS = [...Object.values(colors), ...Object.values(tones).map(({ text }) => text)];
-
-/** A style for each of the theme's colours, made once, since a style made in a render is slow to apply. */
-export const colorStyles = StyleSheet.create(
-  Object.fromEntries(TEXT_COLORS.map((color) => [color, { color }])),
-);
 
 /** `figures` lines digits up; `heading` is a level from 1 to 3. */
 export default function Text({
@@ -30,7 +23,8 @@ export default function Text({
       maxFontSizeMultiplier={use(TextScaleLimit)}
       style={[
         variants[variant],
-        colorStyles[color ?? (muted ? colors.secondary : colors.text)],
+        muted ? styles.muted : styles.plain,
+        color && { color },
         figures && styles.figures,
         centered && styles.centered,
         style,
@@ -50,6 +44,8 @@ const variants = StyleSheet.create(
 );
 
 const styles = StyleSheet.create({
+  plain: { color: colors.text },
+  muted: { color: colors.secondary },
   figures: { fontVariant: ['tabular-nums'] },
   centered: { textAlign: 'center' },
 });

@@ -31,7 +31,8 @@ function listFigures(assessment) {
 /** The live result of the weight being typed. */
 export default function WeightResult({ assessment, placeholder }) {
   const isShort = use(IsSheetShortContext);
-  if (!assessment) return <ResultPanel testID="weight-result" placeholder={placeholder} />;
+  const panel = { testID: 'weight-result', minHeight: isShort ? 70 : 110 };
+  if (!assessment) return <ResultPanel {...panel} placeholder={placeholder} />;
 
   const headline = describeHeadline(assessment);
   const figures = listFigures(assessment);
@@ -39,10 +40,7 @@ export default function WeightResult({ assessment, placeholder }) {
   const summary = joinParts(...figures.map(({ value, caption }) => `${value} ${caption}`));
   const caption = isShort ? summary : second;
   return (
-    <ResultPanel
-      testID="weight-result"
-      spoken={joinParts(headline.title, ...headline.lines, summary)}
-    >
+    <ResultPanel {...panel} spoken={joinParts(headline.title, ...headline.lines, summary)}>
       <Banner
         compact={isShort}
         {...headline}

@@ -38,7 +38,9 @@ export default function WeightRow({ assessment, onEdit, onDelete }) {
           {formatRecentChange(assessment)}
         </Text>
       </Inline>
-      <WeightStatus {...describeStatus(assessment)} lead={isBirth ? t('change.birth') : ''} />
+      <Inline spread>
+        <WeightStatus {...describeStatus(assessment)} lead={isBirth ? t('change.birth') : ''} />
+      </Inline>
       {note && <Text variant="caption">{note}</Text>}
     </SwipeRow>
   );

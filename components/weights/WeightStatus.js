@@ -1,14 +1,13 @@
 import { joinParts } from '../../format/quantities';
 import { tones } from '../../theme';
 import Badge from '../ui/Badge';
-import Inline from '../ui/Inline';
 import Text from '../ui/Text';
 
-/** A weight's one badge, or what leads in its place, with its change from birth beside it. */
+/** A weight's one badge, or what leads in its place, with its change from birth beside it. It stands in a wrapping row. */
 export default function WeightStatus({ badge, lead, change, checks }) {
   const isLoss = change !== undefined && change.tone !== 'neutral';
   return (
-    <Inline spread>
+    <>
       {badge ? (
         <Badge {...badge} />
       ) : (
@@ -31,6 +30,6 @@ export default function WeightStatus({ badge, lead, change, checks }) {
           {change.label}
         </Text>
       )}
-    </Inline>
+    </>
   );
 }

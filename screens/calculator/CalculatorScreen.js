@@ -15,6 +15,7 @@ import {
 import { getFeedValues } from '../../clinical/input/feed';
 import { getOtherSide } from '../../clinical/sitting';
 import ContinueButtons from '../../components/feeds/ContinueButtons';
+import Field from '../../components/ui/Field';
 import Header from '../../components/ui/Header';
 import Icon from '../../components/ui/Icon';
 import PickerField from '../../components/ui/PickerField';
@@ -28,7 +29,7 @@ import { formatDraft } from '../../format/feeds';
 import { formatMrn } from '../../format/patients';
 import { t } from '../../i18n';
 import { useNow } from '../../services/clock';
-import { useActions, useRecord, useStoreSelector } from '../../store/hooks';
+import { useActions, useDraft, useRecord, useStoreSelector } from '../../store/hooks';
 import { colors } from '../../theme';
 import TopUpSheet from '../entries/TopUpSheet';
 import PatientSearch from '../shared/PatientSearch';
@@ -55,8 +56,9 @@ function Calculator({ patientId, wasPicked }) {
   const isMounted = useIsMounted();
   const now = useNow();
   const drafts = useStoreSelector((state) => state.drafts);
-  const draft = findDraft(drafts, patientId);
-  const [leftOverId, setLeftOverId] = useState(patientId ? null : draft?.id);
+  const draft = useDraft(patientId);
+  const draftId = draft?.id;
+  const [leftOverId, setLeftOverId] = useState(patientId ? null : draftId);
   // { type: 'picker' | 'topUp' | 'conflict', patientId? }, or null.
   const [sheet, setSheet] = useState(null);
   const [startCount, setStartCount] = useState(0);
@@ -69,6 +71,7 @@ function Calculator({ patientId, wasPicked }) {
   const waiting = drafts.filter(
     (other) => other.patientId && other !== draft && isWaiting(other, now),
   );
+  const hasWaiting = waiting.length > 0;
   // A patient's Feeds tab has offered these already.
   const otherSide = wasPicked && !draft && getOtherSide(record, now);
 
@@ -108,30 +111,28 @@ function Calculator({ patientId, wasPicked }) {
 
   async function save(fields) {
     if (!record) return setSheet({ type: 'picker' });
-    await saveFeed({ id: draft?.id, patientId: record.patient.id, ...fields });
+    await saveFeed({ id: draftId, patientId: record.patient.id, ...fields });
     showToast(t('feed.saved'));
     return showFeeds();
   }
 
-  const sheets = {
-    picker: () => (
+  const openSheet =
+    (sheet?.type === 'picker' && (
       <Sheet height={Infinity} title={t('feed.choosePatient')} onClose={closeSheet}>
         <PatientSearch searchTestID="picker-search" onSelect={pick} />
       </Sheet>
-    ),
-    topUp: () => (
+    )) ||
+    (sheet?.type === 'topUp' && (
       <TopUpSheet record={record} onWeigh={startFeed} onSaved={showFeeds} onClose={closeSheet} />
-    ),
-    conflict: (id) =>
-      typed && (
-        <DraftConflictSheet
-          patientId={id}
-          typed={typed}
-          onConfirm={() => moveTo(id)}
-          onClose={closeSheet}
-        />
-      ),
-  };
+    )) ||
+    (sheet?.type === 'conflict' && typed && (
+      <DraftConflictSheet
+        patientId={sheet.patientId}
+        typed={typed}
+        onConfirm={moveTo}
+        onClose={closeSheet}
+      />
+    ));
   const header = (
     <>
       <PickerField
@@ -141,11 +142,14 @@ function Calculator({ patientId, wasPicked }) {
         text={mrn ?? t('feed.choosePatient')}
         guarded
         onPress={() => setSheet({ type: 'picker' })}
-      >
-        {waiting.map((other) => (
-          <WaitingFeed key={other.id} draft={other} now={now} onPress={switchTo} />
-        ))}
-      </PickerField>
+      />
+      {hasWaiting && (
+        <Field>
+          {waiting.map((other) => (
+            <WaitingFeed key={other.id} draft={other} now={now} onPress={switchTo} />
+          ))}
+        </Field>
+      )}
       {otherSide && (
         <ContinueButtons
           onOtherSide={() => startFeed(otherSide)}
@@ -156,10 +160,7 @@ function Calculator({ patientId, wasPicked }) {
   );
 
   return (
-    <Screen
-      header={<Header title={t('feed.calculator')} subtitle={mrn} />}
-      sheet={sheet && sheets[sheet.type](sheet.patientId)}
-    >
+    <Screen header={<Header title={t('feed.calculator')} subtitle={mrn} />} sheet={openSheet}>
       {isOffered ? (
         <DraftOffer draft={draft} header={header} onContinue={continueDraft} />
       ) : (
@@ -168,7 +169,7 @@ function Calculator({ patientId, wasPicked }) {
           patientId={patientId}
           draft={draft}
           record={record}
-          hasChoice={Boolean(otherSide) || (!patientId && waiting.length > 0)}
+          hasChoice={Boolean(otherSide) || (!patientId && hasWaiting)}
           header={header}
           onSave={save}
         />

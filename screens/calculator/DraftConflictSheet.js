@@ -20,7 +20,7 @@ export default function DraftConflictSheet({ patientId, typed, onConfirm, onClos
       confirmLabel={t(`draft.${wording}.confirm`)}
       confirmTestID="draft-use-typed"
       danger={wording === 'replace'}
-      onConfirm={onConfirm}
+      onConfirm={() => onConfirm(patientId)}
       onClose={onClose}
     />
   );

@@ -55,6 +55,8 @@ export default function WeightForm({ form, id, record, entry, onUnitChange, onSa
     weight.isTyping &&
     mayBeUnfinished(weight.value, getExpectedGrams(preview, record.patient));
   const shown = isHeldBack ? undefined : preview;
+  const { warning, hint } = shown ? describeLargeChange(shown) : {};
+  const age = measuredAt && t('entry.age', { age: formatAge(elapsed(birthAt, measuredAt)) });
   const hasHiddenWarning =
     isHeldBack && (preview.fromPrevious.needsCheck || needsAttention(preview));
 
@@ -64,7 +66,7 @@ export default function WeightForm({ form, id, record, entry, onUnitChange, onSa
         <DateTimeField
           testID="weight-at"
           label={t('entry.time')}
-          aside={measuredAt && t('entry.age', { age: formatAge(elapsed(birthAt, measuredAt)) })}
+          aside={age}
           earliest={birthAt}
           original={entry?.measuredAt}
           automatic={automatic}
@@ -76,7 +78,8 @@ export default function WeightForm({ form, id, record, entry, onUnitChange, onSa
           size="large"
           autoFocus={!entry}
           onUnitChange={onUnitChange}
-          {...(shown && describeLargeChange(shown))}
+          warning={warning}
+          hint={hint}
           {...weight}
         />
         <NoteField testID="weight-note" {...note} />

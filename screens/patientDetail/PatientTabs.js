@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { assessHistory, assessWeight } from '../../clinical/assessment';
@@ -97,18 +97,20 @@ const TAB_OPTIONS = Object.keys(TABS).map((name) => ({
 /** The header and its four tabs. One list serves them all, so the header stays mounted and keeps focus. */
 export default function PatientTabs({ record, tab, onTabChange, onShowDetails, onEdit, onDelete }) {
   const { chartRef } = useSettings();
-  const history = getHistory(record, chartRef);
-  const { getEntries, Row, Content } = TABS[tab];
+
   // The chart writes its zoom here, so that it outlasts a change of tab.
   const [savedZoom] = useState({});
   const [listHeight, setListHeight] = useState(0);
   const [headerHeight, setHeaderHeight] = useState(0);
+  const history = useMemo(() => getHistory(record, chartRef), [record, chartRef]);
+  const { getEntries, Row, Content } = TABS[tab];
+  const entries = getEntries ? getEntries(record, history).reverse() : [];
   const room = tab === 'chart' ? listHeight - headerHeight - space.lg : 0;
 
   return (
     <RowList
       scrollToTopKey={`${record.weights.at(-1)?.id} ${record.feeds.at(-1)?.id}`}
-      data={getEntries ? getEntries(record, history).reverse() : []}
+      data={entries}
       renderItem={({ item }) => (
         <Row entry={item} record={record} history={history} onEdit={onEdit} onDelete={onDelete} />
       )}
