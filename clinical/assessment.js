@@ -3,10 +3,10 @@
 import { getBirthWeightCheck, getEntryCheck } from './checks';
 import { getFlags, getPercentileFall } from './flags';
 import { getAgeCorrection } from './gestation';
-import { CHARTED_DAYS, lmsAt } from './lms';
+import { CHARTED_DAYS, getLms } from './lms';
 import {
-  changeBetween,
-  changeFromBirth,
+  getChangeBetween,
+  getChangeFromBirth,
   getMedianLoss,
   REGAIN_TARGET_DAY,
   SHORTEST_TREND,
@@ -41,7 +41,7 @@ export function buildHistory(patient, weights, chartRef) {
 function getRecentChange(entries, index) {
   let from = index - 1;
   while (from > 0 && entries[index].age - entries[from].age < SHORTEST_TREND) from -= 1;
-  return changeBetween(entries[from], entries[index]);
+  return getChangeBetween(entries[from], entries[index]);
 }
 
 /** All that is wrong with a weight, the most urgent first. */
@@ -81,8 +81,8 @@ export function assessWeight(history, index = history.entries.length - 1) {
     isNewborn: entry.age < REGAIN_TARGET_DAY * DAY,
     score: getScore(entry, history, correction),
     uncorrectedScore: correction > 0 ? getScore(entry, history, 0) : null,
-    fromBirth: changeFromBirth(history.birthWeightG, entry.weightG),
-    fromPrevious: index === 0 ? null : changeBetween(entries[index - 1], entry),
+    fromBirth: getChangeFromBirth(history.birthWeightG, entry.weightG),
+    fromPrevious: index === 0 ? null : getChangeBetween(entries[index - 1], entry),
     recentChange: index === 0 ? null : getRecentChange(entries, index),
   };
   const flags = getFlags(weight, history);
@@ -112,5 +112,5 @@ export const needsAttention = ({ findings }) => findings.length > 0;
 /** Roughly what a follow-up should weigh: the previous weight, or the median at its corrected age if more. */
 export function getExpectedGrams({ age, fromPrevious }, patient) {
   const day = Math.min((age - getAgeCorrection(patient)) / DAY, CHARTED_DAYS - 1);
-  return Math.max(1000 * (lmsAt('UKWHO', patient.sex, day)?.M ?? 0), fromPrevious.from.weightG);
+  return Math.max(1000 * (getLms('UKWHO', patient.sex, day)?.M ?? 0), fromPrevious.from.weightG);
 }

@@ -1,8 +1,8 @@
 // A check says that a number may be mistyped.
 
-import { lmsAt, UK90_STARTS_AT_DAY } from './lms';
-import { changeBetween } from './loss';
-import { zScore } from './percentile';
+import { getLms, UK90_STARTS_AT_DAY } from './lms';
+import { getChangeBetween } from './loss';
+import { getZScore } from './percentile';
 import { DAY, getWholeDays, WEEK } from './time';
 
 const PLAUSIBLE_Z = 3;
@@ -12,7 +12,7 @@ const PLAUSIBLE_RISE_PERCENT = 5;
 function getExtreme({ age, weightG }, { chartRef, sex, correction }) {
   // Only UK90 has data before the due date. A baby younger than its first week is held to that week.
   const day = Math.max((age - correction) / DAY, UK90_STARTS_AT_DAY);
-  const z = zScore(weightG, lmsAt(day < 0 ? 'UKWHO' : chartRef, sex, day));
+  const z = getZScore(weightG, getLms(day < 0 ? 'UKWHO' : chartRef, sex, day));
   if (Math.abs(z) <= PLAUSIBLE_Z) return undefined;
   return z > 0 ? 'high' : 'low';
 }
@@ -27,7 +27,7 @@ export function getBirthWeightCheck(history) {
   const birthWeightG = birth.weightG;
   const firstWeek = history.entries.filter(({ age, isBirth }) => age < WEEK && !isBirth);
   const extreme = getExtreme(birth, history);
-  const confirms = (entry) => !changeBetween(birth, entry).isLarge;
+  const confirms = (entry) => !getChangeBetween(birth, entry).isLarge;
   if (extreme && !firstWeek.some(confirms))
     return { name: 'checkBirthWeight', birthWeightG, extreme };
   const over = firstWeek.find(

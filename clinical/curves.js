@@ -1,5 +1,5 @@
-import { lmsInSection, SECTIONS } from './lms';
-import { CENTILE_SPACE, gramsAtZ } from './percentile';
+import { interpolateLms, SECTIONS } from './lms';
+import { CENTILE_SPACE, getGramsAtZ } from './percentile';
 
 const Z_85TH = 1.0364333894937898;
 const Z_97TH = 1.8807936081512509;
@@ -32,7 +32,7 @@ function sampleDays(from, to, stepDays) {
  * Each curve, lowest first, as unbroken runs of [day, grams] between two actual ages. The curves
  * move right by `correctionDays`, so there are none in a window that ends before they start.
  */
-export function curvesBetween(chartRef, sex, fromActualDay, toActualDay, correctionDays = 0) {
+export function buildCurves(chartRef, sex, fromActualDay, toActualDay, correctionDays = 0) {
   const [fromDay, toDay] = [fromActualDay - correctionDays, toActualDay - correctionDays];
   const sampled = SECTIONS[chartRef]
     .filter((section) => section.fromDay < toDay && section.toDay > fromDay)
@@ -41,11 +41,11 @@ export function curvesBetween(chartRef, sex, fromActualDay, toActualDay, correct
         Math.max(fromDay, section.fromDay),
         Math.min(toDay, section.toDay),
         section.stepDays,
-      ).map((day) => ({ day: day + correctionDays, lms: lmsInSection(section, sex, day) })),
+      ).map((day) => ({ day: day + correctionDays, lms: interpolateLms(section, sex, day) })),
     );
   if (sampled.length === 0) return [];
   return CENTILES[chartRef].map(({ centile, z }) => ({
     centile,
-    runs: sampled.map((samples) => samples.map(({ day, lms }) => [day, gramsAtZ(z, lms)])),
+    runs: sampled.map((samples) => samples.map(({ day, lms }) => [day, getGramsAtZ(z, lms)])),
   }));
 }

@@ -4,7 +4,7 @@ export const GAIN_CREDIT = who.credit;
 export const GAIN_TABLE_DAYS = who.rows.at(-1).toDay;
 
 /** WHO's 5th and 50th centiles of gain between two corrected ages, each interval spread evenly. */
-export function expectedGain(sex, fromDay, toDay) {
+export function getExpectedGain(sex, fromDay, toDay) {
   const gain = { p5G: 0, p50G: 0 };
   for (const interval of who.rows) {
     // Days before the due date take the first interval's rate.

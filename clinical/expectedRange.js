@@ -10,7 +10,7 @@ const LOWER = [[0, 100], [3, 90], [5, 90], [REGAIN_TARGET_DAY, 100]];
 // prettier-ignore
 const UPPER = [[0, 100], [3, 97], [REGAIN_TARGET_DAY, 105]];
 
-function gramsAlong(corners, birthWeightG, age) {
+function interpolateGrams(corners, birthWeightG, age) {
   const next = corners.findIndex(([day], index) => index > 0 && age <= day * DAY);
   const [[fromDay, fromPercent], [toDay, toPercent]] = corners.slice(next - 1);
   const span = ((toDay - fromDay) * DAY) / MINUTE;
@@ -20,16 +20,16 @@ function gramsAlong(corners, birthWeightG, age) {
 }
 
 /** Whole-gram limits at an exact age. During day 14 they stay at their day-14 values. */
-export function limitsAt(birthWeightG, age) {
+export function getExpectedLimits(birthWeightG, age) {
   const capped = Math.min(age, REGAIN_TARGET_DAY * DAY);
   return {
-    lowerG: gramsAlong(LOWER, birthWeightG, capped),
-    upperG: gramsAlong(UPPER, birthWeightG, capped),
+    lowerG: interpolateGrams(LOWER, birthWeightG, capped),
+    upperG: interpolateGrams(UPPER, birthWeightG, capped),
   };
 }
 
 function judge(birthWeightG, assessment) {
-  const limits = limitsAt(birthWeightG, assessment.age);
+  const limits = getExpectedLimits(birthWeightG, assessment.age);
   let position = 'within';
   if (assessment.weightG < limits.lowerG) position = 'below';
   if (assessment.weightG > limits.upperG) position = 'above';
@@ -38,11 +38,11 @@ function judge(birthWeightG, assessment) {
 }
 
 /** Days 0 to 14, each with its limits and its weights judged at their exact ages. */
-export function expectedDays(assessments) {
+export function buildExpectedDays(assessments) {
   const birthWeightG = assessments[0].weightG;
   return Array.from({ length: REGAIN_TARGET_DAY + 1 }, (_, day) => ({
     day,
-    limits: limitsAt(birthWeightG, day * DAY),
+    limits: getExpectedLimits(birthWeightG, day * DAY),
     weights: assessments
       .filter(({ age }) => getWholeDays(age) === day)
       .map((assessment) => judge(birthWeightG, assessment)),

@@ -1,11 +1,11 @@
-import { expectedDays } from './expectedRange';
+import { buildExpectedDays } from './expectedRange';
 import { assessmentsWith } from '../tests/support/examples';
 
 const judged = (days, grams) =>
-  expectedDays(assessmentsWith([[days, grams]]))[Math.floor(days)].weights.at(-1);
+  buildExpectedDays(assessmentsWith([[days, grams]]))[Math.floor(days)].weights.at(-1);
 
 test('limits for days 0 to 14', () => {
-  const days = expectedDays(assessmentsWith([]));
+  const days = buildExpectedDays(assessmentsWith([]));
   const shown = [0, 1, 2, 3, 5, 6, 14].map((day) => days[day].limits);
   expect(days).toHaveLength(15);
   expect(shown.map(({ lowerG }) => lowerG)).toEqual([3400, 3287, 3173, 3060, 3060, 3098, 3400]);

@@ -1,7 +1,7 @@
 // Each rule judges one weight by the weights before it, and returns its flag, or null. It is handed
 // the weight's assessment so far and the baby's history.
 
-import { limitsAt, LOW_IS_A_WARNING_FROM } from './expectedRange';
+import { getExpectedLimits, LOW_IS_A_WARNING_FROM } from './expectedRange';
 import { CENTILE_SPACE } from './percentile';
 import { HOUR } from './time';
 import { getTrendFlag } from './trend';
@@ -35,7 +35,7 @@ function belowBirthWeight({ isNewborn, weightG }, { birthWeightG }) {
 
 function belowExpectedRange({ isNewborn, age, weightG, fromBirth }, { birthWeightG }) {
   if (!isNewborn || age < LOW_IS_A_WARNING_FROM || fromBirth.level === 'red') return null;
-  const { lowerG } = limitsAt(birthWeightG, age);
+  const { lowerG } = getExpectedLimits(birthWeightG, age);
   return weightG < lowerG ? { name: 'belowExpectedRange', lowerG } : null;
 }
 

@@ -1,4 +1,4 @@
-import { expectedGain } from './expectedGain';
+import { getExpectedGain } from './expectedGain';
 import { getPercentileFall } from './flags';
 import { DAY } from './time';
 import { listFindingLabels } from '../format/findings';
@@ -127,9 +127,9 @@ test('an earlier weight keeps the flags that it had', () => {
 });
 
 test('expected gain adds up the days covered, at the first rate before the due date', () => {
-  expect(expectedGain('male', 0, 61)).toEqual({ p5G: 460 + 713, p50G: 1023 + 1196 });
-  expect(expectedGain('female', -14, 0).p5G).toBe(223);
-  expect(expectedGain('female', 76, 91).p5G).toBe(184.5);
+  expect(getExpectedGain('male', 0, 61)).toEqual({ p5G: 460 + 713, p50G: 1023 + 1196 });
+  expect(getExpectedGain('female', -14, 0).p5G).toBe(223);
+  expect(getExpectedGain('female', 76, 91).p5G).toBe(184.5);
 });
 
 // No whole number of grams lies exactly on a percentile line, so these scores are given.

@@ -7,7 +7,7 @@ export const FULL_TERM = 280 * DAY;
 
 export const isGestationNote = (note) => typeof note === 'string' && /^\d\d\+\d$/.test(note);
 
-export const gestationNote = (weeks, days) => `${weeks}+${days}`;
+export const buildGestationNote = (weeks, days) => `${weeks}+${days}`;
 
 export function getGestation({ note }) {
   if (!note) return null;

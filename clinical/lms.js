@@ -24,7 +24,7 @@ export const SECTIONS = {
   ],
 };
 
-export function lmsInSection(section, sex, ageDays) {
+export function interpolateLms(section, sex, ageDays) {
   const { stepDays, [sex]: rows } = section;
   const position = (ageDays - rows[0].ageDays) / stepDays;
   const index = Math.min(Math.floor(position), rows.length - 2);
@@ -34,7 +34,7 @@ export function lmsInSection(section, sex, ageDays) {
 }
 
 /** L, M and S at a fractional age, or null where the reference has no data. */
-export function lmsAt(chartRef, sex, ageDays) {
+export function getLms(chartRef, sex, ageDays) {
   const found = SECTIONS[chartRef].find((s) => ageDays >= s.fromDay && ageDays < s.toDay);
-  return found ? lmsInSection(found, sex, ageDays) : null;
+  return found ? interpolateLms(found, sex, ageDays) : null;
 }

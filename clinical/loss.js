@@ -31,7 +31,7 @@ function getLevel(lossTenths) {
 }
 
 /** Change from birth in tenths of a percent. The level follows that rounded, printed figure. */
-export function changeFromBirth(birthWeightG, weightG) {
+export function getChangeFromBirth(birthWeightG, weightG) {
   const lossTenths = roundedRatio((birthWeightG - weightG) * 1000, birthWeightG);
   return {
     grams: weightG - birthWeightG,
@@ -41,7 +41,7 @@ export function changeFromBirth(birthWeightG, weightG) {
   };
 }
 
-export function changeBetween(earlier, later) {
+export function getChangeBetween(earlier, later) {
   const grams = later.weightG - earlier.weightG;
   const gap = later.age - earlier.age;
   const isLarge = Math.abs(grams) * 100 > earlier.weightG * LARGE_CHANGE_PERCENT;

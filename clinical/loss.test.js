@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { changeFromBirth } from './loss';
+import { getChangeFromBirth } from './loss';
 import { describeChange, describeLargeChange, formatRecentChange } from '../format/weights';
 import { assessmentsWith, SEEDED } from '../tests/support/examples';
 
@@ -37,7 +37,7 @@ test('the colour follows the printed figure, which is within half a tenth of the
       fc.integer({ min: 850, max: 1100 }),
       (birthWeightG, perMille) => {
         const grams = Math.round((birthWeightG * perMille) / 1000);
-        const fromBirth = changeFromBirth(birthWeightG, grams);
+        const fromBirth = getChangeFromBirth(birthWeightG, grams);
         const { figure, direction, tone } = describeChange({ fromBirth, tone: fromBirth.level });
         const loss = parseFloat(figure) * (direction === 'gain' ? -1 : 1);
         expect(figure).toMatch(/^\d+\.\d%$/);

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 
-import { curvesBetween } from './curves';
-import { CHART_REFS, lmsAt, SEXES } from './lms';
-import { gramsAtZ, zScore } from './percentile';
+import { buildCurves } from './curves';
+import { CHART_REFS, getLms, SEXES } from './lms';
+import { getGramsAtZ, getZScore } from './percentile';
 import { listFindingLabels } from '../format/findings';
 import { formatCorrectedAge } from '../format/patients';
 import { describePercentile, formatPercentile } from '../format/weights';
@@ -89,7 +89,7 @@ test('loss leads under 14 days, and the percentile from then on', () => {
 });
 
 test('z uses the logarithm when L is 0', () => {
-  expect(zScore(3000 * Math.exp(0.2), { L: 0, M: 3, S: 0.1 })).toBeCloseTo(2, 9);
+  expect(getZScore(3000 * Math.exp(0.2), { L: 0, M: 3, S: 0.1 })).toBeCloseTo(2, 9);
 });
 
 test('a weight on a curve has that curve’s z', () => {
@@ -102,8 +102,8 @@ test('a weight on a curve has that curve’s z', () => {
       ages,
       scores,
       (chartRef, sex, days, z) => {
-        const lms = lmsAt(chartRef, sex, days);
-        expect(zScore(gramsAtZ(z, lms), lms)).toBeCloseTo(z, 6);
+        const lms = getLms(chartRef, sex, days);
+        expect(getZScore(getGramsAtZ(z, lms), lms)).toBeCloseTo(z, 6);
       },
     ),
     SEEDED,
@@ -114,25 +114,23 @@ describe('curves', () => {
   const getStarts = (curves, run) => curves.map(({ runs }) => Math.round(runs[run][0][1]));
 
   test('WHO boys on day 0', () => {
-    expect(getStarts(curvesBetween('WHO', 'male', 0, 30), 0)).toEqual([
-      2507, 2865, 3346, 3878, 4350,
-    ]);
+    expect(getStarts(buildCurves('WHO', 'male', 0, 30), 0)).toEqual([2507, 2865, 3346, 3878, 4350]);
   });
 
   test('a correction moves them right, and WHO has none before the due date', () => {
-    expect(curvesBetween('WHO', 'male', 0, 60, 42)[2].runs[0][0]).toEqual([
+    expect(buildCurves('WHO', 'male', 0, 60, 42)[2].runs[0][0]).toEqual([
       42,
       expect.closeTo(3346.4),
     ]);
-    expect(curvesBetween('UKWHO', 'male', 0, 60, 42)[4].runs[0][0]).toEqual([
+    expect(buildCurves('UKWHO', 'male', 0, 60, 42)[4].runs[0][0]).toEqual([
       0,
       expect.closeTo(2247.2),
     ]);
-    expect(curvesBetween('WHO', 'male', 0, 42, 42)).toEqual([]);
+    expect(buildCurves('WHO', 'male', 0, 42, 42)).toEqual([]);
   });
 
   test('UK-WHO boys break at day 14, from UK90 at 42 weeks to WHO', () => {
-    const curves = curvesBetween('UKWHO', 'male', 0, 30);
+    const curves = buildCurves('UKWHO', 'male', 0, 30);
     expect(getStarts(curves, 1)).toEqual([2524, 2798, 3093, 3411, 3753, 4119, 4512, 4931, 5378]);
     expect(curves[4].runs[0].at(-1)).toEqual([14, expect.closeTo(3870.2)]);
   });
@@ -142,7 +140,7 @@ test.each([
   ['WHO', [3, 15, 50, 85, 97]],
   ['UKWHO', [0.4, 2, 9, 25, 50, 75, 91, 98, 99.6]],
 ])('%s draws its own centiles, unbroken from day 14', (chartRef, centiles) => {
-  const curves = curvesBetween(chartRef, 'male', 14, 16);
+  const curves = buildCurves(chartRef, 'male', 14, 16);
   expect(curves.map(({ centile }) => centile)).toEqual(centiles);
   expect(curves[0].runs.map((run) => run.map(([day]) => day))).toEqual([[14, 15, 16]]);
 });

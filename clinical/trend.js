@@ -3,9 +3,9 @@
 
 import { bisector } from 'd3-array';
 
-import { expectedGain, GAIN_TABLE_DAYS } from './expectedGain';
+import { getExpectedGain, GAIN_TABLE_DAYS } from './expectedGain';
 import { FULL_TERM } from './gestation';
-import { changeBetween, REGAIN_TARGET_DAY, SHORTEST_TREND } from './loss';
+import { getChangeBetween, REGAIN_TARGET_DAY, SHORTEST_TREND } from './loss';
 import { DAY, HOUR, WEEK } from './time';
 
 // Until then a weight may still be falling, so it is nothing to measure from.
@@ -67,7 +67,7 @@ function velocity(weight, history) {
   const isBackEarly = weight.isNewborn && weight.weightG >= history.birthWeightG;
   const from = toDay <= GAIN_TABLE_DAYS && !isBackEarly && findGainStart(weight, history);
   if (!from) return null;
-  const { p5G, p50G } = expectedGain(history.sex, getCorrectedDay(from, history), toDay);
+  const { p5G, p50G } = getExpectedGain(history.sex, getCorrectedDay(from, history), toDay);
   const usualPerDay = Math.round((p50G * DAY) / (weight.age - from.age));
   return weight.weightG - from.weightG < p5G ? { rule: 'velocity', from, usualPerDay } : null;
 }
@@ -88,7 +88,7 @@ export function getTrendFlag(weight, history) {
     velocity(weight, history) ??
     lateGain(weight, history);
   if (!fit) return null;
-  const change = changeBetween(fit.from, weight);
+  const change = getChangeBetween(fit.from, weight);
   return {
     name: change.grams < 0 ? 'weightDown' : 'slowGain',
     rule: fit.rule,

@@ -11,7 +11,7 @@ export const poundsToGrams = (pounds, ounces) =>
 export const ounceTenths = (grams) => roundedRatio(grams * 1000, CENTIGRAMS_PER_OUNCE);
 
 /** Rounds before splitting, so 16.0 oz carries into the pounds. */
-export function poundsAndOunces(grams) {
+export function splitPoundsAndOunces(grams) {
   const tenths = ounceTenths(grams);
   return {
     pounds: Math.floor(tenths / OUNCE_TENTHS_PER_POUND),

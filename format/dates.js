@@ -18,7 +18,7 @@ export const formatClockTime = (timestamp) =>
 export const formatDateTime = (timestamp) =>
   `${formatCalendarDate(timestamp)}, ${formatClockTime(timestamp)}`;
 
-export const weeksAndDays = (age) => ({
+export const toWeeksAndDays = (age) => ({
   weeks: Math.floor(getWholeDays(age) / 7),
   days: getWholeDays(age) % 7,
 });
@@ -32,7 +32,7 @@ export function formatAge(age) {
   // Only a phone whose clock is wrong puts a birth in the future.
   if (age < 0) return t('unit.ageAhead');
   if (!isAgeInWeeks(age)) return formatDaysAndHours(age);
-  const parts = weeksAndDays(age);
+  const parts = toWeeksAndDays(age);
   return t(parts.days === 0 ? 'unit.weeks' : 'unit.weeksAndDays', parts);
 }
 

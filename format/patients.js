@@ -1,6 +1,6 @@
 import { differenceInMonths } from 'date-fns/differenceInMonths';
 
-import { formatAge, formatDaysAndHours, isAgeInWeeks, weeksAndDays } from './dates';
+import { formatAge, formatDaysAndHours, isAgeInWeeks, toWeeksAndDays } from './dates';
 import { joinParts } from './quantities';
 import { FULL_TERM, getAgeCorrection } from '../clinical/gestation';
 import { DAY, elapsed, getWallClock, HOUR, timestampAfter } from '../clinical/time';
@@ -43,6 +43,6 @@ export function formatCorrectedAge(patient, now) {
   if (correction === 0) return undefined;
   const corrected = elapsed(patient.birthAt, now) - correction;
   return corrected < 0
-    ? t('patient.postmenstrualAge', weeksAndDays(FULL_TERM + corrected))
+    ? t('patient.postmenstrualAge', toWeeksAndDays(FULL_TERM + corrected))
     : t('patient.correctedAge', { age: formatAge(corrected) });
 }

@@ -1,4 +1,4 @@
-import { ounceTenths, poundsAndOunces } from '../clinical/units';
+import { ounceTenths, splitPoundsAndOunces } from '../clinical/units';
 import { t } from '../i18n';
 
 // Intl differs between phones, and a figure must read the same on each and in the PDF.
@@ -20,7 +20,7 @@ export const formatOunces = (grams) =>
   t('unit.ounces', { value: formatTenths(ounceTenths(grams)) });
 
 export function formatPounds(grams) {
-  const parts = poundsAndOunces(grams);
+  const parts = splitPoundsAndOunces(grams);
   return t('unit.pounds', { pounds: parts.pounds, ounces: formatTenths(parts.ounceTenths) });
 }
 

@@ -9,7 +9,7 @@ const PAPERS = {
   a4: { width: 595, height: 842 },
 };
 
-export const regionalPaper = () =>
+export const getPaperSize = () =>
   LETTER_REGIONS.includes(getLocales()[0].regionCode) ? PAPERS.letter : PAPERS.a4;
 
 export const uses24HourClock = getCalendars()[0].uses24hourClock ?? false;

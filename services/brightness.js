@@ -9,7 +9,7 @@ let restore = null;
 // A screen left at its usual brightness can still be scanned.
 const attempt = (task) => inTurn(task).catch(() => {});
 
-async function restorerOfCurrentLevel() {
+async function buildRestore() {
   // On Android the old level would keep overriding the system's own, and reading it can throw.
   if (Platform.OS === 'android') return Brightness.restoreSystemBrightnessAsync;
   const level = await Brightness.getBrightnessAsync();
@@ -18,7 +18,7 @@ async function restorerOfCurrentLevel() {
 
 export const raiseBrightness = () =>
   attempt(async () => {
-    restore ??= await restorerOfCurrentLevel();
+    restore ??= await buildRestore();
     await Brightness.setBrightnessAsync(1);
   });
 

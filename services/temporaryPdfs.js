@@ -5,14 +5,14 @@ import { AppState } from 'react-native';
 
 import { nowMs } from './clock';
 import { MINUTE } from '../clinical/time';
-import { regionalPaper } from '../i18n/region';
+import { getPaperSize } from '../i18n/region';
 
 export const GRACE_PERIOD = 10 * MINUTE;
 // On Android expo-print may never answer.
 const PRINT_TIME_LIMIT_MS = 20_000;
 
 // expo-print writes here too, even when it fails, and never removes a file.
-const pdfFolder = () => new Directory(Paths.cache, 'Print');
+const getPdfFolder = () => new Directory(Paths.cache, 'Print');
 
 /** File name to { until, isShared }. Any other file is a leftover. */
 const kept = new Map();
@@ -23,7 +23,7 @@ function sweep() {
   if (printing > 0) return;
   for (const [name, { until }] of kept) if (until <= nowMs()) kept.delete(name);
   try {
-    const folder = pdfFolder();
+    const folder = getPdfFolder();
     if (!folder.exists) return;
     for (const file of folder.list()) if (!kept.has(file.name)) file.delete();
   } catch {
@@ -36,7 +36,7 @@ export async function printPdf(html) {
   printing += 1;
   try {
     // textZoom stops Android applying the phone's font size, which would spill onto a second page.
-    const job = printToFileAsync({ html, ...regionalPaper(), textZoom: 100, base64: true });
+    const job = printToFileAsync({ html, ...getPaperSize(), textZoom: 100, base64: true });
     // An answer after the time limit still leaves a file.
     job.then(sweep, sweep);
     return (await pTimeout(job, { milliseconds: PRINT_TIME_LIMIT_MS })).base64;
@@ -56,7 +56,7 @@ export const isPdfKept = (name) => kept.get(name)?.until > nowMs();
 
 /** Resolves to the file's URI. */
 export async function writeTemporaryPdf(name, base64) {
-  const folder = pdfFolder();
+  const folder = getPdfFolder();
   folder.create({ idempotent: true });
   const file = new File(folder, name);
   await file.write(base64, { encoding: 'base64' });

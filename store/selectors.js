@@ -40,7 +40,7 @@ const getTone = memoizeByObject(
 const getCachedExportStatus = memoizeByObject(getExportStatus);
 
 // Within one minute the index's own order stands.
-export const byLastActivity = memoizeByObject((records) =>
+export const sortByLastActivity = memoizeByObject((records) =>
   Array.from(records.values(), (record, position) => ({
     record,
     position,
@@ -51,9 +51,9 @@ export const byLastActivity = memoizeByObject((records) =>
 );
 
 /** Red first, each colour by last activity. */
-export const needingAttention = memoizeByObject((records, chartRef) => {
+export const findNeedingAttention = memoizeByObject((records, chartRef) => {
   const byTone = { red: [], amber: [] };
-  byLastActivity(records).forEach((record) => byTone[getTone(record, chartRef)]?.push(record));
+  sortByLastActivity(records).forEach((record) => byTone[getTone(record, chartRef)]?.push(record));
   return byTone.red.concat(byTone.amber);
 });
 
@@ -64,7 +64,7 @@ const getSearchKeys = memoizeByObject((ordered) =>
 
 /** Records whose MRN holds the query: a full match first, then by last activity. */
 export function findRecords(records, query) {
-  const ordered = byLastActivity(records);
+  const ordered = sortByLastActivity(records);
   const wanted = getSearchKey(normalizeInput(query));
   if (wanted === '') return ordered;
   const exact = [];
@@ -76,9 +76,9 @@ export function findRecords(records, query) {
 }
 
 /** Patients with no activity since a time, oldest first, with whether all they have is in a PDF. */
-export function inactiveSince(records, waitingDrafts, time) {
+export function findInactiveSince(records, waitingDrafts, time) {
   const withDraft = new Set(waitingDrafts.map(({ patientId }) => patientId));
-  return byLastActivity(records)
+  return sortByLastActivity(records)
     .filter((record) => getLastActivity(record) <= time)
     .map((record) => {
       const exportStatus = withDraft.has(record.patient.id)

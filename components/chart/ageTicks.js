@@ -14,7 +14,7 @@ const UNITS = [
 const DAYS_AND_HOURS = { ...UNITS[0], unit: 'daysAndHours', room: 76 };
 
 /** Ticks in the unit that suits the window, never closer than their labels are wide. */
-export function ageTicks(window, width) {
+export function getAgeTicks(window, width) {
   const span = getSpan(window);
   let scale = UNITS.find(({ upToSpan }) => span <= upToSpan);
   if (scale.unit === 'hours' && window.to > COUNT_HOURS_UP_TO_DAY) scale = DAYS_AND_HOURS;

@@ -7,7 +7,7 @@ import {
   revealDay,
   zoomWindow,
 } from './ageWindow';
-import { chartLayout, getPlotArea, getPoints, markNear } from './chartLayout';
+import { buildChartLayout, getPlotArea, getPoints, findNearestMark } from './chartLayout';
 import { assessHistory } from '../../clinical/assessment';
 
 const FINGER_REACH = 30;
@@ -33,7 +33,7 @@ export function createChartController({ history, size, savedZoom = {} }) {
   const listeners = new Set();
 
   function draw() {
-    const layout = chartLayout({ points, history, window, size });
+    const layout = buildChartLayout({ points, history, window, size });
     return {
       window,
       layout,
@@ -72,7 +72,7 @@ export function createChartController({ history, size, savedZoom = {} }) {
     },
     pan: ({ changeX }) => show(panWindow(window, changeX / width)),
     tap(position) {
-      const mark = markNear(drawn.layout.marks, position, FINGER_REACH);
+      const mark = findNearestMark(drawn.layout.marks, position, FINGER_REACH);
       show(window, points.find(({ assessment }) => assessment === mark?.assessment) ?? null);
     },
 

@@ -2,9 +2,9 @@ import { greatest } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
 import { line } from 'd3-shape';
 
-import { ageTicks } from './ageTicks';
+import { getAgeTicks } from './ageTicks';
 import { isInWindow } from './ageWindow';
-import { curvesBetween } from '../../clinical/curves';
+import { buildCurves } from '../../clinical/curves';
 import { DAY } from '../../clinical/time';
 import { formatOrdinal, formatTick } from '../../format/chart';
 import { formatInteger } from '../../format/quantities';
@@ -36,7 +36,7 @@ export const getPlotArea = ({ width, height }) => ({
 });
 
 // The line through the weights, cut where it crosses the window's edges.
-function trendIn(window, points, inView) {
+function buildTrendLine(window, points, inView) {
   const crossing = (day) => {
     const next = points.findIndex((point) => point.day > day);
     if (next < 1 || points[next - 1].day === day) return [];
@@ -50,7 +50,7 @@ function trendIn(window, points, inView) {
   ];
 }
 
-function weightScale(pairs, { top, bottom }, roomBelow) {
+function buildWeightScale(pairs, { top, bottom }, roomBelow) {
   const grams = pairs.map((pair) => pair[1]);
   const [low, high] = [Math.min(...grams), Math.max(...grams)];
   const pad = Math.max((high - low) * HEADROOM, (NARROWEST_RANGE_G - (high - low)) / 2);
@@ -83,14 +83,14 @@ function buildLossLine({ tone, labelY }, y, area, marks) {
 }
 
 /** Everything to draw for one window, in points. Paths of one style are merged, as SVG is slow. */
-export function chartLayout({ points, history, window, size }) {
+export function buildChartLayout({ points, history, window, size }) {
   const { sex, chartRef, birthWeightG } = history;
   const dueDay = history.correction / DAY;
   const lossLines = window.to <= LOSS_LINES_UP_TO_DAY ? LOSS_LINES : [];
   const area = getPlotArea(size);
-  const curves = curvesBetween(chartRef, sex, window.from, window.to, dueDay);
+  const curves = buildCurves(chartRef, sex, window.from, window.to, dueDay);
   const inView = points.filter(({ day }) => isInWindow(window, day));
-  const trend = trendIn(window, points, inView);
+  const trend = buildTrendLine(window, points, inView);
 
   const x = scaleLinear([window.from, window.to], [area.left, area.right]);
   const outerCurves = curves.filter((_, index) => index % (curves.length - 1) === 0);
@@ -100,7 +100,7 @@ export function chartLayout({ points, history, window, size }) {
     ...lossLines.map(({ share }) => [0, share * birthWeightG]),
   ];
   // Before the due date on WHO, a window can hold no curve and no weight.
-  const y = weightScale(
+  const y = buildWeightScale(
     drawn.length > 0 ? drawn : [[0, points.at(-1).grams]],
     area,
     lossLines.length > 0 ? LABEL_HEIGHT : 0,
@@ -122,7 +122,7 @@ export function chartLayout({ points, history, window, size }) {
     x: x(day),
     y: y(grams),
   }));
-  const ageLabels = ageTicks(window, area.right - area.left).map((tick) => ({
+  const ageLabels = getAgeTicks(window, area.right - area.left).map((tick) => ({
     x: x(tick.day),
     text: formatTick(tick),
   }));
@@ -154,7 +154,7 @@ export function chartLayout({ points, history, window, size }) {
 }
 
 /** The mark nearest a tap, if one is within reach of a finger. */
-export function markNear(marks, tap, reach) {
+export function findNearestMark(marks, tap, reach) {
   const distance = (mark) => Math.hypot(mark.x - tap.x, mark.y - tap.y);
   return marks
     .filter((mark) => distance(mark) <= reach)

@@ -1,71 +1,20 @@
 import * as fc from 'fast-check';
 
-import { ageTicks } from './ageTicks';
-import { fitWindow, getSpan, panWindow, zoomWindow } from './ageWindow';
-import { chartLayout, getPoints, markNear } from './chartLayout';
+import { buildChartLayout, findNearestMark, getPoints } from './chartLayout';
 import { buildHistory } from '../../clinical/assessment';
 import { CHART_REFS } from '../../clinical/lms';
-import { formatWindow } from '../../format/chart';
+import { windows } from '../../tests/support/chartWindows';
 import { assessmentsWith, babyWith, SEEDED } from '../../tests/support/examples';
 
 const SIZE = { width: 342, height: 308 };
-const between = (min, max) => fc.double({ min, max, noNaN: true });
-const windows = fc
-  .tuple(between(0, 6), between(0, 1))
-  .map(([power, share]) => zoomWindow({ from: 0, to: 366 }, Math.exp(power), share));
 
 const getLayout = (pairs, window, chartRef = 'WHO', size = SIZE) =>
-  chartLayout({
+  buildChartLayout({
     points: getPoints(assessmentsWith(pairs, { chartRef })),
     history: buildHistory(babyWith(), [], chartRef),
     window,
     size,
   });
-
-describe('window', () => {
-  test('a lone birth point gets two weeks, and other data is all shown', () => {
-    expect(fitWindow([0])).toEqual({ from: 0, to: 14 });
-    expect(fitWindow([0, 0.1])).toEqual({ from: 0, to: 1 });
-    expect(formatWindow(fitWindow([0, 365.9]))).toBe('Birth to 12 months');
-  });
-
-  test('a pinch keeps the age under the fingers, and a drag moves it with them', () => {
-    expect(zoomWindow({ from: 0, to: 100 }, 2, 0.5)).toEqual({ from: 25, to: 75 });
-    expect(panWindow({ from: 25, to: 75 }, 0.2)).toEqual({ from: 15, to: 65 });
-  });
-
-  test('it is always 1 day to 12 months wide, between birth and 12 months', () => {
-    fc.assert(
-      fc.property(
-        windows,
-        between(0.001, 1000),
-        between(0, 1),
-        between(-5, 5),
-        (start, scale, share, drag) => {
-          const window = panWindow(zoomWindow(start, scale, share), drag);
-          expect([window.from >= 0, window.to <= 366, getSpan(window) > 0.999999]).toEqual([
-            true,
-            true,
-            true,
-          ]);
-        },
-      ),
-      SEEDED,
-    );
-  });
-});
-
-test.each([
-  [0, 1, 'hours'],
-  [200, 201, 'daysAndHours'],
-  [0, 7, 'days'],
-  [0, 56, 'weeks'],
-  [0, 183, 'months'],
-])('days %i to %i read in %s', (from, to, unit) => {
-  const ticks = ageTicks({ from, to }, 236);
-  expect(ticks.length).toBeGreaterThan(1);
-  expect(ticks[0].unit).toBe(unit);
-});
 
 test('labels never collide and marks stay inside the plot, on any window and screen', () => {
   const weights = fc.array(fc.tuple(fc.nat(365), fc.integer({ min: 300, max: 20_000 })), {
@@ -118,7 +67,7 @@ test.each(CHART_REFS)(
 test('a preterm baby’s chart marks the due date, and draws any window before it', () => {
   const points = getPoints(assessmentsWith([], { note: '34+0', birthWeightG: 2100 }));
   const layout = (window) =>
-    chartLayout({
+    buildChartLayout({
       points,
       history: buildHistory(babyWith({ note: '34+0' }), [], 'WHO'),
       window,
@@ -158,6 +107,6 @@ test('a tap finds the nearest point within reach', () => {
     { x: 10, y: 10 },
     { x: 30, y: 10 },
   ];
-  expect(markNear(marks, { x: 24, y: 12 }, 30)).toBe(marks[1]);
-  expect(markNear(marks, { x: 90, y: 12 }, 30)).toBeUndefined();
+  expect(findNearestMark(marks, { x: 24, y: 12 }, 30)).toBe(marks[1]);
+  expect(findNearestMark(marks, { x: 90, y: 12 }, 30)).toBeUndefined();
 });

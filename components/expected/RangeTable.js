@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { expectedDays } from '../../clinical/expectedRange';
+import { buildExpectedDays } from '../../clinical/expectedRange';
 import { DAY, elapsed, getWholeDays, timestampAfter } from '../../clinical/time';
 import { formatAge, formatCalendarDate } from '../../format/dates';
 import { formatGrams, formatGramsRange, joinParts } from '../../format/quantities';
@@ -83,7 +83,7 @@ function DayRow({ day, limits, weights, startsAt, isToday }) {
 export default function RangeTable({ assessments, now }) {
   const birthAt = assessments[0].measuredAt;
   const today = getWholeDays(elapsed(birthAt, now));
-  const days = expectedDays(assessments);
+  const days = buildExpectedDays(assessments);
   const latest = days.flatMap(({ weights }) => weights)[assessments.length - 1];
   return (
     <View style={styles.table}>

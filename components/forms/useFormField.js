@@ -8,6 +8,7 @@ const SHOWN_AT_ONCE = [
   'weightTooHigh',
   'weightNegative',
   'weightImperial',
+  'gramsFraction',
   'kilogramsGrams',
   'kilogramsFraction',
   'poundsFraction',

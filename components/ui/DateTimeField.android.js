@@ -2,7 +2,7 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { fixedOffsetPicker, getPickedTimestamp } from './dateTimePicking';
+import { buildFixedOffsetPicker, getPickedTimestamp } from './dateTimePicking';
 import PickerField from './PickerField';
 import { formatDateTime } from '../../format/dates';
 import { t } from '../../i18n';
@@ -33,7 +33,7 @@ export default function DateTimeField({
 
   function open() {
     const shown = value ?? now();
-    const { toPickerDate, toWallClock, zone, bounds } = fixedOffsetPicker(shown, earliest);
+    const { toPickerDate, toWallClock, zone, bounds } = buildFixedOffsetPicker(shown, earliest);
     const pickTime = (_event, day) =>
       DateTimePickerAndroid.open({
         mode: 'time',

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import Button from './Button';
-import { fixedOffsetPicker, getPickedTimestamp } from './dateTimePicking';
+import { buildFixedOffsetPicker, getPickedTimestamp } from './dateTimePicking';
 import Inline from './Inline';
 import PickerField from './PickerField';
 import { formatDateTime } from '../../format/dates';
@@ -16,7 +16,7 @@ function Wheel({ value, automatic, original, earliest, required, onChange, onClo
   const [valueOnOpening] = useState(value);
   const [start] = useState(() => value ?? automatic ?? now());
   const [hasTurned, setTurned] = useState(false);
-  const picker = fixedOffsetPicker(start, earliest);
+  const picker = buildFixedOffsetPicker(start, earliest);
 
   function turn(_event, date) {
     setTurned(true);

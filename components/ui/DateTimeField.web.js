@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { getPickedTimestamp } from './dateTimePicking';
-import Field, { boxStyle } from './Field';
+import Field, { getBoxStyle } from './Field';
 import { getWallClock } from '../../clinical/time';
 import { joinParts } from '../../format/quantities';
 import { t } from '../../i18n';
@@ -17,7 +17,7 @@ export default function DateTimeField({
   original,
   earliest,
   required,
-  aside,
+  labelHint,
   onChange,
   ...field
 }) {
@@ -33,11 +33,11 @@ export default function DateTimeField({
 
   return (
     <Field
-      aside={value === null && !required ? joinParts(t('entry.now'), aside) : aside}
+      labelHint={value === null && !required ? joinParts(t('entry.now'), labelHint) : labelHint}
       isActive={isActive}
       {...field}
     >
-      <View style={boxStyle({ ...field, isActive })}>
+      <View style={getBoxStyle({ ...field, isActive })}>
         <input
           type="datetime-local"
           data-testid={testID}

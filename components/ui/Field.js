@@ -12,7 +12,7 @@ import { colors, radii, sizes, space, tones } from '../../theme';
 export default function Field({
   ref,
   label,
-  aside,
+  labelHint,
   optional,
   hint,
   warning,
@@ -23,7 +23,7 @@ export default function Field({
 }) {
   const view = useRef(null);
   const { scrollIntoView, keepVisible } = use(ScrollIntoViewContext);
-  const note = optional ? t('action.optional') : aside;
+  const note = optional ? t('action.optional') : labelHint;
 
   useEffect(() => (isActive ? keepVisible(view.current) : undefined), [isActive, keepVisible]);
 
@@ -62,7 +62,7 @@ export default function Field({
 }
 
 /** The outlined box that a field's control sits in. */
-export const boxStyle = ({ error, warning, isActive }) => [
+export const getBoxStyle = ({ error, warning, isActive }) => [
   styles.box,
   isActive && styles.active,
   warning && styles.warned,

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import Field, { boxStyle } from './Field';
+import Field, { getBoxStyle } from './Field';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
@@ -14,7 +14,7 @@ export default function PickerField({ testID, icon, text, guarded, onPress, chil
         testID={testID}
         aria-label={`${field['aria-label'] ?? field.label}: ${text}`}
         guarded={guarded}
-        style={boxStyle(field)}
+        style={getBoxStyle(field)}
         onPress={onPress}
       >
         <Icon name={icon} color={colors.secondary} />

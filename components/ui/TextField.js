@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import Field, { boxStyle } from './Field';
+import Field, { getBoxStyle } from './Field';
 import Icon from './Icon';
 import PrivateInput from './PrivateInput';
 import Text from './Text';
@@ -11,7 +11,7 @@ import { colors, type } from '../../theme';
 export default function TextField({
   ref,
   label,
-  aside,
+  labelHint,
   optional,
   hint,
   warning,
@@ -39,8 +39,8 @@ export default function TextField({
   }, [isActive]);
 
   return (
-    <Field ref={ref} {...{ label, aside, optional, hint, style }} {...state}>
-      <View style={boxStyle(state)}>
+    <Field ref={ref} {...{ label, labelHint, optional, hint, style }} {...state}>
+      <View style={getBoxStyle(state)}>
         {icon && <Icon name={icon} color={colors.secondary} />}
         <PrivateInput
           aria-label={label}

@@ -1,12 +1,12 @@
 // What the three DateTimeFields share. Each takes `value` (a timestamp, or null for none chosen),
 // `automatic` (what stands in until one is chosen), `original` (the stored one, when editing) and `earliest`.
 import { elapsed, getOffset, getWallClock, MINUTE } from '../../clinical/time';
-import { getLocalTimestamps, localTimestamp, now } from '../../services/clock';
+import { getLocalTimestamps, toLocalTimestamp, now } from '../../services/clock';
 
 /** The moment meant by a clock reading that was picked. */
 export function getPickedTimestamp(wallClock, { value, original, earliest }) {
   // A correction after a flight must not move an entry by the difference in zones.
-  if (original && localTimestamp(Date.parse(original)) !== original)
+  if (original && toLocalTimestamp(Date.parse(original)) !== original)
     return wallClock + getOffset(original);
   if (value && getWallClock(value) === wallClock) return value;
   const moments = getLocalTimestamps(wallClock);
@@ -17,7 +17,7 @@ export function getPickedTimestamp(wallClock, { value, original, earliest }) {
  * Runs a native picker in the fixed offset of `shown`. Left to itself it follows the phone into a new
  * zone, while Hermes keeps the old one until the app restarts.
  */
-export function fixedOffsetPicker(shown, earliest) {
+export function buildFixedOffsetPicker(shown, earliest) {
   const toPickerDate = (timestamp) => new Date(getWallClock(timestamp) + getOffset(shown));
   const offsetMs = Date.parse(`${getWallClock(shown)}Z`) - Date.parse(shown);
   // Bounds are as wide as either reading of them allows; the form checks the result.

@@ -66,7 +66,7 @@ export default function WeightForm({ form, id, record, entry, onUnitChange, onSa
         <DateTimeField
           testID="weight-at"
           label={t('entry.time')}
-          aside={age}
+          labelHint={age}
           earliest={birthAt}
           original={entry?.measuredAt}
           automatic={automatic}

@@ -4,7 +4,7 @@ import { useForm, useFormState } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { getPatientValues, parsePatientValues } from './patientValues';
-import { birthTimeWarning, birthWeightWarning, mrnWarning } from './warnings';
+import { getBirthTimeWarning, getBirthWeightWarning, getMrnWarning } from './warnings';
 import { parseGestationDays, parseGestationWeeks } from '../../clinical/input/numbers';
 import { parseMrn } from '../../clinical/input/text';
 import { EARLIEST_BIRTH, validateBirthTime } from '../../clinical/input/times';
@@ -79,7 +79,7 @@ export default function PatientFormScreen({ navigation, route }) {
     weeks: weeks.value,
     days: days.value,
   });
-  const weightWarning = birthWeightWarning(typed, weights, chartRef);
+  const weightWarning = getBirthWeightWarning(typed, weights, chartRef);
   const isHeldBack = weight.isTyping && mayBeUnfinished(weight.value);
 
   const isDone = useRef(false);
@@ -145,7 +145,7 @@ export default function PatientFormScreen({ navigation, route }) {
           icon="id-card-outline"
           autoCapitalize="characters"
           hint={t('patient.mrnHint')}
-          warning={mrnWarning(mrn, otherPatients)}
+          warning={getMrnWarning(mrn, otherPatients)}
           {...mrn}
         />
         <RadioGroup layout="cards" label={t('patient.sex')} options={SEX_OPTIONS} {...sex} />
@@ -155,8 +155,10 @@ export default function PatientFormScreen({ navigation, route }) {
           required
           earliest={EARLIEST_BIRTH}
           original={patient?.birthAt}
-          warning={birthAt && birthTimeWarning(birthAt, thisMinute)}
-          aside={birthAt && t('patient.ageNow', { age: formatAge(elapsed(birthAt, thisMinute)) })}
+          warning={birthAt && getBirthTimeWarning(birthAt, thisMinute)}
+          labelHint={
+            birthAt && t('patient.ageNow', { age: formatAge(elapsed(birthAt, thisMinute)) })
+          }
           {...at}
         />
         {/* Before the weight, so that it is seen: a preterm baby saved without it gets the wrong percentiles. */}

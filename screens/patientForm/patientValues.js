@@ -1,4 +1,4 @@
-import { gestationNote, getGestation } from '../../clinical/gestation';
+import { buildGestationNote, getGestation } from '../../clinical/gestation';
 import { parseGestationDays, parseGestationWeeks } from '../../clinical/input/numbers';
 import { parseMrn } from '../../clinical/input/text';
 import { buildBodyWeight, parseBodyWeight } from '../../clinical/input/weight';
@@ -24,7 +24,7 @@ export function parsePatientValues({ mrn, sex, at, weight, weeks, days }) {
     birthAt: at,
     birthWeightG: parseBodyWeight(weight).value,
     note: gestationWeeks
-      ? gestationNote(gestationWeeks, parseGestationDays(days).value ?? 0)
+      ? buildGestationNote(gestationWeeks, parseGestationDays(days).value ?? 0)
       : undefined,
   };
 }

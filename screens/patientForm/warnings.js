@@ -9,7 +9,7 @@ import { t } from '../../i18n';
 
 const LONGEST_MRN_PREFIX = 4;
 
-export function mrnWarning({ value: text, isTyping }, otherPatients) {
+export function getMrnWarning({ value: text, isTyping }, otherPatients) {
   const { value, looksLikeName } = parseMrn(text);
   const like = value && patientWithLikeMrn(value, otherPatients);
   if (like) return t('patient.mrnLike', { mrn: like.mrn });
@@ -18,11 +18,11 @@ export function mrnWarning({ value: text, isTyping }, otherPatients) {
   return looksLikeName && !mayBePrefix ? t('patient.mrnLikeName') : undefined;
 }
 
-export const birthTimeWarning = (birthAt, now) =>
+export const getBirthTimeWarning = (birthAt, now) =>
   getWholeDays(elapsed(birthAt, now)) >= CHARTED_DAYS ? t('patient.birthLongAgo') : undefined;
 
 /** Until the sex is chosen, it speaks only of a weight that is doubtful for both. */
-export function birthWeightWarning(patient, weights, chartRef) {
+export function getBirthWeightWarning(patient, weights, chartRef) {
   if (!patient.birthWeightG) return undefined;
   const sexes = patient.sex ? [patient.sex] : SEXES;
   const checks = sexes.map(

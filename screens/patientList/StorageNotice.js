@@ -6,7 +6,7 @@ import useAnnouncement from '../../components/ui/useAnnouncement';
 import useAsyncAction from '../../components/ui/useAsyncAction';
 import { formatDamage } from '../../format/damage';
 import { t } from '../../i18n';
-import { localTimestamp } from '../../services/clock';
+import { toLocalTimestamp } from '../../services/clock';
 import { useActions } from '../../store/hooks';
 
 /** What the launch could not read, and the ways forward. */
@@ -16,7 +16,7 @@ export default function StorageNotice({ damage, style, onDeleteAll }) {
   const live = useAnnouncement(t('storage.title'));
   const canRepair = !damage.some(({ isBlocking }) => isBlocking);
   const lines = formatDamage(
-    damage.map((item) => ({ ...item, at: localTimestamp(item.savedAt ?? 0) })),
+    damage.map((item) => ({ ...item, at: toLocalTimestamp(item.savedAt ?? 0) })),
   );
 
   return (

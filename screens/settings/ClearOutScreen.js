@@ -18,9 +18,9 @@ import Text from '../../components/ui/Text';
 import { useShowToast } from '../../components/ui/Toast';
 import { formatCalendarDate } from '../../format/dates';
 import { t } from '../../i18n';
-import { localTimestamp, nowMs } from '../../services/clock';
+import { toLocalTimestamp, nowMs } from '../../services/clock';
 import { useActions, useStoreSelector } from '../../store/hooks';
-import { inactiveSince } from '../../store/selectors';
+import { findInactiveSince } from '../../store/selectors';
 import { colors, space, tones } from '../../theme';
 
 const PERIODS_IN_DAYS = [30, 90, 180, 365];
@@ -48,7 +48,7 @@ function CandidateRow({ patient, lastActivity, exportStatus, isChosen, onToggle 
           </Text>
         </Inline>
         <Text variant="caption" muted>
-          {t('clearOut.lastEntry', { date: formatCalendarDate(localTimestamp(lastActivity)) })}
+          {t('clearOut.lastEntry', { date: formatCalendarDate(toLocalTimestamp(lastActivity)) })}
         </Text>
         <Text
           variant="caption"
@@ -75,8 +75,8 @@ export default function ClearOutScreen({ navigation }) {
   // The patients she is asked about, who stay named while they are being deleted.
   const [confirming, setConfirming] = useState(null);
 
-  const waiting = drafts.filter((draft) => isWaiting(draft, localTimestamp(openedAt)));
-  const candidates = inactiveSince(records, waiting, openedAt - days * DAY);
+  const waiting = drafts.filter((draft) => isWaiting(draft, toLocalTimestamp(openedAt)));
+  const candidates = findInactiveSince(records, waiting, openedAt - days * DAY);
   const isUnexported = ({ exportStatus }) => exportStatus !== 'current';
   const isChosen = (candidate) =>
     choices[candidate.patient.id] ?? (includesUnexported || !isUnexported(candidate));

@@ -11,7 +11,7 @@ import SearchBox from '../../components/ui/SearchBox';
 import { t } from '../../i18n';
 import { useNow } from '../../services/clock';
 import { useStateWhileFocused } from '../../store/hooks';
-import { findRecords, getLatestWeight, needingAttention } from '../../store/selectors';
+import { findRecords, getLatestWeight, findNeedingAttention } from '../../store/selectors';
 import { space } from '../../theme';
 
 function NoPatients({ isStoreEmpty, isFiltered }) {
@@ -45,7 +45,9 @@ function AttentionChip({ records, chartRef, isOn, onChange }) {
       testID="needs-attention"
       role="checkbox"
       icon="warning-outline"
-      label={t('patients.needsAttention', { total: needingAttention(records, chartRef).length })}
+      label={t('patients.needsAttention', {
+        total: findNeedingAttention(records, chartRef).length,
+      })}
       isSelected={isOn}
       style={styles.chip}
       onPress={() => onChange(!isOn)}
@@ -94,7 +96,7 @@ export default function PatientSearch({ searchTestID, header, onSelect, onDelete
       )}
       <RowList
         scrollToTopKey={`${query} ${isFiltered} ${patients.at(-1)?.id}`}
-        data={isFiltered ? needingAttention(records, chartRef) : findRecords(records, query)}
+        data={isFiltered ? findNeedingAttention(records, chartRef) : findRecords(records, query)}
         ListHeaderComponent={header}
         ListEmptyComponent={
           <NoPatients isStoreEmpty={patients.length === 0} isFiltered={isFiltered} />
