@@ -4,7 +4,7 @@ import { joinParts } from './quantities';
 import { BODY_WIDTH, getSummaryLayout } from './summaryLayout';
 import { colors, fonts, tones } from '../theme';
 
-const buildStyle = ({ density: { row, text }, chartSize }) => `
+const buildStyle = ({ density: { row, text }, omitsPounds, chartSize }) => `
 @page { margin: 0 }
 * { box-sizing: border-box; margin: 0; padding: 0 }
 html { -webkit-text-size-adjust: none }
@@ -28,8 +28,7 @@ table { width: 100%; border-collapse: collapse }
 th, td { padding: ${row.padding}px 0.6em ${row.padding}px 0; text-align: left; vertical-align: top; white-space: nowrap; border-bottom: 0.5px solid ${colors.divider} }
 td:last-child { padding-right: 0; white-space: normal }
 td .amber, td .red { font-weight: bold }
-.dense th, .dense td { padding-right: 4px }
-.dense td:last-child { padding-right: 0 }
+${omitsPounds ? '.overview + section tr > :nth-child(4) { display: none }' : ''}
 .dense td .amber { font-weight: normal }
 .dense dt { float: left; margin-right: 6px }
 .dense dd b { font-size: 1em }

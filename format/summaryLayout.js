@@ -64,5 +64,7 @@ export function getSummaryLayout({ about, headline, tables, footer }) {
     FOOTER.line * sum(footer, ({ length }) => countLines(length, FOOTER));
   const density = DENSITIES.find((each) => getRoom(each) >= each.chartHeight);
   const height = Math.max(CHART.minHeight, Math.min(Math.floor(getRoom(density)), CHART.maxHeight));
-  return { density, chartSize: { width: CHART.width, height } };
+  // Long findings in every row would wrap past the page, so the pounds column makes way for them.
+  const omitsPounds = getRoom(density) < CHART.minHeight;
+  return { density, omitsPounds, chartSize: { width: CHART.width, height } };
 }

@@ -26,8 +26,9 @@ export function createChartController({ history, size, savedZoom = {} }) {
   const fitted = fitWindow(points.map(({ day }) => day));
 
   // A new weight ends the zoom, so that it is seen.
-  let window = savedZoom.pointCount === points.length ? savedZoom.window : fitted;
-  let selected;
+  const saved = savedZoom.pointCount === points.length ? savedZoom : {};
+  let window = saved.window ?? fitted;
+  let selected = points[saved.selectedIndex];
   let pinchStart;
   let frame = null;
   const listeners = new Set();
@@ -44,7 +45,11 @@ export function createChartController({ history, size, savedZoom = {} }) {
 
   function show(nextWindow, nextSelected = selected) {
     [window, selected] = [nextWindow, nextSelected];
-    Object.assign(savedZoom, { window, pointCount: window === fitted ? 0 : points.length });
+    Object.assign(savedZoom, {
+      pointCount: points.length,
+      window: window === fitted ? undefined : window,
+      selectedIndex: points.indexOf(selected),
+    });
     frame ??= requestAnimationFrame(() => {
       frame = null;
       drawn = draw();
@@ -65,6 +70,8 @@ export function createChartController({ history, size, savedZoom = {} }) {
     pinch({ focalX, scale, numberOfPointers }) {
       // As a finger lifts, the focus jumps to the other one.
       if (numberOfPointers < 2) return;
+      // The chart may have been resized, and this controller made, since the pinch began.
+      pinchStart ??= { window, scale, share: shareAt(focalX) };
       const holdsBirth =
         pinchStart.window.from === 0 && pinchStart.share <= HOLDS_BIRTH_UP_TO_SHARE;
       const shares = holdsBirth ? [0] : [pinchStart.share, shareAt(focalX)];

@@ -1,16 +1,10 @@
-import { createContext, use, useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { createContext, use, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 export const DOUBLE_TAP_MS = 450;
 const REACH = 44;
 
 const BlockContext = createContext(null);
-
-/** Keeps taps from the whole screen while a sheet slides in under wherever the thumb happens to be. */
-export function useOpeningGuard(duration) {
-  const block = use(BlockContext);
-  useLayoutEffect(() => block({ area: StyleSheet.absoluteFill, duration }), [block, duration]);
-}
 
 /** Wraps an onPress, so that the second tap of a double tap reaches nothing that the first brought up. */
 export function useGuardedPress(onPress) {
@@ -22,38 +16,48 @@ export function useGuardedPress(onPress) {
     if (timestamp - lastPressAt.current < DOUBLE_TAP_MS) return;
     lastPressAt.current = timestamp;
     // A keyboard or a screen reader presses without a position.
-    if (pageX) {
-      const area = { left: pageX - REACH, top: pageY - REACH, width: 2 * REACH, height: 2 * REACH };
-      block({ area, duration: DOUBLE_TAP_MS });
-    }
+    if (pageX)
+      block({ left: pageX - REACH, top: pageY - REACH, width: 2 * REACH, height: 2 * REACH });
     onPress();
   };
 }
 
-const takeTouch = () => true;
+function Cover({ testID, style }) {
+  return (
+    <View
+      testID={testID}
+      collapsable={false}
+      onStartShouldSetResponder={() => true}
+      // In a browser the tap would also take the focus from a field that has just opened.
+      onMouseDown={(event) => event.preventDefault()}
+      style={[styles.guard, style]}
+    />
+  );
+}
+
+/** Keeps taps from a sheet while it slides in under wherever the thumb happens to be. */
+export function OpeningGuard({ duration }) {
+  const [isOver, setOver] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(setOver, duration, true);
+    return () => clearTimeout(timer);
+  }, [duration]);
+  return !isOver && <Cover style={StyleSheet.absoluteFill} />;
+}
 
 /** Covers only the place that was tapped, so a quick tap anywhere else still counts. */
 export default function DoubleTapGuard({ children }) {
-  const [cover, setCover] = useState(null);
+  const [area, setArea] = useState(null);
   useEffect(() => {
-    if (!cover) return undefined;
-    const timer = setTimeout(setCover, cover.duration, null);
+    if (!area) return undefined;
+    const timer = setTimeout(setArea, DOUBLE_TAP_MS, null);
     return () => clearTimeout(timer);
-  }, [cover]);
+  }, [area]);
 
   return (
-    <BlockContext value={setCover}>
+    <BlockContext value={setArea}>
       {children}
-      {cover && (
-        <View
-          testID="double-tap-guard"
-          collapsable={false}
-          onStartShouldSetResponder={takeTouch}
-          // In a browser the tap would also take the focus from a field that has just opened.
-          onMouseDown={(event) => event.preventDefault()}
-          style={[styles.guard, cover.area]}
-        />
-      )}
+      {area && <Cover testID="double-tap-guard" style={area} />}
     </BlockContext>
   );
 }

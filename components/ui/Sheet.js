@@ -3,7 +3,7 @@ import { createContext, useLayoutEffect, useState } from 'react';
 import { Keyboard, Platform, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useOpeningGuard } from './DoubleTapGuard';
+import { OpeningGuard } from './DoubleTapGuard';
 import IconButton from './IconButton';
 import Text from './Text';
 import useBackButton from './useBackButton';
@@ -55,7 +55,6 @@ export default function Sheet({
     if (!keepKeyboard) Keyboard.dismiss();
   }, [keepKeyboard]);
 
-  useOpeningGuard(guardMs);
   useBackButton(onClose);
 
   return (
@@ -119,6 +118,7 @@ export default function Sheet({
           </View>
         </BottomSheetView>
       </BottomSheet>
+      <OpeningGuard duration={guardMs} />
     </View>
   );
 }

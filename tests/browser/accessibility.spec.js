@@ -36,7 +36,8 @@ const clippedTexts = (page) =>
           return true;
         for (let box = node.parentElement; box; box = box.parentElement) {
           const { left, right, top, bottom } = box.getBoundingClientRect();
-          const { overflowY, position } = getComputedStyle(box);
+          const { display, overflowY, position } = getComputedStyle(box);
+          if (display === 'contents') continue;
           if (overflowY === 'auto') return false;
           if (
             text.left < left - 2 ||
