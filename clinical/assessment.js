@@ -14,6 +14,7 @@ import {
 import { getPercentile } from './percentile';
 import { upsertById } from './records';
 import { DAY, sortByTime } from './time';
+import { getTermGainAge } from './trend';
 
 export const isCharted = (age) => age < CHARTED_DAYS * DAY;
 
@@ -79,6 +80,7 @@ export function assessWeight(history, index = history.entries.length - 1) {
     chartRef: history.chartRef,
     isCharted: isCharted(entry.age),
     isNewborn: entry.age < REGAIN_TARGET_DAY * DAY,
+    isTooPretermForGain: entry.age < getTermGainAge(history),
     score: getScore(entry, history, correction),
     uncorrectedScore: correction > 0 ? getScore(entry, history, 0) : null,
     fromBirth: getChangeFromBirth(history.birthWeightG, entry.weightG),

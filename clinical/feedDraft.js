@@ -40,13 +40,17 @@ export function updateDraft(draft, values, now) {
   return hasSameValues(next, getFeedValues()) ? undefined : next;
 }
 
-/** What a patient's `own` draft becomes when the home calculator's is moved to them. */
-export function mergeDrafts(typed, own) {
+/** Whether moving the home calculator's draft would change the weights, side or time of a patient's `own`. */
+export const isConflicting = (typed, own) =>
+  hasAnyWeight(typed) || typed.at !== null || (typed.side ?? own.side) !== (own.side ?? typed.side);
+
+/** What their draft becomes when it is moved. */
+export function mergeDrafts({ saveTo, ...typed }, own) {
   if (!own || isTyped(typed.pre)) return typed;
   return {
     ...own,
-    // With no weight typed she was not shown their feed, so an old one is still to be offered.
-    ...(isTyped(typed.post) && { post: typed.post, touchedAt: typed.touchedAt }),
+    touchedAt: typed.touchedAt,
+    post: isTyped(typed.post) ? typed.post : own.post,
     side: typed.side ?? own.side,
     at: typed.at ?? own.at,
     note: [own.note, typed.note].filter(isTyped).join(' '),

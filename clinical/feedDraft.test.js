@@ -1,4 +1,4 @@
-import { isOld, isSavedBy, isWaiting, mergeDrafts, updateDraft } from './feedDraft';
+import { isConflicting, isOld, isSavedBy, isWaiting, mergeDrafts, updateDraft } from './feedDraft';
 import { getFeedValues } from './input/feed';
 import { atAge } from '../tests/support/examples';
 
@@ -38,13 +38,19 @@ test('it goes only when every field is empty', () => {
   ]);
 });
 
-test('a side and a note join an old feed without losing its note or making it fresh', () => {
-  const own = draftWith({ pre: '3210', note: 'Sleepy' });
-  expect(mergeDrafts(draftWith({ side: 'left', note: 'Shield' }, 500), own)).toEqual({
+test('a side and a note join a feed without losing its note, and only another side or time conflicts', () => {
+  const own = draftWith({ pre: '3210', side: 'left', note: 'Sleepy' });
+  expect(mergeDrafts(draftWith({ side: 'left', note: 'Shield', saveTo: 'B' }), own)).toEqual({
     ...own,
-    side: 'left',
     note: 'Sleepy Shield',
   });
+  const typed = [{ note: 'Shield' }, { side: 'left' }, { side: 'right' }, { at: minute(0) }];
+  expect(typed.map((values) => isConflicting(draftWith(values), own))).toEqual([
+    false,
+    false,
+    true,
+    true,
+  ]);
 });
 
 test('saving clears that patient’s draft with the same pre weight, and nobody else’s', () => {

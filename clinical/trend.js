@@ -25,7 +25,8 @@ function findLatest(entries, fromAge, toAge) {
   return entry?.age >= fromAge ? entry : undefined;
 }
 
-const getTermGainAge = ({ correction }) => correction - FULL_TERM + TERM_GAIN_FROM_PMA;
+/** The age at 34 weeks' postmenstrual age, before which no rule judges a gain. */
+export const getTermGainAge = ({ correction }) => correction - FULL_TERM + TERM_GAIN_FROM_PMA;
 const getCorrectedDay = ({ age }, { correction }) => (age - correction) / DAY;
 
 function drop({ age, weightG }, { entries }) {

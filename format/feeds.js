@@ -55,9 +55,13 @@ const getDraftTime = ({ at, takenAt, touchedAt }) => at || takenAt || touchedAt;
 export const formatDraftTime = (draft, now) =>
   joinParts(formatDateTime(getDraftTime(draft)), formatTimeAgo(getDraftTime(draft), now));
 
-/** Its weights and time, with the date unless that is today's. */
+/** Its weights, side and time, with the date unless that is today's. */
 export function formatDraft(draft, now) {
   const at = getDraftTime(draft);
   const isToday = getCalendarDate(at) === getCalendarDate(now);
-  return joinParts(formatDraftWeights(draft), isToday ? formatClockTime(at) : formatDateTime(at));
+  return joinParts(
+    formatDraftWeights(draft),
+    draft.side && t(`side.${draft.side}`),
+    isToday ? formatClockTime(at) : formatDateTime(at),
+  );
 }

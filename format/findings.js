@@ -1,6 +1,12 @@
-import { formatAge } from './dates';
+import { formatAge, formatElapsed } from './dates';
 import { formatGrams, formatSigned, formatTenths, joinParts } from './quantities';
-import { describeChange, describePercentile, formatPercentile, formatRate } from './weights';
+import {
+  describeChange,
+  describePercentile,
+  formatPercentile,
+  formatRate,
+  formatSignedGrams,
+} from './weights';
 import { DAY, getWholeDays, HOUR } from '../clinical/time';
 import { t } from '../i18n';
 
@@ -71,12 +77,25 @@ export const listFindingLabels = (weight) =>
 
 const formatNote = (weight) => t('headline.note', describeFall(weight.percentileNote, weight));
 
-const formatMedianLoss = ({ hours, tenths, cesareanTenths }) =>
+// Under a gain, the line must say that it speaks of loss.
+const formatMedianLoss = ({ medianLoss: { hours, tenths, cesareanTenths }, fromBirth }) =>
   t('headline.median', {
+    context: fromBirth.isGain ? 'underGain' : undefined,
     hours,
     loss: formatTenths(tenths),
     cesarean: formatTenths(cesareanTenths),
   });
+
+/** A plain fact. That no rule fits is no proof that all is well, so this does not say so. */
+function formatPlainLine({ isNewborn, isTooPretermForGain, fromBirth, recentChange, age }) {
+  if (!isNewborn && isTooPretermForGain) return t('headline.gainNotJudged');
+  return isNewborn
+    ? t('headline.sinceBirth', { change: formatSignedGrams(fromBirth.grams), age: formatAge(age) })
+    : t('headline.change', {
+        change: formatSignedGrams(recentChange.grams),
+        duration: formatElapsed(recentChange.gap),
+      });
+}
 
 /** What leads when nothing is wrong: a newborn's loss, and later the percentile and gain. */
 function formatLead(weight) {
@@ -93,7 +112,7 @@ export function describeHeadline(weight) {
     findings: [first],
     medianLoss,
   } = weight;
-  const median = medianLoss && formatMedianLoss(medianLoss);
+  const median = medianLoss && formatMedianLoss(weight);
   if (first) {
     const title = joinParts(...listFindingLabels(weight));
     // A parent who sees an amber loss should hear how common it is. A check still gives its reason.
@@ -106,7 +125,7 @@ export function describeHeadline(weight) {
   }
   const title = weight.percentileNote ? formatNote(weight) : formatLead(weight);
   if (weight.isBirth) return { tone, title, lines: [] };
-  return { tone, title, lines: [median ?? t('headline.noFlags')] };
+  return { tone, title, lines: [median ?? formatPlainLine(weight)] };
 }
 
 /** Each finding, then the neutral facts beside them, as { tone, label, line, source }. */
@@ -125,7 +144,7 @@ export function describeFindings(weight) {
       source: t(`source.${finding.rule ?? finding.name}`),
     })),
     weight.percentileNote && describeNeutral('note', formatNote(weight)),
-    weight.medianLoss && describeNeutral('median', formatMedianLoss(weight.medianLoss)),
+    weight.medianLoss && describeNeutral('median', formatMedianLoss(weight)),
   ].filter(Boolean);
 }
 

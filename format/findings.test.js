@@ -22,8 +22,11 @@ test.each([
   [girl(), '3: 3850', 'amber', 'Check birth weight', '3,850 g on day 3 is far over 3,400 g at birth'],
   [girl(), '10: 5600', 'amber', 'Check entry', '5,600 g is unusually high for this age'],
   [{ hasGaps: true }, '2: 3150', 'amber', '7.4% loss · Monitor · History may be incomplete', MEDIAN_48],
-  [boy(4000), '14: 4050; 56: 5300', 'neutral', 'Percentile 89.6 at birth, 43.2 now', 'No flag on this weight'],
-  [boy(3346), '14: 3500', 'neutral', 'WHO percentile 31.2 · +11 g/day', 'No flag on this weight'],
+  [boy(4000), '14: 4050; 56: 5300', 'neutral', 'Percentile 89.6 at birth, 43.2 now', '+1,250 g in 42 days'],
+  [boy(3346), '14: 3500', 'neutral', 'WHO percentile 31.2 · +11 g/day', '+154 g in 14 days'],
+  [girl(), '5: 3230', 'green', '5.0% loss · Under 7%', '−170 g from birth at 5 d 0 h'],
+  [girl(), '1: 3450', 'green', '1.5% gain', 'Median loss at 24 h: 4.2%; 4.9% after a C-section'],
+  [girl(1200, '28+0'), '14: 1228', 'neutral', 'Before due date · +2 g/day', 'Gain is not judged before 34 weeks'],
 ])('%j with %s is %s: %s', (baby, weights, tone, title, line) => {
   const headline = describeHeadline(assessLatest(baby, weights));
   expect([headline.tone, headline.title, headline.lines[0]]).toEqual([tone, title, line]);

@@ -48,7 +48,7 @@ export default function PrivacyGate({ children }) {
     ? {
         title: t('lock.title'),
         body: t('lock.body'),
-        action: { testID: 'unlock', label: t('lock.unlock'), onPress: askToUnlock },
+        action: { testID: 'unlock', guarded: true, label: t('lock.unlock'), onPress: askToUnlock },
       }
     : { title: t('appName') };
 

@@ -2,9 +2,6 @@ import Constants from 'expo-constants';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
-// A backup has its plain name only while it holds every save. `.new` is one being written.
-const SUFFIXES = ['', '.old', '.new'];
-
 /** Where backups are written, then where an earlier release may have left them. */
 function getFolders() {
   if (Platform.OS === 'android') return [new Directory(Paths.document, 'spares')];
@@ -16,8 +13,20 @@ function getFolders() {
   return [new Directory(Paths.cache.parentDirectory, ...path), cache];
 }
 
-const getFiles = (name) =>
-  getFolders().flatMap((folder) => SUFFIXES.map((suffix) => new File(folder, name + suffix)));
+/** A backup has its plain name only while it holds every save. */
+function getFiles(name) {
+  const [folder, ...earlier] = getFolders();
+  const [current, outdated, ...elsewhere] = [folder, ...earlier].flatMap((each) => [
+    new File(each, name),
+    new File(each, `${name}.old`),
+  ]);
+  return {
+    current,
+    outdated,
+    whole: [current, outdated, ...elsewhere],
+    next: new File(folder, `${name}.new`),
+  };
+}
 
 function remove(path) {
   if (path.exists) path.delete();
@@ -27,36 +36,35 @@ function remove(path) {
 export const backupFiles = {
   /** Resolves to { text, savedAt, isCurrent }, or undefined if there is no such file. */
   async read(name) {
-    const files = getFiles(name);
-    const file = files.find(({ exists }) => exists);
+    const { current, whole, next } = getFiles(name);
+    const file = [...whole, next].find(({ exists }) => exists);
     if (!file) return undefined;
-    return { text: await file.text(), savedAt: file.lastModified, isCurrent: file === files[0] };
+    return { text: await file.text(), savedAt: file.lastModified, isCurrent: file === current };
   },
 
   /** Leaves the backup marked as outdated. A write is not atomic, so the old one goes after it. */
   async write(name, text) {
     getFolders()[0].create({ idempotent: true });
-    const [current, outdated, next, ...elsewhere] = getFiles(name);
+    const { outdated, whole, next } = getFiles(name);
     // After an interruption this may be the only one.
-    if (next.exists && ![current, outdated, ...elsewhere].some(({ exists }) => exists))
-      next.rename(outdated.name);
-    const file = getFiles(name)[2];
+    if (next.exists && !whole.some(({ exists }) => exists)) next.rename(outdated.name);
+    const file = getFiles(name).next;
     try {
       await file.write(text);
     } catch (error) {
       remove(file);
       throw error;
     }
-    [...elsewhere, outdated, current].forEach(remove);
+    whole.reverse().forEach(remove);
     file.rename(outdated.name);
   },
 
   async markCurrent(name) {
-    getFiles(name)[1].rename(name);
+    getFiles(name).outdated.rename(name);
   },
 
   async markOutdated(name) {
-    const [current, outdated] = getFiles(name);
+    const { current, outdated } = getFiles(name);
     if (!current.exists) return;
     remove(outdated);
     current.rename(outdated.name);

@@ -105,8 +105,9 @@ export async function createStore() {
       queue(async () => {
         if (state.damage.some(({ isBlocking }) => isBlocking)) throw new SaveError('writingOff');
         if (state.damage.length > 0) await writer.repair();
-        publish({ damage: [] });
-        backUpLater();
+        state = { ...state, damage: [] };
+        // Whatever was typed while saving was off is stored now, and the backups follow.
+        setDrafts();
       }),
     deleteAllData: () =>
       queue(async () => {

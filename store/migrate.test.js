@@ -110,7 +110,11 @@ describe('release 1.1', () => {
     expect(getBackupsPlainText().match(/"format":\d/g)).toEqual(Array(3).fill('"format":2'));
   });
 
-  test('is restored from its own backups', async () => {
+  test('is restored from its own backups, though killed while replacing the first', async () => {
+    await (await launch()).actions.repair();
+    interruptions.plan(0, 'kill');
+    await writeBackups();
+    interruptions.reset();
     disk.drop();
     expect(await repaired()).toMatchObject({ patients: { length: 2 }, weights, feeds });
   });

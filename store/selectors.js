@@ -77,7 +77,7 @@ export function findRecords(records, query) {
 
 /** Patients with no activity since a time, oldest first, with whether all they have is in a PDF. */
 export function findInactiveSince(records, waitingDrafts, time) {
-  const withDraft = new Set(waitingDrafts.map(({ patientId }) => patientId));
+  const withDraft = new Set(waitingDrafts.map(({ patientId, saveTo }) => patientId ?? saveTo));
   return sortByLastActivity(records)
     .filter((record) => getLastActivity(record) <= time)
     .map((record) => {

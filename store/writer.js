@@ -110,6 +110,7 @@ export function createWriter({ key, values, isErasing }, { data, pending, copies
     try {
       await writePending();
       if (data.deleting.length === 0) return true;
+      await deleteFromBackups([]);
       data = { ...data, deleting: [] };
       pending = ['patients'];
       return await finishPendingWork();

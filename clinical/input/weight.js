@@ -20,16 +20,16 @@ export const parseWeight = (text) => checkLimits(parseWholeGrams(text, { isWeigh
 
 function parseKilograms(text) {
   const typed = normalizeNumber(text);
-  const refuse = (error) => ({ error, context: 'kilograms' });
+
   const [, whole, fraction = ''] = KILOGRAMS.exec(typed) ?? [];
   if (!whole && !fraction) {
     const { error } = parseWholeGrams(text, { isWeight: true });
-    if (['weightEmpty', 'weightNegative', 'weightImperial'].includes(error)) return refuse(error);
-    return refuse(/\d\s*g/.test(typed) ? 'kilogramsGrams' : 'notDigits');
+    if (['weightEmpty', 'weightNegative', 'weightImperial'].includes(error)) return { error };
+    return { error: /\d\s*g/.test(typed) ? 'kilogramsGrams' : 'notDigits' };
   }
-  if (Number(whole) >= 100) return refuse('kilogramsGrams');
-  if (Number(fraction.slice(3)) > 0) return refuse('kilogramsFraction');
-  return checkLimits({ value: Number(whole + fraction.padEnd(3, '0').slice(0, 3)) }, 'kilograms');
+  if (Number(whole) >= 100) return { error: 'kilogramsGrams' };
+  if (Number(fraction.slice(3)) > 0) return { error: 'kilogramsFraction' };
+  return checkLimits({ value: Number(whole + fraction.padEnd(3, '0').slice(0, 3)) });
 }
 
 function parsePoundsAndOunces(poundsText, ouncesText) {
@@ -50,17 +50,19 @@ function parsePoundsAndOunces(poundsText, ouncesText) {
 
 /** Whole grams. */
 export function parseBodyWeight({ unit, text, ounces }) {
-  if (unit === 'kilograms') return parseKilograms(text);
   if (unit === 'pounds') return parsePoundsAndOunces(text, ounces);
-  const parsed = parseWeight(text);
-  return parsed.error ? { ...parsed, context: 'withSwitch' } : parsed;
+  const context = unit === 'kilograms' ? unit : 'withSwitch';
+  // Refused pounds and ounces stay what they are until she types again: 9 lb 16 oz is not 9 kg.
+  if (ounces) return { error: 'weightImperial', context };
+  const parsed = unit === 'kilograms' ? parseKilograms(text) : parseWeight(text);
+  return parsed.error ? { ...parsed, context } : parsed;
 }
 
 /** A stored weight opens in grams, and a new one empty in the unit last used. */
 export const buildBodyWeight = (grams, unit) =>
   grams ? { unit: 'grams', text: String(grams), ounces: '' } : { unit, text: '', ounces: '' };
 
-/** With the fewest decimals that give these grams back. Two always do. */
+/** With the fewest decimals that give these grams back. Two always do. A bare "1" would seem unfinished. */
 function toPoundsAndOunces(grams) {
   return [0, 1, 2]
     .map((decimals) => {
@@ -68,7 +70,11 @@ function toPoundsAndOunces(grams) {
       const text = String(Math.floor(total / OUNCES_PER_POUND));
       return { unit: 'pounds', text, ounces: (total % OUNCES_PER_POUND).toFixed(decimals) };
     })
-    .find((weight) => poundsToGrams(Number(weight.text), Number(weight.ounces)) === grams);
+    .find(
+      (weight) =>
+        poundsToGrams(Number(weight.text), Number(weight.ounces)) === grams &&
+        weight.ounces !== '1',
+    );
 }
 
 /** A valid weight keeps its grams exactly. Anything else keeps its text. */
@@ -81,14 +87,14 @@ export function switchUnit(weight, unit) {
 }
 
 /**
- * Whether a field that is being typed in may hold only the start of a weight. Grams may if another
- * digit could follow and they are under half of what is expected: by default, if they have three digits.
+ * Whether a field that is being typed in may hold only the start of a weight. It may if another digit
+ * could follow and it is under half of what is expected: by default, under 1,000 g.
  */
 export function mayBeUnfinished({ unit, text, ounces }, expectedG = 2 * MIN_USUAL_WEIGHT_G) {
-  // "1" may become 10 to 15.
-  if (unit === 'pounds') return ['', '1'].includes(normalizeNumber(ounces));
   // A scale gives at least two decimals.
   if (unit === 'kilograms') return !/[.,]\d\d|k/.test(normalizeNumber(text));
-  const grams = parseWeight(text).value;
+  // "1" may become 10 to 15.
+  if (unit === 'pounds' && ['', '1'].includes(normalizeNumber(ounces))) return true;
+  const grams = parseBodyWeight({ unit, text, ounces }).value;
   return grams * 10 <= WEIGHT_G.max && grams * 2 < expectedG;
 }

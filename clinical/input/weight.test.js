@@ -178,6 +178,8 @@ test('switching unit keeps every valid weight’s grams exactly, and any other t
     text: '7',
     ounces: '8',
   });
+  const refused = { unit: 'pounds', text: '9', ounces: '16' };
+  expect(['kilograms', 'pounds'].reduce(switchUnit, refused)).toEqual(refused);
   expect(switchUnit({ unit: 'grams', text: '3.26' }, 'kilograms').text).toBe('3.26');
 });
 
@@ -192,6 +194,7 @@ test.each([
   [{ text: '2000' }, 15_000, true],
   [{ text: '2001' }, 15_000, false],
   ...['3', '3.', '3,2'].map((text) => [{ unit: 'kilograms', text }, 3400, true]),
+  [{ unit: 'pounds', text: '1', ounces: '2' }, 4100, true],
   [{ unit: 'kilograms', text: '3.20' }, 3400, false],
   ...['', '1'].map((ounces) => [{ unit: 'pounds', text: '7', ounces }, 3400, true]),
   ...['0', '15'].map((ounces) => [{ unit: 'pounds', text: '7', ounces }, 3400, false]),

@@ -8,7 +8,6 @@ import { formatGrams, joinParts } from '../../format/quantities';
 import { describePercentile, formatRate } from '../../format/weights';
 import { t } from '../../i18n';
 import { colors, radii, shadows, space } from '../../theme';
-import Inline from '../ui/Inline';
 import Text from '../ui/Text';
 import useAnnouncement from '../ui/useAnnouncement';
 import WeightStatus from '../weights/WeightStatus';
@@ -43,9 +42,7 @@ export default function Callout({ mark: { assessment, x, y }, size }) {
       <Text variant="label" figures>
         {headline}
       </Text>
-      <Inline spread>
-        <WeightStatus {...status} />
-      </Inline>
+      <WeightStatus {...status} />
       <Text variant="tag" figures>
         {percentile}
       </Text>

@@ -23,6 +23,11 @@ export default function ChartDrawing({
         <Path d={layout.dashedCurves} stroke={colors.outline} strokeDasharray="4 3" />
         <Path d={layout.solidCurves} stroke={colors.outline} />
         {dueDate && <Path d={dueDate.line} stroke={colors.secondary} strokeDasharray="2 3" />}
+        <Path
+          d={layout.lossLines.map(({ backing }) => backing).join('')}
+          fill={colors.card}
+          opacity={0.85}
+        />
         {layout.lossLines.map(({ tone, line }) => (
           <Path key={tone} d={line} stroke={tones[tone].text} />
         ))}

@@ -59,7 +59,7 @@ function Plot({ controller, size, chartRef }) {
       <ChartDrawing layout={layout} size={size} selected={selected} pointTestID="chart-point" />
       {layout.curveLabels.length === 0 && (
         <View style={styles.noCurves}>
-          <Text variant="caption" muted>
+          <Text variant="axis" muted>
             {t(`chart.noCurves.${chartRef}`)}
           </Text>
         </View>
@@ -166,9 +166,9 @@ const styles = StyleSheet.create({
   title: { flex: 1, minWidth: '50%' },
   noCurves: {
     position: 'absolute',
-    top: space.xl,
-    left: sizes.bar,
-    width: '52%',
+    top: 0,
+    left: sizes.button,
+    right: 0,
   },
   plot: { alignSelf: 'center' },
   toolbar: { columnGap: 0 },

@@ -8,17 +8,15 @@ import { buildCurves } from '../../clinical/curves';
 import { DAY } from '../../clinical/time';
 import { formatOrdinal, formatTick } from '../../format/chart';
 import { formatInteger } from '../../format/quantities';
+import { t } from '../../i18n';
 
 const MARGIN = { left: 54, right: 52, top: 24, bottom: 26 };
 const LABEL_HEIGHT = 12;
 const LABEL_GAP = 8;
+const CHARACTER_WIDTH = 6.3;
 const LOSS_LINES_UP_TO_DAY = 28;
-// `labelY` is the label's baseline, from the line.
-const LOSS_LINES = [
-  { tone: 'neutral', share: 1, labelY: -4 },
-  { tone: 'amber', share: 0.93, labelY: -4 },
-  { tone: 'red', share: 0.9, labelY: 13 },
-];
+// Birth weight, and 7% and 10% under it.
+const LOSS_LINE_SHARES = [1, 0.93, 0.9];
 const HEADROOM = 0.04;
 const NARROWEST_RANGE_G = 400;
 
@@ -67,26 +65,44 @@ function thinLabels(labels) {
     .find(isClear);
 }
 
-/** A line across the plot, labelled at whichever end is farther from the weights. */
-function buildLossLine({ tone, labelY }, y, area, marks) {
+/** The three lines, each labelled at whichever end is farther from the weights. */
+function buildLossLines([birthY, amberY, redY], area, marks) {
   const ends = [
     { anchor: 'end', x: area.right, centre: area.right - 30 },
     { anchor: 'start', x: area.left + 10, centre: area.left + 40 },
   ];
-  const getClearance = ({ centre }) =>
-    Math.min(
-      45,
-      ...marks.map((mark) => Math.hypot(mark.x - centre, 3 * (mark.y - y - labelY + 4))),
-    );
-  const { anchor, x } = greatest(ends, getClearance);
-  return { tone, line: `M${area.left},${y}H${area.right}`, anchor, x, y: y + labelY };
+  function build(tone, y, baseline, free = ends) {
+    const getClearance = ({ centre }) =>
+      Math.min(
+        45,
+        ...marks.map((mark) => Math.hypot(mark.x - centre, 3 * (mark.y - baseline + 4))),
+      );
+    const { anchor, x } = greatest(free, getClearance);
+    // The label stands on white, so that no curve strikes through it.
+    const width = t(`chart.line.${tone}`).length * CHARACTER_WIDTH * (anchor === 'end' ? -1 : 1);
+    const backing = `M${x},${baseline + 2}h${width}v${-LABEL_HEIGHT}h${-width}z`;
+    return { tone, backing, line: `M${area.left},${y}H${area.right}`, anchor, x, y: baseline };
+  }
+  const red = build('red', redY, redY + LABEL_HEIGHT + 1);
+  // With no room between the lines, both losses are labelled under them.
+  const amber =
+    amberY - birthY > LABEL_HEIGHT + 4
+      ? build('amber', amberY, amberY - 4)
+      : build(
+          'amber',
+          amberY,
+          red.y,
+          ends.filter(({ x }) => x !== red.x),
+        );
+  return [build('neutral', birthY, birthY - 4), amber, red];
 }
 
 /** Everything to draw for one window, in points. Paths of one style are merged, as SVG is slow. */
 export function buildChartLayout({ points, history, window, size }) {
   const { sex, chartRef, birthWeightG } = history;
   const dueDay = history.correction / DAY;
-  const lossLines = window.to <= LOSS_LINES_UP_TO_DAY ? LOSS_LINES : [];
+  const hasLossLines = window.to <= LOSS_LINES_UP_TO_DAY;
+  const lossGrams = hasLossLines ? LOSS_LINE_SHARES.map((share) => share * birthWeightG) : [];
   const area = getPlotArea(size);
   const curves = buildCurves(chartRef, sex, window.from, window.to, dueDay);
   const inView = points.filter(({ day }) => isInWindow(window, day));
@@ -97,13 +113,13 @@ export function buildChartLayout({ points, history, window, size }) {
   const drawn = [
     ...outerCurves.flatMap(({ runs }) => runs.flat()),
     ...trend,
-    ...lossLines.map(({ share }) => [0, share * birthWeightG]),
+    ...lossGrams.map((grams) => [0, grams]),
   ];
   // Before the due date on WHO, a window can hold no curve and no weight.
   const y = buildWeightScale(
     drawn.length > 0 ? drawn : [[0, points.at(-1).grams]],
     area,
-    lossLines.length > 0 ? LABEL_HEIGHT : 0,
+    hasLossLines ? LABEL_HEIGHT : 0,
   );
   const buildPath = line(
     (pair) => x(pair[0]),
@@ -135,9 +151,7 @@ export function buildChartLayout({ points, history, window, size }) {
     ageLabels,
     weightLabels,
     curveLabels: thinLabels(curveLabels),
-    lossLines: lossLines.map((lossLine) =>
-      buildLossLine(lossLine, y(lossLine.share * birthWeightG), area, marks),
-    ),
+    lossLines: hasLossLines ? buildLossLines(lossGrams.map(y), area, marks) : [],
     grid: [
       ...ageLabels.map((label) => `M${label.x},${area.top}V${area.bottom}`),
       ...weightLabels.map((label) => `M${area.left},${label.y}H${area.right}`),

@@ -28,12 +28,10 @@ function JudgedWeight({ assessment, limits, position, isWarning }) {
         </Text>
       </Inline>
       {!assessment.isBirth && (
-        <Inline spread>
-          <WeightStatus
-            badge={{ tone: isWarning ? 'amber' : 'neutral', label: t(`range.${position}`) }}
-            change={describeChange({ fromBirth: assessment.fromBirth })}
-          />
-        </Inline>
+        <WeightStatus
+          badge={{ tone: isWarning ? 'amber' : 'neutral', label: t(`range.${position}`) }}
+          change={describeChange({ fromBirth: assessment.fromBirth })}
+        />
       )}
     </>
   );

@@ -83,7 +83,7 @@ export default function BodyWeightField({
             <TextField
               testID="pounds"
               numeric
-              size={size}
+              size="medium"
               unit={t('unit.lb')}
               aria-label={t('weightUnit.pounds.spoken')}
               aria-invalid={Boolean(error)}
@@ -94,7 +94,7 @@ export default function BodyWeightField({
             <TextField
               testID="ounces"
               keyboardType="decimal-pad"
-              size={size}
+              size="medium"
               unit={t('unit.oz')}
               aria-label={t('weightUnit.ounces')}
               aria-invalid={Boolean(error)}
@@ -116,7 +116,7 @@ export default function BodyWeightField({
           unit={echo ? undefined : t(`weightUnit.${unit}.name`)}
           accessory={
             echo && (
-              <Text variant="caption" muted figures style={styles.echo}>
+              <Text variant="caption" muted figures maxFontSizeMultiplier={1.3} style={styles.echo}>
                 {echo}
               </Text>
             )
@@ -135,5 +135,5 @@ export default function BodyWeightField({
 
 const styles = StyleSheet.create({
   field: { gap: space.sm },
-  echo: { maxWidth: '40%', textAlign: 'right' },
+  echo: { maxWidth: '31%', textAlign: 'right' },
 });

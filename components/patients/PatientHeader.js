@@ -37,10 +37,15 @@ export default function PatientHeader({ patient, latest, onShowDetails }) {
     !isBirth && change.tone === 'neutral' && change.text,
     !isBirth && t('patient.weighed', { ago: formatTimeAgo(latest.measuredAt, now) }),
   );
+  const { uncorrected } = describePercentile(latest);
   const gestation = patient.note && t('patient.born', { birth: formatGestation(patient) });
   const lines = [
     weighed,
-    joinParts(gestation, formatCorrectedAge(patient, now), describePercentile(latest).second),
+    joinParts(
+      gestation,
+      formatCorrectedAge(patient, now),
+      uncorrected && t('percentile.uncorrectedInFull', { uncorrected }),
+    ),
   ];
   const hasDetails = needsAttention(latest) || latest.percentileNote || latest.medianLoss;
 

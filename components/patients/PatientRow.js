@@ -22,22 +22,24 @@ export default function PatientRow({ patient, latest, hasWaitingFeed, now, onSel
     <SwipeRow
       testID="patient-row"
 
-      style={[styles.row, !onDelete && styles.outlined]}
+      style={!onDelete && styles.outlined}
       onPress={() => onSelect(id)}
       onDelete={onDelete && (() => onDelete(id))}
     >
-      <Text variant="label" style={styles.lineStart}>
-        {mrn}
-      </Text>
-      <Text variant="label" figures>
-        {formatGrams(latest.weightG)}
-      </Text>
-      <Text variant="caption" muted style={styles.lineStart}>
-        {joinParts(formatSexAndAge(patient, now), gestation)}
-      </Text>
-      <Text variant="caption" muted style={styles.lineEnd}>
-        {formatTimeAgo(latest.measuredAt, now)}
-      </Text>
+      <Inline spread>
+        <Text variant="label">{mrn}</Text>
+        <Text variant="label" figures>
+          {formatGrams(latest.weightG)}
+        </Text>
+      </Inline>
+      <Inline spread>
+        <Text variant="caption" muted>
+          {joinParts(formatSexAndAge(patient, now), gestation)}
+        </Text>
+        <Text variant="caption" muted>
+          {formatTimeAgo(latest.measuredAt, now)}
+        </Text>
+      </Inline>
       <WeightStatus badge={badge} lead={lead} change={change} />
       {hasWaitingFeed && (
         <Inline>
@@ -52,14 +54,5 @@ export default function PatientRow({ patient, latest, hasWaitingFeed, now, onSel
 }
 
 const styles = StyleSheet.create({
-  // One wrapping row with no inner views, since a search builds rows at every keystroke.
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
-  lineStart: { flexGrow: 1, flexBasis: '65%' },
-  lineEnd: { minWidth: '25%', textAlign: 'right' },
   outlined: { borderWidth: 1, borderColor: colors.divider },
 });

@@ -2,14 +2,18 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, space } from '../../theme';
 
-/** What stays pinned under a scrolling body. It may be `divided` from it by a line. */
-export default function Footer({ divided, children }) {
-  return <View style={[styles.footer, divided && styles.divided]}>{children}</View>;
+/** What stays pinned under a scrolling body. One that holds a live result `shrinks` to keep Save in view. */
+export default function Footer({ divided, shrinks, children }) {
+  return (
+    <View style={[styles.footer, divided && styles.divided, shrinks && styles.shrinking]}>
+      {children}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
+  shrinking: { flexShrink: 1 },
   footer: {
-    flexShrink: 1,
     gap: space.sm,
     paddingHorizontal: space.gutter,
     paddingTop: space.sm,

@@ -7,6 +7,8 @@ import { t } from '../../i18n';
 import { sizes, space } from '../../theme';
 
 const LONG_TITLE = 18;
+// The bar is pinned, so any larger and a long MRN would take much of the screen.
+const LARGEST_SCALE = 1.3;
 
 /** A back tile and a title, which is centred unless there is a toolbar of children beside it. */
 export default function Header({ title, subtitle, subtitleTestID, children }) {
@@ -23,12 +25,19 @@ export default function Header({ title, subtitle, subtitleTestID, children }) {
         <Text
           variant={children && title.length > LONG_TITLE ? 'tag' : 'heading'}
           heading={1}
+          maxFontSizeMultiplier={LARGEST_SCALE}
           centered={!children}
         >
           {title}
         </Text>
         {subtitle && (
-          <Text testID={subtitleTestID} variant="caption" muted centered={!children}>
+          <Text
+            testID={subtitleTestID}
+            maxFontSizeMultiplier={LARGEST_SCALE}
+            variant="caption"
+            muted
+            centered={!children}
+          >
             {subtitle}
           </Text>
         )}

@@ -7,7 +7,7 @@ import { sizes, space } from '../../theme';
 export const ScrollIntoViewContext = createContext(null);
 
 /** A scrolling body that keeps the field in use in view as the keyboard takes its room. */
-export default function ScrollBody({ ref, testID, children, contentStyle }) {
+export default function ScrollBody({ ref, testID, fills, children, contentStyle }) {
   const scroller = useRef(null);
   const content = useRef(null);
   const viewport = useRef({ top: 0, height: 0 });
@@ -35,7 +35,7 @@ export default function ScrollBody({ ref, testID, children, contentStyle }) {
       testID={testID}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
+      style={fills && styles.filling}
       scrollEventThrottle={16}
       onScroll={({ nativeEvent }) => (viewport.current.top = nativeEvent.contentOffset.y)}
       onLayout={({ nativeEvent }) => {
@@ -58,8 +58,8 @@ export default function ScrollBody({ ref, testID, children, contentStyle }) {
 }
 
 const styles = StyleSheet.create({
-  // It gives up its room long before a footer does, down to the height of one field.
-  scroller: { flexShrink: 1000, minHeight: sizes.field + space.xl },
+  // It takes what a footer leaves, but keeps room for one field. With a minHeight, Yoga would overflow instead.
+  filling: { flexBasis: sizes.field + space.xl, flexGrow: 1, flexShrink: 0 },
   content: {
     gap: space.gutter,
     paddingHorizontal: space.gutter,

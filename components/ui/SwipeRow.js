@@ -35,14 +35,15 @@ export default function SwipeRow({ flat, onEdit, onDelete, onPress, style, ...re
   const width = actions.length * ACTION_WIDTH;
   const offset = useSharedValue(0);
   // The buttons are built only once a swipe starts, which ReanimatedSwipeable cannot do.
-  const [isOpen, setOpen] = useState(false);
+  const [position, setPosition] = useState('closed');
+  const isOpen = position !== 'closed';
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: -offset.get() }] }));
 
   function settle(to) {
     'worklet';
     offset.set(
       withTiming(to, SETTLE, (isFinished) => {
-        if (isFinished) scheduleOnRN(setOpen, to > 0);
+        if (isFinished) scheduleOnRN(setPosition, to > 0 ? 'open' : 'closed');
       }),
     );
   }
@@ -51,7 +52,7 @@ export default function SwipeRow({ flat, onEdit, onDelete, onPress, style, ...re
     .enabled(width > 0)
     .activeOffsetX([-SLOP, SLOP])
     .failOffsetY([-SLOP, SLOP])
-    .onStart(() => scheduleOnRN(setOpen, true))
+    .onStart(() => scheduleOnRN(setPosition, 'moving'))
     .onChange(({ changeX }) => offset.set(clamp(offset.get() - changeX, 0, width)))
     .onEnd(({ translationX }) => settle(translationX < -SLOP ? width : 0));
 
@@ -86,7 +87,8 @@ export default function SwipeRow({ flat, onEdit, onDelete, onPress, style, ...re
             style={[flat && styles.flatRow, style]}
             accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
             onAccessibilityAction={({ nativeEvent }) => run(nativeEvent.actionName)}
-            onPress={isOpen ? () => settle(0) : onPress}
+            // A mouse ends its swipe with a click, which must not close the row again.
+            onPress={isOpen ? () => position === 'open' && settle(0) : onPress}
             {...rest}
           />
         </Animated.View>

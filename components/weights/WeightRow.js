@@ -38,9 +38,7 @@ export default function WeightRow({ assessment, onEdit, onDelete }) {
           {formatRecentChange(assessment)}
         </Text>
       </Inline>
-      <Inline spread>
-        <WeightStatus {...describeStatus(assessment)} lead={isBirth ? t('change.birth') : ''} />
-      </Inline>
+      <WeightStatus {...describeStatus(assessment)} lead={isBirth ? t('change.birth') : ''} />
       {note && <Text variant="caption">{note}</Text>}
     </SwipeRow>
   );

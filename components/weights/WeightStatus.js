@@ -1,13 +1,14 @@
 import { joinParts } from '../../format/quantities';
 import { tones } from '../../theme';
 import Badge from '../ui/Badge';
+import Inline from '../ui/Inline';
 import Text from '../ui/Text';
 
-/** A weight's one badge, or what leads in its place, with its change from birth beside it. It stands in a wrapping row. */
+/** A weight's one badge, or what leads in its place, with its change from birth beside it. */
 export default function WeightStatus({ badge, lead, change, checks }) {
   const isLoss = change !== undefined && change.tone !== 'neutral';
   return (
-    <>
+    <Inline spread>
       {badge ? (
         <Badge {...badge} />
       ) : (
@@ -30,6 +31,6 @@ export default function WeightStatus({ badge, lead, change, checks }) {
           {change.label}
         </Text>
       )}
-    </>
+    </Inline>
   );
 }

@@ -9,6 +9,7 @@ import {
   findDraft,
   hasAnyWeight,
   hasBothWeights,
+  isConflicting,
   isOld,
   isWaiting,
 } from '../../clinical/feedDraft';
@@ -49,7 +50,7 @@ function WaitingFeed({ draft, now, onPress }) {
 }
 
 /** A patient's calculator, or the home calculator when there is no `patientId`. */
-function Calculator({ patientId, wasPicked }) {
+function Calculator({ patientId, offersSitting }) {
   const navigation = useNavigation();
   const { saveFeed, editDraft, moveDraft } = useActions();
   const showToast = useShowToast();
@@ -73,10 +74,10 @@ function Calculator({ patientId, wasPicked }) {
   );
   const hasWaiting = waiting.length > 0;
   // A patient's Feeds tab has offered these already.
-  const otherSide = wasPicked && !draft && getOtherSide(record, now);
+  const otherSide = offersSitting && !draft && startCount === 0 && getOtherSide(record, now);
 
   const closeSheet = () => setSheet(null);
-  const open = (id) => navigation.setParams({ patientId: id, wasPicked: true });
+  const open = (id) => navigation.setParams({ patientId: id, offersSitting: true });
   const showFeeds = () =>
     isMounted() && navigation.popTo('Patient', { patientId: record?.patient.id, tab: 'feeds' });
 
@@ -86,9 +87,12 @@ function Calculator({ patientId, wasPicked }) {
   }
 
   function switchTo(id) {
-    if (!typed || hasBothWeights(typed)) open(id);
-    else if (hasAnyWeight(typed) && findDraft(drafts, id))
-      setSheet({ type: 'conflict', patientId: id });
+    const own = findDraft(drafts, id);
+    // An old feed is offered as it was, with no side or note of today's.
+    const staysHome =
+      !typed || hasBothWeights(typed) || (own && isOld(own, now) && !hasAnyWeight(typed));
+    if (staysHome) open(id);
+    else if (own && isConflicting(typed, own)) setSheet({ type: 'conflict', patientId: id });
     else moveTo(id);
   }
 

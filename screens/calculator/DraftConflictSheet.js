@@ -1,5 +1,5 @@
 import ConfirmSheet from '../../components/ui/ConfirmSheet';
-import { formatDraft, formatDraftWeights } from '../../format/feeds';
+import { formatDraft } from '../../format/feeds';
 import { t } from '../../i18n';
 import { useNow } from '../../services/clock';
 import { useDraft, useRecord } from '../../store/hooks';
@@ -9,13 +9,13 @@ export default function DraftConflictSheet({ patientId, typed, onConfirm, onClos
   const { patient } = useRecord(patientId);
   const own = useDraft(patientId);
   const now = useNow();
-  const wording = typed.pre.trim() ? 'replace' : 'complete';
+  const wording = (typed.pre.trim() && 'replace') || (typed.post.trim() && 'complete') || 'change';
   return (
     <ConfirmSheet
       title={t(`draft.${wording}.title`, { mrn: patient.mrn })}
       body={t('draft.conflict', {
         own: own && formatDraft(own, now),
-        typed: formatDraftWeights(typed),
+        typed: formatDraft(typed, now),
       })}
       confirmLabel={t(`draft.${wording}.confirm`)}
       confirmTestID="draft-use-typed"

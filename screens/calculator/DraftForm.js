@@ -36,7 +36,7 @@ export default function DraftForm({ patientId, draft, record, hasChoice, header,
       header={
         <>
           {header}
-          {draftId && hasDraftError && <Message tone="amber" text={t('draft.notKept')} />}
+          {hasDraftError && <Message tone="amber" text={t('draft.notKept')} />}
         </>
       }
       onChange={() => editDraft(patientId, form.getValues())}

@@ -1,4 +1,4 @@
-import { usePreventRemove } from '@react-navigation/native';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 
@@ -17,7 +17,11 @@ export default function EntrySheet({ control, entry, onClose, children, ...frame
   const [question, setQuestion] = useState(null);
   const resume = () => setQuestion(null);
   const askToDiscard = () => setQuestion('discard');
-  usePreventRemove(isDirty, askToDiscard);
+  const navigation = useNavigation();
+  // The app itself pops to another screen only once the entry is saved.
+  usePreventRemove(isDirty, ({ data: { action } }) =>
+    action.type === 'POP_TO' ? navigation.dispatch(action) : askToDiscard(),
+  );
 
   const deleteButton = entry && (
     <Button

@@ -87,7 +87,7 @@ export default function FeedForm({
   const grams = { numeric: true, size: 'medium', unit: t('unit.g') };
   return (
     <>
-      <ScrollBody>
+      <ScrollBody fills>
         {header}
         <Field warning={isPreUnfinished ? undefined : warning}>
           <FieldRow>
@@ -125,7 +125,7 @@ export default function FeedForm({
         <NoteField testID="feed-note" {...note} />
         {children}
       </ScrollBody>
-      <Footer divided>
+      <Footer divided shrinks>
         <FeedResult feedId={feed.id} sitting={isUnfinished ? undefined : sitting} />
         <SaveButton
           testID="feed-save"

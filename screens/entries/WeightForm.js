@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
@@ -18,31 +17,34 @@ import WeightResult from '../../components/weights/WeightResult';
 import { formatAge } from '../../format/dates';
 import { describeLargeChange } from '../../format/weights';
 import { t } from '../../i18n';
-import { now, useNow } from '../../services/clock';
+import { useNow } from '../../services/clock';
 import { useSettings } from '../../store/hooks';
 import { space } from '../../theme';
 
 /** The fields, live result and Save of a new weight, or of a saved `entry`. Children stand under the fields. */
-export default function WeightForm({ form, id, record, entry, onUnitChange, onSave, children }) {
+export default function WeightForm({
+  form,
+  id,
+  record,
+  entry,
+  typedAt,
+  onWeightChange,
+  onUnitChange,
+  onSave,
+  children,
+}) {
   const { control } = form;
   const { birthAt } = record.patient;
   const { chartRef } = useSettings();
   const thisMinute = useNow();
-  // Grams to the minute they were first typed, which is their time however much later they are saved.
-  const [typedAt, setTypedAt] = useState({});
+
   const weightG = parseBodyWeight(useWatch({ control, name: 'weight' })).value;
   const automatic = typedAt[weightG];
   const parseTime = (chosen) =>
     validateEntryTime(chosen ?? automatic ?? thisMinute, { birthAt, now: thisMinute });
 
-  function noteTime({ target }) {
-    const { value } = parseBodyWeight(target.value);
-    const minute = now();
-    if (value) setTypedAt((times) => ({ [value]: minute, ...times }));
-  }
-
   const at = useFormField(control, 'at', parseTime, { isPicked: true });
-  const weight = useFormField(control, 'weight', parseBodyWeight, { onChange: noteTime });
+  const weight = useFormField(control, 'weight', parseBodyWeight, { onChange: onWeightChange });
   const note = useFormField(control, 'note', parseNote);
 
   const measuredAt = parseTime(at.value).value;
@@ -62,7 +64,7 @@ export default function WeightForm({ form, id, record, entry, onUnitChange, onSa
 
   return (
     <>
-      <ScrollBody contentStyle={styles.fields}>
+      <ScrollBody fills contentStyle={styles.fields}>
         <DateTimeField
           testID="weight-at"
           label={t('entry.time')}
@@ -85,7 +87,7 @@ export default function WeightForm({ form, id, record, entry, onUnitChange, onSa
         <NoteField testID="weight-note" {...note} />
         {children}
       </ScrollBody>
-      <Footer divided>
+      <Footer divided shrinks>
         <WeightResult
           assessment={shown}
           patient={record.patient}

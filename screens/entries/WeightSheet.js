@@ -3,12 +3,12 @@ import { useForm } from 'react-hook-form';
 
 import EntrySheet from './EntrySheet';
 import WeightForm from './WeightForm';
-import { buildBodyWeight } from '../../clinical/input/weight';
+import { buildBodyWeight, parseBodyWeight } from '../../clinical/input/weight';
 import { useShowToast } from '../../components/ui/Toast';
 import { formatMrn, formatSexAndAge } from '../../format/patients';
 import { joinParts } from '../../format/quantities';
 import { t } from '../../i18n';
-import { useNow } from '../../services/clock';
+import { now, useNow } from '../../services/clock';
 import { newId } from '../../services/ids';
 import { useActions } from '../../store/hooks';
 import useWeightUnit from '../shared/useWeightUnit';
@@ -18,7 +18,7 @@ export default function WeightSheet({ record, entry, onClose }) {
   const { patient } = record;
   const { saveWeight } = useActions();
   const showToast = useShowToast();
-  const now = useNow();
+  const thisMinute = useNow();
   const [id] = useState(() => entry?.id ?? newId());
   const [unit, rememberUnit] = useWeightUnit();
   const form = useForm({
@@ -28,6 +28,14 @@ export default function WeightSheet({ record, entry, onClose }) {
       note: entry?.note ?? '',
     },
   });
+
+  // Grams to the minute they were first typed, which is their time however much later they are saved.
+  const [typedAt, setTypedAt] = useState({});
+  function noteTime() {
+    const { value } = parseBodyWeight(form.getValues('weight'));
+    const minute = now();
+    if (value) setTypedAt((times) => ({ [value]: minute, ...times }));
+  }
 
   async function save(fields) {
     await saveWeight({ id, patientId: patient.id, ...fields });
@@ -41,7 +49,7 @@ export default function WeightSheet({ record, entry, onClose }) {
       entry={entry}
       height={entry ? 750 : 700}
       title={t(entry ? 'weight.edit' : 'weight.add')}
-      subtitle={joinParts(formatMrn(patient), formatSexAndAge(patient, now))}
+      subtitle={joinParts(formatMrn(patient), formatSexAndAge(patient, thisMinute))}
       onClose={onClose}
     >
       {(deleteButton) => (
@@ -50,6 +58,8 @@ export default function WeightSheet({ record, entry, onClose }) {
           id={id}
           record={record}
           entry={entry}
+          typedAt={typedAt}
+          onWeightChange={noteTime}
           onUnitChange={rememberUnit}
           onSave={save}
         >

@@ -77,8 +77,9 @@ function PatientDetail({ patientId, tab: firstTab = 'weights' }) {
   function weigh(feed) {
     setSheet(null);
     // An unsaved feed is never replaced unasked: the calculator offers it.
-    if (feed && !findDraft(getState().drafts, patientId)) editDraft(patientId, getFeedValues(feed));
-    navigation.navigate('Calculator', { patientId });
+    const isBlocked = Boolean(feed && findDraft(getState().drafts, patientId));
+    if (feed && !isBlocked) editDraft(patientId, getFeedValues(feed));
+    navigation.navigate('Calculator', { patientId, offersSitting: isBlocked });
   }
 
   // A patient just deleted is gone before the screen has slid away.

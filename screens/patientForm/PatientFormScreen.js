@@ -199,7 +199,7 @@ export default function PatientFormScreen({ navigation, route }) {
             onPress={() => setDeleting(true)}
           />
         )}
-      </ScrollBody>{' '}
+      </ScrollBody>
     </Screen>
   );
 }

@@ -108,8 +108,9 @@ export default function PdfPreviewScreen({ route: { params } }) {
   }
 
   function handleNotSent(error) {
+    if (error instanceof TypeError || error instanceof ReferenceError) return handleError(error);
     if (error instanceof LockedError) setOutcome('locked');
-    showToast(t('pdf.outcome.notSent'), 'amber');
+    return showToast(t('pdf.outcome.notSent'), 'amber');
   }
 
   // The buttons come back once the share sheet is up, since iOS may never say that it closed.

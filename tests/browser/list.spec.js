@@ -46,3 +46,13 @@ test('an open row closes when a search gives it another patient', async ({ app, 
   await app.type('patient-search', '0042');
   await expect(action).toHaveCount(0);
 });
+
+test('a row swiped with a mouse stays open', async ({ app, page }) => {
+  const { y } = await app.getBox(app.locate('patient-row').first());
+  await page.mouse.move(340, y + 30);
+  await page.mouse.down();
+  await page.mouse.move(250, y + 30, { steps: 10 });
+  await page.mouse.up();
+  await sleep(600);
+  await expect(page.getByRole('button', { name: 'Delete', exact: true })).toBeInViewport();
+});
