@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { parseBodyWeight, switchUnit, WEIGHT_UNITS } from '../../clinical/input/weight';
@@ -40,6 +40,9 @@ export default function BodyWeightField({
   const isInPounds = unit === 'pounds';
   const [hasSwitched, setSwitched] = useState(false);
   const focused = useRef(null);
+  // The switch reads the weight from here, so that a keystroke does not redraw it.
+  const latest = useRef(value);
+  useEffect(() => void (latest.current = value), [value]);
   const grams = parseBodyWeight(value).value;
   const echo = grams
     ? [unit !== 'grams' && formatGrams(grams), !isInPounds && formatPounds(grams)]
@@ -49,7 +52,7 @@ export default function BodyWeightField({
 
   function switchTo(next) {
     setSwitched(true);
-    onChange(switchUnit(value, next));
+    onChange(switchUnit(latest.current, next));
     onUnitChange(next);
   }
 

@@ -39,7 +39,7 @@ export default function WeightForm({
   const thisMinute = useNow();
 
   const weightG = parseBodyWeight(useWatch({ control, name: 'weight' })).value;
-  const automatic = typedAt[weightG];
+  const automatic = typedAt.get(weightG);
   const parseTime = (chosen) =>
     validateEntryTime(chosen ?? automatic ?? thisMinute, { birthAt, now: thisMinute });
 
@@ -97,7 +97,7 @@ export default function WeightForm({
           testID="weight-save"
           label={t('weight.save')}
           form={form}
-          onSave={() => onSave({ measuredAt, weightG, note: parseNote(note.value).value })}
+          onSave={onSave}
           showWarning={hasHiddenWarning ? weight.onBlur : undefined}
         />
       </Footer>

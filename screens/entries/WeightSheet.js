@@ -3,6 +3,7 @@ import { useForm } from 'react-hook-form';
 
 import EntrySheet from './EntrySheet';
 import WeightForm from './WeightForm';
+import { parseNote } from '../../clinical/input/text';
 import { buildBodyWeight, parseBodyWeight } from '../../clinical/input/weight';
 import { useShowToast } from '../../components/ui/Toast';
 import { formatMrn, formatSexAndAge } from '../../format/patients';
@@ -30,15 +31,23 @@ export default function WeightSheet({ record, entry, onClose }) {
   });
 
   // Grams to the minute they were first typed, which is their time however much later they are saved.
-  const [typedAt, setTypedAt] = useState({});
+  // An entry never changes, so adding one need not redraw the sheet.
+  const [typedAt] = useState(() => new Map());
   function noteTime() {
     const { value } = parseBodyWeight(form.getValues('weight'));
-    const minute = now();
-    if (value) setTypedAt((times) => ({ [value]: minute, ...times }));
+    if (value && !typedAt.has(value)) typedAt.set(value, now());
   }
 
-  async function save(fields) {
-    await saveWeight({ id, patientId: patient.id, ...fields });
+  async function save({ at, weight, note }) {
+    const weightG = parseBodyWeight(weight).value;
+    const measuredAt = at ?? typedAt.get(weightG);
+    await saveWeight({
+      id,
+      patientId: patient.id,
+      measuredAt,
+      weightG,
+      note: parseNote(note).value,
+    });
     showToast(t('weight.saved'));
     onClose();
   }
