@@ -46,11 +46,11 @@ function getRecentChange(entries, index) {
 }
 
 /** All that is wrong with a weight, the most urgent first. */
-function getFindings(weight, flags, history) {
+function getFindings(weight, history) {
   const { level } = weight.fromBirth;
   return [
     level === 'red' && { name: 'loss' },
-    ...flags,
+    ...weight.flags,
     level === 'amber' && { name: 'loss' },
     getEntryCheck(weight, history),
     history.birthWeightCheck,
@@ -64,37 +64,44 @@ function getTone({ findings, fromBirth, isNewborn, isBirth }) {
   return isNewborn && !isBirth ? 'green' : 'neutral';
 }
 
+/** A weight with its `findings` and `tone`: all that counting who needs attention takes. */
+export function judgeWeight(history, index = history.entries.length - 1) {
+  // Named one by one: every patient is judged at launch, and a spread is slow on Hermes.
+  const { id, measuredAt, weightG, note, age, isBirth } = history.entries[index];
+  const weight = {
+    id,
+    measuredAt,
+    weightG,
+    note,
+    age,
+    isBirth,
+    index,
+    isCharted: isCharted(age),
+    isNewborn: age < REGAIN_TARGET_DAY * DAY,
+    score: getScore({ age, weightG }, history, history.correction),
+    fromBirth: getChangeFromBirth(history.birthWeightG, weightG),
+  };
+  weight.flags = getFlags(weight, history);
+  weight.findings = getFindings(weight, history);
+  weight.tone = getTone(weight);
+  return weight;
+}
+
 /** The assessment of one entry of a history: by default, the latest. */
 export function assessWeight(history, index = history.entries.length - 1) {
-  const { entries, correction } = history;
-  const entry = entries[index];
-  const weight = {
-    // Named one by one: the list assesses every patient, and a spread is slow on Hermes.
-    id: entry.id,
-    measuredAt: entry.measuredAt,
-    weightG: entry.weightG,
-    note: entry.note,
-    age: entry.age,
-    isBirth: entry.isBirth,
-    index,
-    chartRef: history.chartRef,
-    isCharted: isCharted(entry.age),
-    isNewborn: entry.age < REGAIN_TARGET_DAY * DAY,
-    isTooPretermForGain: entry.age < getTermGainAge(history),
-    score: getScore(entry, history, correction),
-    uncorrectedScore: correction > 0 ? getScore(entry, history, 0) : null,
-    fromBirth: getChangeFromBirth(history.birthWeightG, entry.weightG),
-    fromPrevious: index === 0 ? null : getChangeBetween(entries[index - 1], entry),
-    recentChange: index === 0 ? null : getRecentChange(entries, index),
-  };
-  const flags = getFlags(weight, history);
+  const { entries, correction, chartRef } = history;
+  const weight = judgeWeight(history, index);
   const fall = getPercentileFall(weight, history);
-  weight.findings = getFindings(weight, flags, history);
-  weight.tone = getTone(weight);
-  weight.percentileNote = fall?.isFlagged ? null : fall;
-  const isOrdinary = correction === 0 && flags.length === 0 && weight.tone !== 'red';
-  weight.medianLoss = isOrdinary ? getMedianLoss(entry.age) : undefined;
-  return weight;
+  const isOrdinary = correction === 0 && weight.flags.length === 0 && weight.tone !== 'red';
+  return Object.assign(weight, {
+    chartRef,
+    isTooPretermForGain: weight.age < getTermGainAge(history),
+    uncorrectedScore: correction > 0 ? getScore(weight, history, 0) : null,
+    fromPrevious: index === 0 ? null : getChangeBetween(entries[index - 1], weight),
+    recentChange: index === 0 ? null : getRecentChange(entries, index),
+    percentileNote: fall?.isFlagged ? null : fall,
+    medianLoss: isOrdinary ? getMedianLoss(weight.age) : undefined,
+  });
 }
 
 export const assessHistory = (history) =>

@@ -7,7 +7,7 @@ export const DAY = 24 * HOUR;
 export const WEEK = 7 * DAY;
 
 const TIMESTAMP =
-  /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])T([01]\d|2[0-3]):[0-5]\d[+-][01]\d:[0-5]\d$/;
+  /^\d\d\d\d-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])T(?:[01]\d|2[0-3]):[0-5]\d[+-][01]\d:[0-5]\d$/;
 const WALL_CLOCK_LENGTH = 16;
 
 export const isTimestamp = (value) => typeof value === 'string' && TIMESTAMP.test(value);

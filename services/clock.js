@@ -28,7 +28,7 @@ export function now() {
 }
 
 /** Calls back as each minute turns, and when the app returns. */
-export function subscribeToClock(listener) {
+function subscribeToClock(listener) {
   let timer;
   const schedule = () => (timer = setTimeout(tick, MINUTE - (nowMs() % MINUTE)));
   function tick() {

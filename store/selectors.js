@@ -1,5 +1,5 @@
 import { getExportStatus } from './exportStatus';
-import { assessWeight, buildHistory } from '../clinical/assessment';
+import { assessWeight, buildHistory, judgeWeight } from '../clinical/assessment';
 import { normalizeInput } from '../clinical/input/normalize';
 import { getSearchKey } from '../clinical/input/text';
 import { omitsEntries } from '../clinical/records';
@@ -18,7 +18,7 @@ function memoizeByObject(compute) {
 }
 
 /** When a patient was last added, weighed or fed, in milliseconds. */
-export const getLastActivity = memoizeByObject(({ patient, weights, feeds }) => {
+const getLastActivity = memoizeByObject(({ patient, weights, feeds }) => {
   const later = (time, { measuredAt }) => Math.max(time, Date.parse(measuredAt));
   const addedAt = Date.parse(patient.createdAt ?? patient.birthAt);
   return feeds.reduce(later, weights.reduce(later, addedAt));
@@ -34,7 +34,7 @@ export const getLatestWeight = memoizeByObject((record, chartRef) =>
 
 // Asked of every patient, so the history behind it is not kept.
 const getTone = memoizeByObject(
-  ({ patient, weights }, chartRef) => assessWeight(buildHistory(patient, weights, chartRef)).tone,
+  ({ patient, weights }, chartRef) => judgeWeight(buildHistory(patient, weights, chartRef)).tone,
 );
 
 const getCachedExportStatus = memoizeByObject(getExportStatus);

@@ -10,6 +10,8 @@ export default function PrivateInput({ style, numeric, ...rest }) {
     <TextInput
       keyboardType={numeric ? 'number-pad' : textKeyboard}
       returnKeyType="done"
+      // Far past every field's own limit. An unsaved feed is stored as typed, so a paste needs a bound.
+      maxLength={2000}
       autoCorrect={false}
       spellCheck={false}
       autoComplete="off"

@@ -11,8 +11,8 @@ import { joinParts } from '../../format/quantities';
 import { t } from '../../i18n';
 import { now, useNow } from '../../services/clock';
 import { newId } from '../../services/ids';
-import { useActions } from '../../store/hooks';
-import useWeightUnit from '../shared/useWeightUnit';
+import { useActions, useSettings } from '../../store/hooks';
+import useRememberUnit from '../shared/useRememberUnit';
 
 /** Adds a weight, or edits `entry`. */
 export default function WeightSheet({ record, entry, onClose }) {
@@ -21,14 +21,16 @@ export default function WeightSheet({ record, entry, onClose }) {
   const showToast = useShowToast();
   const thisMinute = useNow();
   const [id] = useState(() => entry?.id ?? newId());
-  const [unit, rememberUnit] = useWeightUnit();
+  const { weightUnit } = useSettings();
   const form = useForm({
     defaultValues: {
       at: entry?.measuredAt ?? null,
-      weight: buildBodyWeight(entry?.weightG, unit),
+      weight: buildBodyWeight(entry?.weightG, weightUnit),
       note: entry?.note ?? '',
     },
   });
+
+  const rememberUnit = useRememberUnit(form);
 
   // Grams to the minute they were first typed, which is their time however much later they are saved.
   // An entry never changes, so adding one need not redraw the sheet.

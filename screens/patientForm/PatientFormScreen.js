@@ -34,7 +34,7 @@ import { newId } from '../../services/ids';
 import { useActions, useRecord, useSettings, useStoreSelector } from '../../store/hooks';
 import { space } from '../../theme';
 import DeletePatientSheet from '../shared/DeletePatientSheet';
-import useWeightUnit from '../shared/useWeightUnit';
+import useRememberUnit from '../shared/useRememberUnit';
 
 const SEX_OPTIONS = SEXES.map((sex) => ({
   value: sex,
@@ -50,7 +50,7 @@ const requireSex = (sex) => (sex ? {} : { error: 'sexMissing' });
 export default function PatientFormScreen({ navigation, route }) {
   const { savePatient } = useActions();
   const showToast = useShowToast();
-  const { chartRef } = useSettings();
+  const { chartRef, weightUnit } = useSettings();
   const thisMinute = useNow();
   const { patient, weights, feeds } = useRecord(route.params?.patientId) ?? NEW_RECORD;
   const [id] = useState(() => patient?.id ?? newId());
@@ -59,8 +59,8 @@ export default function PatientFormScreen({ navigation, route }) {
     id,
   );
 
-  const [unit, rememberUnit] = useWeightUnit();
-  const form = useForm({ defaultValues: getPatientValues(patient, unit) });
+  const form = useForm({ defaultValues: getPatientValues(patient, weightUnit) });
+  const rememberUnit = useRememberUnit(form);
   const { control } = form;
   const parseBirthTime = (value) => validateBirthTime(value, { weights, feeds, now: thisMinute });
   const mrn = useFormField(control, 'mrn', (text) => parseMrn(text, otherPatients));

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import StorageNotice from './StorageNotice';
-import NoLockNotice from '../../components/settings/NoLockNotice';
+import NoLockNotice from '../../components/shared/NoLockNotice';
 import Button from '../../components/ui/Button';
 import IconButton from '../../components/ui/IconButton';
 import Inline from '../../components/ui/Inline';

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import SaveButton from '../../components/forms/SaveButton';
-import NoLockNotice from '../../components/settings/NoLockNotice';
-import ReferenceChoice from '../../components/settings/ReferenceChoice';
+import NoLockNotice from '../../components/shared/NoLockNotice';
+import ReferenceChoice from '../../components/shared/ReferenceChoice';
 import Field from '../../components/ui/Field';
 import Notice from '../../components/ui/Notice';
 import Screen from '../../components/ui/Screen';

@@ -53,6 +53,10 @@ export const outOfOrder = {
     }
     await app.press('weight-grams', ['9']);
     await app.see('weight-result', '6.2%');
+    await app.type('weight-grams', '');
+    await app.tap('use-grams');
+    await app.tap('sheet-close');
+    await app.seeCount('weight-row', 2);
   },
 
   async 'pounds and ounces become grams'(app) {

@@ -36,7 +36,7 @@ export const feedsAt = (rows) =>
   }));
 
 /** "3: 3100; 20h: 3170" as [age in days, grams] pairs. */
-export const parsePairs = (text) =>
+const parsePairs = (text) =>
   [...text.matchAll(/([\d.]+)(h?): (\d+)/g)].map(([, age, inHours, grams]) => [
     Number(age) / (inHours ? 24 : 1),
     Number(grams),
