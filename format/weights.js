@@ -26,7 +26,7 @@ export function describePercentile({ score, uncorrectedScore, isCharted, chartRe
   return { figure, name, label: `${name} ${figure}`, uncorrected, second };
 }
 
-/** Change from birth. Its `tone` is neutral unless it is a loss of 7% or more, or all is well with a newborn. */
+/** Change from birth. Only a loss of 7% or more, or a newborn with no finding, has a colour. */
 export function describeChange({ tone: weightTone, fromBirth: { tenths, isGain, level } }) {
   const figure = `${formatTenths(tenths)}%`;
   const direction = t(isGain ? 'change.gain' : 'change.loss');

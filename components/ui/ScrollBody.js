@@ -58,7 +58,8 @@ export default function ScrollBody({ ref, testID, fills, children, contentStyle 
 }
 
 const styles = StyleSheet.create({
-  // It takes what a footer leaves, but keeps room for one field. With a minHeight, Yoga would overflow instead.
+  // It takes what a footer leaves, but keeps room for one field.
+  // With a minHeight, Yoga would overflow instead.
   filling: { flexBasis: sizes.field + space.xl, flexGrow: 1, flexShrink: 0 },
   content: {
     gap: space.gutter,

@@ -21,7 +21,7 @@ import { useNow } from '../../services/clock';
 import { useSettings } from '../../store/hooks';
 import { space } from '../../theme';
 
-/** The fields, live result and Save of a new weight, or of a saved `entry`. Children stand under the fields. */
+/** The fields, live result and Save of a new weight, or of a saved `entry`. */
 export default function WeightForm({
   form,
   id,

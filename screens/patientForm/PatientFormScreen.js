@@ -161,7 +161,7 @@ export default function PatientFormScreen({ navigation, route }) {
           }
           {...at}
         />
-        {/* Before the weight, so that it is seen: a preterm baby saved without it gets the wrong percentiles. */}
+        {/* Before the weight, so that it is seen: preterm percentiles depend on it. */}
         <Field label={t('patient.gestation')} optional hint={t('patient.gestationHint')}>
           <FieldRow>
             <TextField
