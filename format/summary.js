@@ -6,13 +6,7 @@ import { formatCorrectedAge, formatGestation, formatMrn, formatSex } from './pat
 import { formatGrams, formatPounds, formatTenths, joinParts } from './quantities';
 import { describeRegain } from './regain';
 import { buildFeedTable, buildWeightTable } from './summaryTables';
-import {
-  describeChange,
-  describePercentile,
-  describePercentileFigure,
-  formatRate,
-  getPercentileCaptions,
-} from './weights';
+import { describeChange, describePercentile, formatRate, getPercentileCaptions } from './weights';
 import { assessHistory, buildHistory, needsAttention } from '../clinical/assessment';
 import { CREDITS } from '../clinical/lms';
 import { getLowest } from '../clinical/regain';
@@ -24,7 +18,7 @@ import { t } from '../i18n';
 function buildFacts(patient, assessments, now) {
   const latest = assessments.at(-1);
   const lowest = getLowest(assessments);
-  const { value, caption } = describePercentileFigure(latest);
+  const { name, figure, second } = describePercentile(latest);
   const regain = describeRegain(assessments, now);
   const rate = formatRate(latest);
   const ouncesPerWeek = ({ grams, gap }) =>
@@ -35,12 +29,19 @@ function buildFacts(patient, assessments, now) {
       figure: formatGrams(latest.weightG),
       lines: [formatPounds(latest.weightG)],
     },
-    { label: caption, figure: value, lines: [describePercentile(latest).second] },
+    name
+      ? { label: name, figure, lines: [second] }
+      : { label: t('pdf.fact.percentile'), lines: [figure, second] },
     rate && {
       label: t('pdf.fact.change', {
         date: formatCalendarDate(latest.recentChange.from.measuredAt),
       }),
-      lines: [t('pdf.perWeek', { rate, ounces: ouncesPerWeek(latest.recentChange) })],
+      // A newborn's early loss does not go on for a week.
+      lines: [
+        latest.isNewborn
+          ? rate
+          : t('pdf.perWeek', { rate, ounces: ouncesPerWeek(latest.recentChange) }),
+      ],
     },
     !lowest.isBirth && {
       label: t('pdf.fact.lowest'),
