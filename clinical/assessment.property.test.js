@@ -68,10 +68,7 @@ test('they show the same findings, loss and percentile, and never a tick beside 
           <PatientRow patient={patient} latest={getLatestWeight(record, chartRef)} now={now} />
           <PatientHeader patient={patient} latest={latest} />
           <WeightRow assessment={latest} />
-          <WeightResult
-            patient={patient}
-            assessment={previewWeight(saved, weights.at(-1), chartRef)}
-          />
+          <WeightResult assessment={previewWeight(saved, weights.at(-1), chartRef)} />
         </GestureHandlerRootView>,
       );
       const [listRow, header, weightRow, live] = [

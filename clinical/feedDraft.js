@@ -40,9 +40,11 @@ export function updateDraft(draft, values, now) {
   return hasSameValues(next, getFeedValues()) ? undefined : next;
 }
 
+const namesAnotherSide = (typed, own) => Boolean(typed.side && own.side) && typed.side !== own.side;
+
 /** Whether moving the home calculator's draft would change the weights, side or time of a patient's `own`. */
 export const isConflicting = (typed, own) =>
-  hasAnyWeight(typed) || typed.at !== null || (typed.side ?? own.side) !== (own.side ?? typed.side);
+  hasAnyWeight(typed) || typed.at !== null || namesAnotherSide(typed, own);
 
 /** What their draft becomes when it is moved. */
 export function mergeDrafts({ saveTo, ...typed }, own) {

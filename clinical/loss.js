@@ -6,6 +6,11 @@ const RED_FROM_TENTHS = 100;
 const LARGE_CHANGE_PERCENT = 15;
 const MOST_USUAL_GAIN_PER_DAY = 60;
 
+/** The shares of birth weight that are left at the amber and the red threshold. */
+export const THRESHOLD_SHARES = [AMBER_FROM_TENTHS, RED_FROM_TENTHS].map(
+  (tenths) => (1000 - tenths) / 1000,
+);
+
 /** Birth weight should be regained by this day, which ends the newborn loss. */
 export const REGAIN_TARGET_DAY = 14;
 

@@ -6,7 +6,13 @@ import { formatCorrectedAge, formatGestation, formatMrn, formatSex } from './pat
 import { formatGrams, formatPounds, formatTenths, joinParts } from './quantities';
 import { describeRegain } from './regain';
 import { buildFeedTable, buildWeightTable } from './summaryTables';
-import { describeChange, describePercentile, formatRate, getPercentileCaptions } from './weights';
+import {
+  describeChange,
+  describePercentile,
+  formatRate,
+  formatWeightAtAge,
+  getPercentileCaptions,
+} from './weights';
 import { assessHistory, buildHistory, needsAttention } from '../clinical/assessment';
 import { CREDITS } from '../clinical/lms';
 import { getLowest } from '../clinical/regain';
@@ -15,7 +21,7 @@ import { ounceTenths } from '../clinical/units';
 import { t } from '../i18n';
 
 /** Each is a `label` over an optional large `figure` and its `lines`. */
-function buildFacts(patient, assessments, now) {
+function buildFacts(assessments, now) {
   const latest = assessments.at(-1);
   const lowest = getLowest(assessments);
   const { name, figure, second } = describePercentile(latest);
@@ -45,12 +51,7 @@ function buildFacts(patient, assessments, now) {
     },
     !lowest.isBirth && {
       label: t('pdf.fact.lowest'),
-      lines: [
-        joinParts(
-          t('range.weightAt', { weight: formatGrams(lowest.weightG), age: formatAge(lowest.age) }),
-          describeChange(lowest).text,
-        ),
-      ],
+      lines: [joinParts(formatWeightAtAge(lowest), describeChange(lowest).text)],
     },
     {
       label: t('regain.title'),
@@ -97,7 +98,7 @@ export function buildSummary({ patient, weights, feeds, settings, now }) {
     ),
     headline: buildHeadline(latest, findings),
     chart: { title: formatChartTitle(chartRef, patient.sex), history },
-    facts: buildFacts(patient, assessments, now),
+    facts: buildFacts(assessments, now),
     tables: [
       buildWeightTable(assessments, isCorrected),
       buildFeedTable({ patient, feeds }, settings),

@@ -63,8 +63,9 @@ export function getSummaryLayout({ about, headline, tables, footer }) {
     sum(tables, (table) => estimateTableHeight(table, row)) -
     FOOTER.line * sum(footer, ({ length }) => countLines(length, FOOTER));
   const density = DENSITIES.find((each) => getRoom(each) >= each.chartHeight);
-  const height = Math.max(CHART.minHeight, Math.min(Math.floor(getRoom(density)), CHART.maxHeight));
+  const room = getRoom(density);
+  const height = Math.max(CHART.minHeight, Math.min(Math.floor(room), CHART.maxHeight));
   // Long findings in every row would wrap past the page, so the pounds column makes way for them.
-  const omitsPounds = getRoom(density) < CHART.minHeight;
+  const omitsPounds = room < CHART.minHeight;
   return { density, omitsPounds, chartSize: { width: CHART.width, height } };
 }

@@ -1,6 +1,6 @@
+import { formatAge, formatElapsed } from './dates';
+import { formatGrams, formatSigned, formatTenths, joinParts } from './quantities';
 import { t } from '../i18n';
-import { formatElapsed } from './dates';
-import { formatGrams, joinParts, formatTenths, formatSigned } from './quantities';
 
 const LOWEST_SHOWN = 0.1;
 const HIGHEST_SHOWN = 99.9;
@@ -35,6 +35,9 @@ export function describeChange({ tone: weightTone, fromBirth: { tenths, isGain, 
   const text = `${figure} ${direction}`;
   return { figure, direction, text, word, tone, label: joinParts(text, word) };
 }
+
+export const formatWeightAtAge = ({ weightG, age }) =>
+  t('range.weightAt', { weight: formatGrams(weightG), age: formatAge(age) });
 
 export const formatSignedGrams = (grams) => t('unit.grams', { value: formatSigned(grams) });
 

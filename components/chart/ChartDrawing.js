@@ -6,7 +6,7 @@ import { colors, tones, type } from '../../theme';
 
 const BASELINE = 4;
 
-/** Draws a buildChartLayout. `selected` is the mark to ring. A `viewBox` scales it to another size. */
+/** Draws a chart layout. `selected` is the mark to ring. A `viewBox` scales it to another size. */
 export default function ChartDrawing({
   layout,
   size,

@@ -5,6 +5,7 @@ import { line } from 'd3-shape';
 import { getAgeTicks } from './ageTicks';
 import { isInWindow } from './ageWindow';
 import { buildCurves } from '../../clinical/curves';
+import { THRESHOLD_SHARES } from '../../clinical/loss';
 import { DAY } from '../../clinical/time';
 import { formatOrdinal, formatTick } from '../../format/chart';
 import { formatInteger } from '../../format/quantities';
@@ -16,7 +17,7 @@ const LABEL_GAP = 8;
 const CHARACTER_WIDTH = 6.3;
 const LOSS_LINES_UP_TO_DAY = 28;
 // Birth weight, and 7% and 10% under it.
-const LOSS_LINE_SHARES = [1, 0.93, 0.9];
+const LOSS_LINE_SHARES = [1, ...THRESHOLD_SHARES];
 const HEADROOM = 0.04;
 const NARROWEST_RANGE_G = 400;
 

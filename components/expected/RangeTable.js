@@ -2,9 +2,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { buildExpectedDays } from '../../clinical/expectedRange';
 import { DAY, elapsed, getWholeDays, timestampAfter } from '../../clinical/time';
-import { formatAge, formatCalendarDate } from '../../format/dates';
-import { formatGrams, formatGramsRange, joinParts } from '../../format/quantities';
-import { describeChange } from '../../format/weights';
+import { formatCalendarDate } from '../../format/dates';
+import { formatGramsRange, joinParts } from '../../format/quantities';
+import { describeChange, formatWeightAtAge } from '../../format/weights';
 import { t } from '../../i18n';
 import { colors, radii, shadows, space, tones } from '../../theme';
 import Inline from '../ui/Inline';
@@ -16,10 +16,7 @@ function JudgedWeight({ assessment, limits, position, isWarning }) {
     <>
       <Inline spread>
         <Text variant="tag" figures>
-          {t('range.weightAt', {
-            weight: formatGrams(assessment.weightG),
-            age: formatAge(assessment.age),
-          })}
+          {formatWeightAtAge(assessment)}
         </Text>
         <Text variant="caption" muted figures>
           {assessment.isBirth

@@ -2,10 +2,8 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { buildFixedOffsetPicker, getPickedTimestamp } from './dateTimePicking';
+import { buildFixedOffsetPicker, formatFieldText, getPickedTimestamp } from './dateTimePicking';
 import PickerField from './PickerField';
-import { formatDateTime } from '../../format/dates';
-import { t } from '../../i18n';
 import { uses24HourClock } from '../../i18n/region';
 import { now } from '../../services/clock';
 
@@ -55,7 +53,7 @@ export default function DateTimeField({
   return (
     <PickerField
       icon="calendar-outline"
-      text={value ? formatDateTime(value) : t(required ? 'entry.choose' : 'entry.now')}
+      text={formatFieldText(value, required)}
       onPress={open}
       {...field}
     />

@@ -3,10 +3,9 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import Button from './Button';
-import { buildFixedOffsetPicker, getPickedTimestamp } from './dateTimePicking';
+import { buildFixedOffsetPicker, formatFieldText, getPickedTimestamp } from './dateTimePicking';
 import Inline from './Inline';
 import PickerField from './PickerField';
-import { formatDateTime } from '../../format/dates';
 import { t } from '../../i18n';
 import { now } from '../../services/clock';
 import { colors } from '../../theme';
@@ -71,7 +70,7 @@ export default function DateTimeField({
   return (
     <PickerField
       icon="calendar-outline"
-      text={shown ? formatDateTime(shown) : t(required ? 'entry.choose' : 'entry.now')}
+      text={formatFieldText(shown, required)}
       isActive={isOpen}
       onPress={toggle}
       {...field}

@@ -1,7 +1,13 @@
 // What the three DateTimeFields share. Each takes `value` (a timestamp, or null for none chosen),
 // `automatic` (what stands in until one is chosen), `original` (the stored one, when editing) and `earliest`.
 import { elapsed, getOffset, getWallClock, MINUTE } from '../../clinical/time';
-import { getLocalTimestamps, toLocalTimestamp, now } from '../../services/clock';
+import { formatDateTime } from '../../format/dates';
+import { t } from '../../i18n';
+import { getLocalTimestamps, now, toLocalTimestamp } from '../../services/clock';
+
+/** What the field reads on a phone. */
+export const formatFieldText = (shown, required) =>
+  shown ? formatDateTime(shown) : t(required ? 'entry.choose' : 'entry.now');
 
 /** The moment meant by a clock reading that was picked. */
 export function getPickedTimestamp(wallClock, { value, original, earliest }) {

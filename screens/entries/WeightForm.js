@@ -90,7 +90,6 @@ export default function WeightForm({
       <Footer divided shrinks>
         <WeightResult
           assessment={shown}
-          patient={record.patient}
           placeholder={t('weight.waiting', { context: isHeldBack ? weight.value.unit : undefined })}
         />
         <SaveButton

@@ -5,10 +5,11 @@ import Badge from '../../components/ui/Badge';
 import ScrollBody from '../../components/ui/ScrollBody';
 import Sheet from '../../components/ui/Sheet';
 import Text from '../../components/ui/Text';
-import { formatAge, formatDateTime } from '../../format/dates';
+import { formatDateTime } from '../../format/dates';
 import { describeFindings } from '../../format/findings';
 import { formatMrn } from '../../format/patients';
-import { formatGrams, joinParts } from '../../format/quantities';
+import { joinParts } from '../../format/quantities';
+import { formatWeightAtAge } from '../../format/weights';
 import { t } from '../../i18n';
 import { useActions, useSettings } from '../../store/hooks';
 import { getLatestWeight } from '../../store/selectors';
@@ -19,13 +20,9 @@ export default function HeadlineSheet({ record, onClose }) {
   const { markComplete } = useActions();
   const latest = getLatestWeight(record, useSettings().chartRef);
   const { patient } = record;
-  const weighing = t('range.weightAt', {
-    weight: formatGrams(latest.weightG),
-    age: formatAge(latest.age),
-  });
   return (
     <Sheet
-      title={weighing}
+      title={formatWeightAtAge(latest)}
       subtitle={joinParts(formatMrn(patient), formatDateTime(latest.measuredAt))}
       onClose={onClose}
     >
